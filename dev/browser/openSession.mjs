@@ -1,0 +1,84 @@
+/* global window, document */
+import { createButtonHelpers } from './buttonHelpers.mjs';
+
+// The first load waits for Maven and for Vite's dependency bundling.
+const LOAD_TIMEOUT_MS = 300_000;
+const ACTION_TIMEOUT_MS = 15_000;
+const PANEL_WIDTH = 780;
+const MIN_PAGE_HEIGHT = 900;
+const PAGE_PADDING = 48;
+const PHONE_ONLY_STYLE = 'body { background: none !important } .phone { box-shadow: none !important }';
+
+function createContext(browser, url, options) {
+  const { configText = null, deviceState, width = 390, height = 844, ...contextOptions } = options;
+  const state = { configText, phoneWidth: width, phoneHeight: height, ...deviceState };
+  const localStorage = [{ name: 'rebutton.device', value: JSON.stringify({ state, version: 0 }) }];
+  return browser.newContext({
+    viewport: { width: width + PANEL_WIDTH, height: Math.max(height + PAGE_PADDING, MIN_PAGE_HEIGHT) },
+    storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
+    locale: 'en-US',
+    ...contextOptions,
+  });
+}
+
+async function waitUntilLoaded(page) {
+  await page.waitForFunction(
+    () => {
+      const phoneDocument = document.querySelector('iframe')?.contentDocument;
+      const isPhoneLoaded = phoneDocument?.getElementById('root') && phoneDocument.readyState === 'complete';
+      return isPhoneLoaded && window.device.store.getState().engineStatus !== 'starting';
+    },
+    null,
+    { timeout: LOAD_TIMEOUT_MS },
+  );
+  await page.evaluate(() => {
+    const documents = [document, document.querySelector('iframe').contentDocument];
+    return Promise.all(documents.flatMap(({ fonts }) => [...fonts].map((font) => font.load())));
+  });
+}
+
+/** Opens the preview in a new browser context, with its own storage and engine. See docs/preview.md. */
+export async function openSession(browser, url, { shouldRequireEngine = true, ...options } = {}) {
+  const context = await createContext(browser, url, options);
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
+  const page = await context.newPage();
+  const pageErrors = [];
+  page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
+  page.on('response', (response) => {
+    if (response.status() >= 400) pageErrors.push(`Status ${response.status()} for ${response.url()}`);
+  });
+
+  const panel = page.getByRole('complementary', { name: 'Preview panel' });
+  const phone = page.getByTestId('phone');
+  const getDeviceState = () => page.evaluate(() => window.device.store.getState());
+
+  async function close() {
+    await context.close();
+    if (pageErrors.length > 0) throw new Error(`The page reported errors:\n${pageErrors.join('\n')}`);
+  }
+
+  async function loadPage() {
+    await page.goto(url);
+    if (pageErrors.length === 0) await waitUntilLoaded(page);
+    if (pageErrors.length > 0) await close();
+    const { engineFailure } = await getDeviceState();
+    if (engineFailure && shouldRequireEngine) throw new Error(`The engine did not start: ${engineFailure}`);
+  }
+
+  await loadPage();
+  return {
+    page,
+    panel,
+    phone,
+    app: page.frameLocator('iframe'),
+    ...createButtonHelpers(page),
+    getDeviceState,
+    setDeviceState: (change) => page.evaluate((fields) => window.device.store.setState(fields), change),
+    getResult: (label) => panel.getByRole('status', { name: label, exact: true }).textContent(),
+    answerSystemScreen: (label) => panel.getByRole('dialog').getByRole('button', { name: label }).click(),
+    capturePhone: (path) => phone.screenshot({ path, omitBackground: true, style: PHONE_ONLY_STYLE }),
+    reloadPage: loadPage,
+    close,
+  };
+}

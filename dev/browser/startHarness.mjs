@@ -1,0 +1,19 @@
+import { startPreviewServer } from '../server/previewServer.mjs';
+import { launchChromium } from './launchChromium.mjs';
+import { openSession } from './openSession.mjs';
+
+// The server takes the next free port, so several harnesses can run beside `npm run dev`.
+const FIRST_PORT = 5273;
+
+/** Starts the preview and Chromium. See docs/preview.md. */
+export async function startHarness() {
+  const browser = await launchChromium();
+  const server = await startPreviewServer({ port: FIRST_PORT, shouldWatchFiles: false });
+  return {
+    openSession: (options) => openSession(browser, server.url, options),
+    async close() {
+      await browser.close();
+      await server.close();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { applySystemKey } from './actionEffects';
+import { connectEngine } from './connectEngine';
+import { createEventEmitter } from './createEventEmitter';
+import { appendLog, createDeviceStore, isAppActive } from './deviceStore';
+import { cancelNotification, postNotification } from './notifications';
+
+const NAVIGATION_BUTTON_IDS = ['back', 'home', 'recents'];
+
+function doesKeyReachEngine(state, buttonId) {
+  const isDelivered = state.doNavigationKeysReachService || !NAVIGATION_BUTTON_IDS.includes(buttonId);
+  return isDelivered && state.isScreenOn && state.accessibility === 'running' && state.engineStatus === 'ready';
+}
+
+/** The simulated phone: its state, its events for the app, and its keys. */
+export function createDevice() {
+  const store = createDeviceStore();
+  const events = createEventEmitter();
+  const engine = connectEngine({ store, events });
+
+  store.subscribe(isAppActive, (isActive) => {
+    if (!isActive) store.setState({ isTestPadOpen: false, keyDetectionButtonId: null });
+  });
+  store.subscribe(
+    (state) => state.accessibility === 'running',
+    (isRunning) => (isRunning ? cancelNotification(store, 'accessibility') : postNotification(store, 'accessibility')),
+  );
+
+  function sendKey(keyEvent, buttonId) {
+    const state = store.getState();
+    if (buttonId === 'headset' && !state.isHeadsetConnected) return;
+    if (!doesKeyReachEngine(state, buttonId)) {
+      appendLog(store, `system ${keyEvent} ${buttonId}`);
+      applySystemKey({ store, events }, keyEvent, buttonId);
+      return;
+    }
+    engine.sendLine(`${keyEvent} ${buttonId}`);
+    if (!state.seenButtonIds.includes(buttonId)) store.setState({ seenButtonIds: [...state.seenButtonIds, buttonId] });
+  }
+
+  return { store, events, sendKey, waitUntilIdle: engine.waitUntilIdle };
+}

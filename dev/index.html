@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Rebutton preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="./panel/phoneFrame.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./panel/index.js"></script>
+  </body>
+</html>

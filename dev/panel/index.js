@@ -1,0 +1,8 @@
+import { createRoot } from 'react-dom/client';
+import { createDevice } from '../device/createDevice';
+import { PreviewPage } from './PreviewPage';
+
+// The phone's iframe and the browser harness reach the device through this property.
+window.device = createDevice();
+
+createRoot(document.getElementById('root')).render(<PreviewPage device={window.device} />);

@@ -1,0 +1,14 @@
+import { createServer, mergeConfig } from 'vite';
+import { createSimulatorPlugin } from './simulatorPlugin.mjs';
+import { viteConfig } from './viteConfig.mjs';
+
+/** Serves the preview on loopback, at `port` or at the next free port after it. */
+export async function startPreviewServer({ port, shouldWatchFiles }) {
+  const server = await createServer({
+    ...mergeConfig(viteConfig, { plugins: [createSimulatorPlugin()] }),
+    server: { host: '127.0.0.1', port, watch: shouldWatchFiles ? {} : null },
+  });
+  await server.listen();
+  const { address, port: boundPort } = server.httpServer.address();
+  return { address, url: `http://localhost:${boundPort}/`, close: () => server.close() };
+}

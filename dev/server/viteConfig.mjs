@@ -1,0 +1,41 @@
+import { fileURLToPath } from 'node:url';
+import { transformAsync } from '@babel/core';
+import { transformWithOxc } from 'vite';
+
+const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const EXTENSIONS = ['.web.mjs', '.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+/** Compiles the project's JSX and worklets. Dependencies are left out: Babel would make the first load 4 times slower. */
+const compileSourcePlugin = {
+  name: 'rebutton:compile-source',
+  enforce: 'pre',
+  transform: {
+    filter: { id: { include: /\.js$/, exclude: [/node_modules/, /^\0/] } },
+    async handler(source, filename) {
+      const { code } = await transformAsync(source, {
+        filename,
+        configFile: false,
+        retainLines: true,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return transformWithOxc(code, filename, { lang: 'jsx', jsx: { runtime: 'automatic' } });
+    },
+  },
+};
+
+export const viteConfig = {
+  configFile: false,
+  root: DEV_DIRECTORY,
+  appType: 'mpa',
+  clearScreen: false,
+  logLevel: 'warn',
+  plugins: [compileSourcePlugin],
+  define: { __DEV__: 'true', global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+  optimizeDeps: {
+    entries: ['index.html', 'phone.html'],
+    include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
+    rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions: EXTENSIONS } },
+  },
+};

@@ -1,0 +1,24 @@
+import { version } from '../../package.json';
+import { backupService } from './backupService';
+import { createConfigStore } from './configStore';
+import { injectFaults } from './injectFaults';
+import { createNotificationService } from './notificationService';
+import { createPackageService } from './packageService';
+import { createPermissionService } from './permissionService';
+import { createRemapService } from './remapService';
+import { telemetry } from './telemetry';
+
+export function createServices(device) {
+  const services = {
+    configStore: createConfigStore(device),
+    remapService: createRemapService(device),
+    permissionService: createPermissionService(device),
+    packageService: createPackageService(device),
+    notificationService: createNotificationService(device),
+    backupService: { ...backupService },
+    telemetry,
+    appInfo: { version },
+  };
+  injectFaults(services, device);
+  return services;
+}

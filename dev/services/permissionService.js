@@ -1,0 +1,42 @@
+import { shallow } from 'zustand/shallow';
+
+const NOTIFICATION_PROMPT_API_LEVEL = 33;
+const STATUS_FIELDS = [
+  'accessibility',
+  'deviceAdmin',
+  'notificationPolicy',
+  'notifications',
+  'writeSettings',
+  'hasFlash',
+  'hasTelephony',
+  'isHeadsetConnected',
+  'isAdvancedProtectionOn',
+  'apiLevel',
+];
+
+function selectStatus(state) {
+  return Object.fromEntries(STATUS_FIELDS.map((field) => [field, state[field]]));
+}
+
+export function createPermissionService({ store }) {
+  async function openSystemScreen(systemScreen) {
+    store.setState({ systemScreen });
+    return { ok: true };
+  }
+
+  return {
+    // As on the phone, a newly seen button raises no event.
+    getStatus: async () => ({ ...selectStatus(store.getState()), seenButtonIds: store.getState().seenButtonIds }),
+    subscribe: (listener) => store.subscribe(selectStatus, () => listener(), { equalityFn: shallow }),
+    request: openSystemScreen,
+    openSettings: openSystemScreen,
+    async promptForNotifications() {
+      const { apiLevel, notifications } = store.getState();
+      if (apiLevel >= NOTIFICATION_PROMPT_API_LEVEL && !notifications) await openSystemScreen('notifications');
+    },
+    async deactivateDeviceAdmin() {
+      store.setState({ deviceAdmin: false });
+      return { ok: true };
+    },
+  };
+}
