@@ -1,0 +1,63 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify, stripVTControlCharacters } from 'node:util';
+
+const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const POM_FILE = path.join(REPOSITORY_DIRECTORY, 'android/engine/pom.xml');
+const CACHE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'android/engine/target/builds');
+const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+async function runTool(toolName, command, args) {
+  try {
+    await promisify(execFile)(command, args, { maxBuffer: MAX_OUTPUT_BYTES });
+  } catch (error) {
+    const message =
+      error.code === 'ENOENT'
+        ? `${toolName} is required, but the command "${command}" is not on PATH`
+        : `${toolName} failed:\n${stripVTControlCharacters(`${error.stdout}${error.stderr}`)}`;
+    throw new Error(message, { cause: error });
+  }
+}
+
+async function listKotlinFiles(directory) {
+  const absoluteDirectory = path.join(REPOSITORY_DIRECTORY, directory);
+  const names = await readdir(absoluteDirectory, { recursive: true });
+  return names.filter((name) => name.endsWith('.kt')).map((name) => path.join(absoluteDirectory, name));
+}
+
+async function hashSources(sourceDirectories) {
+  const kotlinFiles = (await Promise.all(sourceDirectories.map(listKotlinFiles))).flat().sort();
+  const hash = createHash('sha256');
+  for (const file of [POM_FILE, ...kotlinFiles]) {
+    hash.update(path.relative(REPOSITORY_DIRECTORY, file)).update(await readFile(file));
+  }
+  return hash.digest('hex').slice(0, 16);
+}
+
+// The rename publishes a complete build atomically, so concurrent callers need no lock.
+async function compileInto(outputDirectory, mavenArgs) {
+  await mkdir(CACHE_DIRECTORY, { recursive: true });
+  const temporaryDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, 'incomplete-'));
+  try {
+    const commonArgs = ['-B', '-q', '-f', POM_FILE, `-Doutput.directory=${temporaryDirectory}`];
+    await runTool('Maven', 'mvn', [...commonArgs, ...mavenArgs, 'dependency:copy-dependencies']);
+    await rename(temporaryDirectory, outputDirectory);
+  } catch (error) {
+    const hasConcurrentBuildFinished = existsSync(outputDirectory);
+    if (!hasConcurrentBuildFinished) throw error;
+  } finally {
+    await rm(temporaryDirectory, { recursive: true, force: true });
+  }
+}
+
+/** Runs Maven unless a build of the same sources exists, and resolves to that build's Java classpath. */
+export async function buildWithMaven({ name, sourceDirectories, mavenArgs }) {
+  await runTool('Java', 'java', ['-version']);
+  const outputDirectory = path.join(CACHE_DIRECTORY, `${name}-${await hashSources(sourceDirectories)}`);
+  if (!existsSync(outputDirectory)) await compileInto(outputDirectory, mavenArgs);
+  return [path.join(outputDirectory, 'classes'), path.join(outputDirectory, 'lib', '*')].join(path.delimiter);
+}
