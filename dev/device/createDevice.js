@@ -21,8 +21,8 @@ export function createDevice() {
     if (!isActive) store.setState({ isTestPadOpen: false, keyDetectionButtonId: null });
   });
   store.subscribe(
-    (state) => state.accessibility === 'running',
-    (isRunning) => (isRunning ? cancelNotification(store, 'accessibility') : postNotification(store, 'accessibility')),
+    (state) => state.accessibility !== 'off',
+    (isEnabled) => (isEnabled ? cancelNotification(store, 'accessibility') : postNotification(store, 'accessibility')),
   );
 
   function sendKey(keyEvent, buttonId) {

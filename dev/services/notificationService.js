@@ -1,7 +1,7 @@
 import { cancelNotification } from '../device/notifications';
 
 function isGranted(status, permissionId) {
-  return permissionId === 'accessibility' ? status.accessibility === 'running' : status[permissionId];
+  return permissionId === 'accessibility' ? status.accessibility !== 'off' : status[permissionId];
 }
 
 export function createNotificationService({ store, events }) {
