@@ -14,6 +14,7 @@
     <kotlin.version>2.1.21</kotlin.version>
     <kotlin.compiler.jvmTarget>17</kotlin.compiler.jvmTarget>
     <maven.compiler.release>17</maven.compiler.release>
+    <exec.plugin.version>3.6.4</exec.plugin.version>
     <repository.directory>${project.basedir}/../..</repository.directory>
     <!-- dev/scripts/mavenBuild.mjs overrides this, so that a test run never rewrites classes that a JVM is using. -->
     <output.directory>${project.basedir}/target</output.directory>
@@ -141,4 +142,142 @@
       </plugin>
     </plugins>
   </build>
+
+  <profiles>
+    <!-- Run up to generate-sources only: android/app is linted, but does not compile without the Android SDK. -->
+    <profile>
+      <id>lint</id>
+      <build>
+        <plugins>
+          <plugin>
+            <groupId>org.codehaus.mojo</groupId>
+            <artifactId>build-helper-maven-plugin</artifactId>
+            <executions>
+              <execution>
+                <id>add-lint-sources</id>
+                <goals>
+                  <goal>add-source</goal>
+                </goals>
+                <configuration>
+                  <sources>
+                    <source>${repository.directory}/android/app/src</source>
+                    <source>${repository.directory}/dev/benchmark</source>
+                  </sources>
+                </configuration>
+              </execution>
+            </executions>
+          </plugin>
+          <plugin>
+            <groupId>com.github.gantsign.maven</groupId>
+            <artifactId>ktlint-maven-plugin</artifactId>
+            <version>3.7.1</version>
+          </plugin>
+          <plugin>
+            <groupId>org.codehaus.mojo</groupId>
+            <artifactId>exec-maven-plugin</artifactId>
+            <version>${exec.plugin.version}</version>
+            <executions>
+              <execution>
+                <id>detekt</id>
+                <configuration>
+                  <executable>${java.home}/bin/java</executable>
+                  <workingDirectory>${repository.directory}</workingDirectory>
+                  <includePluginDependencies>true</includePluginDependencies>
+                  <arguments>
+                    <argument>-classpath</argument>
+                    <classpath />
+                    <argument>io.gitlab.arturbosch.detekt.cli.Main</argument>
+                    <argument>--build-upon-default-config</argument>
+                    <argument>--config</argument>
+                    <argument>android/detekt.yml</argument>
+                    <argument>--input</argument>
+                    <argument>android/engine/src,android/app/src,dev</argument>
+                  </arguments>
+                </configuration>
+              </execution>
+            </executions>
+            <dependencies>
+              <dependency>
+                <groupId>io.gitlab.arturbosch.detekt</groupId>
+                <artifactId>detekt-cli</artifactId>
+                <version>1.23.8</version>
+              </dependency>
+            </dependencies>
+          </plugin>
+        </plugins>
+      </build>
+    </profile>
+
+    <!-- JMH's annotation processor does not see Kotlin, so its harness is generated from the compiled classes. -->
+    <profile>
+      <id>benchmark</id>
+      <properties>
+        <jmh.source.directory>${project.build.directory}/generated-sources/jmh</jmh.source.directory>
+      </properties>
+      <dependencies>
+        <dependency>
+          <groupId>org.openjdk.jmh</groupId>
+          <artifactId>jmh-generator-bytecode</artifactId>
+          <version>1.37</version>
+        </dependency>
+      </dependencies>
+      <build>
+        <plugins>
+          <plugin>
+            <groupId>org.codehaus.mojo</groupId>
+            <artifactId>build-helper-maven-plugin</artifactId>
+            <executions>
+              <execution>
+                <id>add-benchmark-sources</id>
+                <goals>
+                  <goal>add-source</goal>
+                </goals>
+                <configuration>
+                  <sources>
+                    <source>${repository.directory}/dev/benchmark</source>
+                    <source>${jmh.source.directory}</source>
+                  </sources>
+                </configuration>
+              </execution>
+            </executions>
+          </plugin>
+          <plugin>
+            <groupId>org.codehaus.mojo</groupId>
+            <artifactId>exec-maven-plugin</artifactId>
+            <version>${exec.plugin.version}</version>
+            <executions>
+              <execution>
+                <id>generate-jmh-harness</id>
+                <phase>process-classes</phase>
+                <goals>
+                  <goal>java</goal>
+                </goals>
+                <configuration>
+                  <mainClass>org.openjdk.jmh.generators.bytecode.JmhBytecodeGenerator</mainClass>
+                  <arguments>
+                    <argument>${project.build.outputDirectory}</argument>
+                    <argument>${jmh.source.directory}</argument>
+                    <argument>${project.build.outputDirectory}</argument>
+                  </arguments>
+                </configuration>
+              </execution>
+            </executions>
+          </plugin>
+          <plugin>
+            <artifactId>maven-compiler-plugin</artifactId>
+            <executions>
+              <execution>
+                <id>compile-jmh-harness</id>
+                <!-- The first phase after process-classes. -->
+                <phase>generate-test-sources</phase>
+                <goals>
+                  <goal>compile</goal>
+                </goals>
+              </execution>
+            </executions>
+          </plugin>
+        </plugins>
+      </build>
+    </profile>
+  </profiles>
 </project>
