@@ -1,3 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { AppRegistry } from 'react-native';
 import App from '../src/App';
 import { DialogContainer } from './phone/DialogContainer';
@@ -8,13 +9,14 @@ import { createServices } from './services/createServices';
 
 // This entry runs in the phone's iframe. The parent page owns the simulated device.
 const { device } = window.parent;
+const navigationRef = createNavigationContainerRef();
 
 installAppState(device);
-installBackHandler(device);
+installBackHandler(device, navigationRef);
 installTextInputState();
 
 AppRegistry.registerComponent('Rebutton', () => App);
 AppRegistry.runApplication('Rebutton', {
   rootTag: document.getElementById('root'),
-  initialProps: { services: createServices(device), DialogContainer },
+  initialProps: { services: createServices(device), DialogContainer, navigationRef },
 });
