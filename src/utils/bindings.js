@@ -1,0 +1,46 @@
+import { getMissingPermission, isActionSupported } from './actionCatalog';
+
+export function createBinding(actionType) {
+  return { actionType, label: '' };
+}
+
+export function createVolumeBinding(direction) {
+  return { actionType: 'volume', label: '', param: direction };
+}
+
+export function createAppLaunchBinding({ packageName, label }) {
+  return { actionType: 'launch_app', label, param: packageName };
+}
+
+export function createShortcutBinding(shortcut) {
+  return { actionType: 'launch_shortcut', label: shortcut.label, shortcut };
+}
+
+/** Returns the package that `binding` launches, or null for other actions. */
+export function getLaunchedPackage(binding) {
+  if (binding.actionType === 'launch_app') return binding.param;
+  if (binding.actionType === 'launch_shortcut') return binding.shortcut.packageName;
+  return null;
+}
+
+/** Returns why `binding` cannot run: "notInstalled", "unsupported", "permissionMissing", or null if it can. */
+export function getBindingProblem(binding, status, missingPackages) {
+  if (missingPackages.has(getLaunchedPackage(binding))) return 'notInstalled';
+  if (!isActionSupported(binding.actionType, status)) return 'unsupported';
+  if (getMissingPermission(binding.actionType, status)) return 'permissionMissing';
+  return null;
+}
+
+export function getBindingLabel(t, binding) {
+  if (binding.actionType === 'volume') return t(`volumeDirections.${binding.param}`);
+  const launchedPackage = getLaunchedPackage(binding);
+  if (launchedPackage) return binding.label || launchedPackage;
+  return t(`actions.${binding.actionType}.name`);
+}
+
+export function getProblemMessage(t, binding, problem, status) {
+  if (problem === 'unsupported') return t(`actions.${binding.actionType}.unsupported`);
+  if (problem === 'permissionMissing')
+    return t(`permissions.${getMissingPermission(binding.actionType, status)}.needed`);
+  return t('problems.notInstalled');
+}

@@ -1,0 +1,38 @@
+// A change is { buttonId, field, before, after } for a button, and { field, before, after } for a setting.
+// The guide, the presets and restore all preview, apply and undo lists of changes.
+import isEqual from 'fast-deep-equal';
+
+import { BUTTON_IDS, GESTURES } from './buttons';
+import { portableSettingsSchema } from './configSchema';
+import { setButtonFields, setSettings } from './configUpdates';
+
+const BUTTON_FIELDS = [...GESTURES, 'debounceMs', 'appBindings'];
+const SETTING_FIELDS = Object.keys(portableSettingsSchema.shape);
+
+function compareFields(fields, beforeValues, afterValues) {
+  return fields
+    .map((field) => ({ field, before: beforeValues[field], after: afterValues[field] }))
+    .filter(({ before, after }) => !isEqual(before, after));
+}
+
+export function listChanges(config, targetConfig) {
+  const buttonChanges = BUTTON_IDS.flatMap((buttonId) =>
+    compareFields(BUTTON_FIELDS, config.buttons[buttonId], targetConfig.buttons[buttonId]).map((change) => ({
+      buttonId,
+      ...change,
+    })),
+  );
+  return [...buttonChanges, ...compareFields(SETTING_FIELDS, config.settings, targetConfig.settings)];
+}
+
+function applyChange(config, { buttonId, field, after }) {
+  return buttonId ? setButtonFields(config, buttonId, { [field]: after }) : setSettings(config, { [field]: after });
+}
+
+export function applyChanges(config, changes) {
+  return changes.reduce(applyChange, config);
+}
+
+export function invertChanges(changes) {
+  return changes.map((change) => ({ ...change, before: change.after, after: change.before }));
+}

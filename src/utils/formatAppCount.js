@@ -1,0 +1,3 @@
+export function formatAppCount(t, appCount) {
+  return appCount > 0 ? t('common.appCount', { count: appCount }) : t('common.none');
+}

@@ -1,0 +1,31 @@
+/** The projects that ship in the app, with their copyright holders, by license. */
+export const LICENSES = {
+  'MIT License': [
+    { name: 'React and React Native', holder: 'Meta Platforms, Inc. and affiliates' },
+    { name: 'React Navigation', holder: 'React Navigation contributors' },
+    { name: 'React Native Paper', holder: 'Callstack' },
+    { name: 'Reanimated, Worklets, Gesture Handler and Screens', holder: 'Software Mansion' },
+    { name: 'React Native Bottom Sheet', holder: 'Mo Gorhom' },
+    { name: 'FlashList', holder: 'Shopify Inc.' },
+    { name: 'React Native SVG', holder: 'Horcrux' },
+    { name: 'React Native Safe Area Context', holder: 'Th3rd Wave' },
+    { name: 'React Native Slider and Dialog', holder: 'React Native Community' },
+    { name: 'React Native Device Info', holder: 'Rebecca Hughes' },
+    { name: 'React Native Vector Icons', holder: 'Joel Arvidsson' },
+    { name: 'React Hook Form', holder: 'Beier (Bill) Luo' },
+    { name: 'i18next and react-i18next', holder: 'i18next' },
+    { name: 'Zod', holder: 'Colin McDonnell' },
+    { name: 'Zustand', holder: 'Paul Henschel' },
+    { name: 'Lodash', holder: 'jQuery Foundation and other contributors' },
+    { name: 'fast-deep-equal', holder: 'Evgeny Poberezkin' },
+    { name: 'Babel runtime', holder: 'Sebastian McKenzie and other contributors' },
+  ],
+  'Apache License 2.0': [
+    { name: 'Notifee', holder: 'Invertase Limited' },
+    { name: 'Kotlin and kotlinx.serialization', holder: 'JetBrains s.r.o.' },
+    { name: 'AndroidX', holder: 'The Android Open Source Project' },
+    { name: 'OkHttp and Okio', holder: 'Square, Inc.' },
+    { name: 'Material Design Icons', holder: 'Pictogrammers' },
+  ],
+  'SIL Open Font License 1.1': [{ name: 'Figtree', holder: 'The Figtree Project Authors' }],
+};

@@ -1,0 +1,50 @@
+import { isActionSupported } from './actionCatalog';
+import { createBinding } from './bindings';
+import { listChanges } from './configChanges';
+import { getBinding, setBinding, setSettings } from './configUpdates';
+
+const HOLD_UP = { buttonId: 'volume_up', gesture: 'long' };
+const HOLD_DOWN = { buttonId: 'volume_down', gesture: 'long' };
+const DOUBLE_UP = { buttonId: 'volume_up', gesture: 'double' };
+const DOUBLE_DOWN = { buttonId: 'volume_down', gesture: 'double' };
+
+/** Each entry lists its acceptable targets, best first. Entries of one preset share no target. */
+export const PRESETS = {
+  music: {
+    icon: 'music-note',
+    entries: [
+      { actionType: 'next_track', targets: [HOLD_UP] },
+      { actionType: 'prev_track', targets: [HOLD_DOWN] },
+      { actionType: 'play_pause', targets: [DOUBLE_DOWN] },
+    ],
+  },
+  flashlight: {
+    icon: 'flashlight',
+    entries: [{ actionType: 'flashlight', targets: [HOLD_DOWN, HOLD_UP, DOUBLE_UP, DOUBLE_DOWN] }],
+  },
+};
+
+export function findUnsupportedAction(presetId, status) {
+  return PRESETS[presetId].entries.find(({ actionType }) => !isActionSupported(actionType, status))?.actionType;
+}
+
+function resolveEntry(config, { actionType, targets }) {
+  const findTarget = (expectedType) => targets.find((target) => getBinding(config, target).actionType === expectedType);
+  const target = findTarget(actionType) ?? findTarget('default');
+  return { actionType, target: target ?? targets[0], isConflict: !target };
+}
+
+/** Returns the changes of a preset, and its conflicts: the targets that it changes only if `shouldOverwrite` is set. */
+export function planPreset(config, presetId, shouldOverwrite) {
+  const entries = PRESETS[presetId].entries.map((entry) => resolveEntry(config, entry));
+  const appliedEntries = entries.filter(({ isConflict }) => shouldOverwrite || !isConflict);
+  let nextConfig = appliedEntries.length > 0 ? setSettings(config, { mappingEnabled: true }) : config;
+  for (const { actionType, target } of appliedEntries) {
+    nextConfig = setBinding(nextConfig, target, createBinding(actionType));
+  }
+  return {
+    changes: listChanges(config, nextConfig),
+    targets: entries.map(({ target }) => target),
+    conflicts: entries.filter(({ isConflict }) => isConflict).map(({ target }) => target),
+  };
+}
