@@ -1,0 +1,103 @@
+import { getMissingPermission } from '../utils/actionCatalog';
+import { getBindingLabel, getLaunchedPackage } from '../utils/bindings';
+import { applyChanges } from '../utils/configChanges';
+import { removeAppBinding, resetButton, setBinding } from '../utils/configUpdates';
+import { i18n } from '../utils/i18n';
+import { listLostNavigation } from '../utils/navigationSafety';
+import { PERMISSION_ICONS } from '../utils/permissions';
+
+/** The edits of bindings, each with its confirmations and feedback. Each resolves to whether it was saved. */
+export function createBindingCommands(stores, telemetry) {
+  const { t } = i18n;
+  const { updateConfig } = stores.config.getState();
+  const { showDialog, showToast } = stores.feedback.getState();
+  const { requestPermission, promptForNotifications } = stores.device.getState();
+
+  async function saveUpdate(update) {
+    const { config } = stores.config.getState();
+    const lostActionTypes = listLostNavigation(config, update(config));
+    if (lostActionTypes.length > 0) {
+      const isConfirmed = await showDialog({
+        icon: 'alert-outline',
+        title: t(`lastNavigation.title.${lostActionTypes.join('_')}`),
+        message: t('lastNavigation.message'),
+        confirmLabel: t('lastNavigation.confirm'),
+        cancelLabel: t('common.cancel'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+    }
+    return updateConfig(update);
+  }
+
+  function waitForResume() {
+    return new Promise((resolve) => {
+      const unsubscribe = stores.device.subscribe((state, previousState) => {
+        if (!state.isAppActive || previousState.isAppActive) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  // Without the notification permission, Android hides the notification or toast that explains a failed action.
+  async function promptForPermissions(binding) {
+    const permissionId = getMissingPermission(binding.actionType, stores.device.getState().status);
+    if (permissionId) {
+      const isConfirmed = await showDialog({
+        icon: PERMISSION_ICONS[permissionId],
+        title: t(`permissions.${permissionId}.promptTitle`),
+        message: t(`permissions.${permissionId}.promptMessage`),
+        confirmLabel: t('common.openSettings'),
+        cancelLabel: t('common.notNow'),
+      });
+      if (isConfirmed) await Promise.all([waitForResume(), requestPermission(permissionId)]);
+    }
+    if (permissionId || getLaunchedPackage(binding)) await promptForNotifications();
+  }
+
+  return {
+    async saveBinding(target, binding) {
+      if (!(await saveUpdate((config) => setBinding(config, target, binding)))) return false;
+      const action = binding ? getBindingLabel(t, binding) : t('appBindings.inherited');
+      showToast(t('actionPicker.saved', { gesture: t(`gestures.${target.gesture}.name`), action }));
+      if (binding) {
+        const { buttonId, gesture } = target;
+        telemetry.record('binding_saved', { buttonId, gesture, actionType: binding.actionType });
+        // Not awaited: the picker closes while the prompt is open.
+        promptForPermissions(binding);
+      }
+      return true;
+    },
+
+    async resetButton(buttonId) {
+      const button = t(`buttons.${buttonId}.name`);
+      const isConfirmed = await showDialog({
+        icon: 'restore',
+        title: t('buttonDetail.resetTitle', { button }),
+        message: t('buttonDetail.resetMessage'),
+        confirmLabel: t('buttonDetail.resetConfirm'),
+        cancelLabel: t('common.cancel'),
+        isDestructive: true,
+      });
+      if (!isConfirmed || !(await saveUpdate((config) => resetButton(config, buttonId)))) return false;
+      showToast(t('buttonDetail.resetDone', { button }));
+      telemetry.record('button_reset', { buttonId });
+      return true;
+    },
+
+    async removeAppBinding(buttonId, app) {
+      const isConfirmed = await showDialog({
+        icon: 'delete-outline',
+        title: t('appBindings.removeTitle'),
+        message: t('appBindings.removeMessage', { button: t(`buttons.${buttonId}.name`), app: app.label }),
+        confirmLabel: t('appBindings.removeConfirm'),
+        cancelLabel: t('common.cancel'),
+        isDestructive: true,
+      });
+      return isConfirmed && saveUpdate((config) => removeAppBinding(config, buttonId, app.packageName));
+    },
+
+    saveChanges: (changes) => saveUpdate((config) => applyChanges(config, changes)),
+  };
+}

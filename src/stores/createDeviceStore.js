@@ -1,0 +1,42 @@
+import isEqual from 'fast-deep-equal';
+import { createStore } from 'zustand';
+
+/** `status` holds the permissions and capabilities of the phone. It is null until the first read. */
+export function createDeviceStore(permissionService, { onSettingsUnavailable, onDeactivationFailed }) {
+  let latestRequestId = 0;
+
+  async function checkOpened(request) {
+    const { ok } = await request;
+    if (!ok) onSettingsUnavailable();
+  }
+
+  return createStore((set, get) => ({
+    status: null,
+    isAppActive: true,
+
+    async refreshStatus() {
+      const requestId = ++latestRequestId;
+      const status = await permissionService.getStatus();
+      if (requestId === latestRequestId && !isEqual(status, get().status)) set({ status });
+    },
+
+    async requestPermission(permissionId) {
+      await checkOpened(permissionService.request(permissionId));
+      await get().refreshStatus();
+    },
+
+    async promptForNotifications() {
+      if (get().status.notifications) return;
+      await permissionService.promptForNotifications();
+      await get().refreshStatus();
+    },
+
+    openSettings: (screenId) => checkOpened(permissionService.openSettings(screenId)),
+
+    async deactivateDeviceAdmin() {
+      const { ok } = await permissionService.deactivateDeviceAdmin();
+      if (!ok) onDeactivationFailed();
+      await get().refreshStatus();
+    },
+  }));
+}

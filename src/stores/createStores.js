@@ -1,0 +1,39 @@
+import { i18n } from '../utils/i18n';
+import { createBackupCommands } from './createBackupCommands';
+import { createBindingCommands } from './createBindingCommands';
+import { createConfigStore } from './createConfigStore';
+import { createDeviceStore } from './createDeviceStore';
+import { createFeedbackStore } from './createFeedbackStore';
+import { createPackageStore } from './createPackageStore';
+import { createTestPadStore } from './createTestPadStore';
+
+export function createStores(services) {
+  const feedback = createFeedbackStore();
+  const showError = (messageKey) => feedback.getState().showToast(i18n.t(messageKey), { isError: true });
+
+  const stores = {
+    feedback,
+    config: createConfigStore(services.configStore, {
+      onSaveFailed: () => showError('errors.saveFailed'),
+      onReset: () => {
+        showError('errors.configReset');
+        services.telemetry.record('config_reset');
+      },
+    }),
+    device: createDeviceStore(services.permissionService, {
+      onSettingsUnavailable: () => showError('errors.settingsUnavailable'),
+      onDeactivationFailed: () => showError('errors.deactivationFailed'),
+    }),
+    packages: createPackageStore(services.packageService),
+    testPad: createTestPadStore(services.remapService),
+  };
+
+  return {
+    ...stores,
+    services,
+    commands: {
+      ...createBindingCommands(stores, services.telemetry),
+      ...createBackupCommands(stores, services.backupService, services.telemetry),
+    },
+  };
+}

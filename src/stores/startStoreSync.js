@@ -1,0 +1,73 @@
+import { AppState } from 'react-native';
+
+import { getLaunchedPackage } from '../utils/bindings';
+import { getKeyDetection, listBindings } from '../utils/buttons';
+import { setKeyDetection } from '../utils/configUpdates';
+
+function listReferencedPackages(buttons) {
+  const packageNames = Object.values(buttons).flatMap((button) => [
+    ...listBindings(button).map(getLaunchedPackage),
+    ...button.appBindings.map(({ packageName }) => packageName),
+  ]);
+  return [...new Set(packageNames.filter(Boolean))];
+}
+
+/** Loads the stores and keeps them in step with the phone and each other, until the returned function is called. */
+export function startStoreSync(stores) {
+  const { configStore, permissionService, packageService, notificationService, telemetry } = stores.services;
+  const { loadConfig, updateConfig, updateSettings } = stores.config.getState();
+  const { refreshStatus } = stores.device.getState();
+  const { checkPackages, invalidatePackages } = stores.packages.getState();
+
+  function refreshMissingPackages() {
+    const { config } = stores.config.getState();
+    if (config) checkPackages(listReferencedPackages(config.buttons));
+  }
+
+  function applyStatus() {
+    const { config } = stores.config.getState();
+    const { status } = stores.device.getState();
+    if (!config || !status) return;
+
+    notificationService.syncWithStatus(status, { isOnboardingDone: config.settings.onboardingDone });
+    // Once the service has run, losing it brings Onboarding back even for a user who skipped it before.
+    if (status.accessibility === 'running' && config.settings.accessibilitySkipped) {
+      updateSettings({ accessibilitySkipped: false });
+    }
+    for (const buttonId of status.seenButtonIds.filter((id) => getKeyDetection(config, id) !== 'detected')) {
+      updateConfig((latestConfig) => setKeyDetection(latestConfig, buttonId, 'detected'));
+    }
+  }
+
+  function applyConfig({ config }, { config: previousConfig }) {
+    if (!config) return;
+    const { telemetryOptIn } = config.settings;
+    if (telemetryOptIn !== previousConfig?.settings.telemetryOptIn) telemetry.setEnabled(telemetryOptIn);
+    if (config.buttons !== previousConfig?.buttons) refreshMissingPackages();
+    if (!previousConfig) applyStatus();
+  }
+
+  function refreshStores() {
+    loadConfig();
+    // An unchanged status notifies no subscriber, but a notification may have become obsolete in the meantime.
+    refreshStatus().then(applyStatus);
+    invalidatePackages();
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    stores.device.setState({ isAppActive: appState === 'active' });
+    if (appState === 'active') refreshStores();
+  });
+  const unsubscribeFunctions = [
+    () => appStateSubscription.remove(),
+    configStore.subscribe(loadConfig),
+    permissionService.subscribe(refreshStatus),
+    packageService.subscribe(invalidatePackages),
+    stores.config.subscribe(applyConfig),
+    stores.device.subscribe((state, previousState) => state.status !== previousState.status && applyStatus()),
+    stores.packages.subscribe((state, previous) => state.revision !== previous.revision && refreshMissingPackages()),
+  ];
+  refreshStores();
+
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
