@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from './components/base/ErrorBoundary';
+import { RecoveryPage } from './pages/RecoveryPage';
+import { FeedbackLayer } from './router/FeedbackLayer';
+import { Router } from './router/Router';
+import { StartupGate } from './router/StartupGate';
+import { createStores } from './stores/createStores';
+import { startStoreSync } from './stores/startStoreSync';
+import { StoresContext } from './stores/storeHooks';
+import { i18n } from './utils/i18n';
+import { DARK_THEME, LIGHT_THEME } from './utils/theme';
+
+/** Everything platform-bound arrives as props. docs/architecture.md lists the services. */
+export default function App({ services, DialogContainer }) {
+  const [stores] = useState(() => createStores(services));
+  const isDark = useColorScheme() === 'dark';
+
+  useEffect(() => startStoreSync(stores), [stores]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
+          <I18nextProvider i18n={i18n}>
+            <StoresContext value={stores}>
+              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <ErrorBoundary Fallback={RecoveryPage} onError={(error) => services.telemetry.recordCrash(error)}>
+                <StartupGate>
+                  <Router />
+                </StartupGate>
+                <FeedbackLayer DialogContainer={DialogContainer} />
+              </ErrorBoundary>
+            </StoresContext>
+          </I18nextProvider>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple, useTheme } from 'react-native-paper';
+
+import { RADII, TONES } from '../../utils/theme';
+import { useIsCompact } from '../../utils/useIsCompact';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A tinted message. It is a link if `onPress` is given; otherwise it can hold an `action` element. */
+export function Banner({ tone = 'tonal', icon, title, message, action, onPress }) {
+  const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const { background, foreground } = TONES[tone];
+  const style = [styles.banner, { backgroundColor: colors[background] }];
+
+  const content = (
+    <View style={styles.content}>
+      {!isCompact && <Icon name={icon} color={foreground} />}
+      <View style={[styles.body, isCompact && styles.stackedBody]}>
+        <View style={!isCompact && styles.text}>
+          <Text variant="rowTitle" color={foreground}>
+            {title}
+          </Text>
+          <Text variant="supporting" color={foreground}>
+            {message}
+          </Text>
+        </View>
+        {action}
+      </View>
+      {onPress && <Icon name="chevron-right" color={foreground} />}
+    </View>
+  );
+
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <TouchableRipple role="button" borderless style={style} onPress={onPress}>
+      {content}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: RADII.group },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 16 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stackedBody: { flexDirection: 'column', alignItems: 'stretch' },
+  text: { flex: 1 },
+});

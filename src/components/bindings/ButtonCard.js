@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getBindingProblem, getProblemMessage } from '../../utils/bindings';
+import { BUTTON_ICONS, isButtonRemapped, listBindings } from '../../utils/buttons';
+import { Badge } from '../base/Badge';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { IconTile } from '../base/Tile';
+import { StackedRow } from '../rows/Row';
+import { BindingSummary } from './BindingSummary';
+
+function listProblemMessages(t, button, status, missingPackages) {
+  const messages = listBindings(button).flatMap((binding) => {
+    const problem = getBindingProblem(binding, status, missingPackages);
+    return problem ? [getProblemMessage(t, binding, problem, status)] : [];
+  });
+  return [...new Set(messages)];
+}
+
+function listStatusLines(t, button, status, isUndetectable) {
+  const appCount = button.appBindings.length;
+  return [
+    isUndetectable && { icon: 'eye-off-outline', text: t('buttonCard.undetectable') },
+    button.buttonId === 'headset' &&
+      !status.isHeadsetConnected && { icon: 'audio-input-stereo-minijack', text: t('buttonCard.noHeadset') },
+    appCount > 0 && { icon: 'apps', text: t('buttonCard.appCount', { count: appCount }) },
+    button.debounceMs > 0 && { icon: 'waveform', text: t('buttonCard.debounce') },
+  ].filter(Boolean);
+}
+
+export const ButtonCard = memo(function ButtonCard({ button, isUndetectable, status, missingPackages, onOpen }) {
+  const { t } = useTranslation();
+  const { buttonId } = button;
+  const isRemapped = isButtonRemapped(button);
+
+  return (
+    <StackedRow onPress={() => onOpen(buttonId)}>
+      <View style={styles.header}>
+        <IconTile icon={BUTTON_ICONS[buttonId]} tone={isRemapped ? 'primary' : 'neutral'} size={32} />
+        <View style={styles.heading}>
+          <Text variant="rowTitle" style={styles.name}>
+            {t(`buttons.${buttonId}.name`)}
+          </Text>
+          {!isRemapped && <Badge label={t('buttonCard.notRemapped')} />}
+          {listProblemMessages(t, button, status, missingPackages).map((message) => (
+            <Badge key={message} tone="error" icon="alert-circle" label={message} />
+          ))}
+        </View>
+        <Icon name="chevron-right" />
+      </View>
+      <BindingSummary bindings={button} status={status} missingPackages={missingPackages} />
+      {listStatusLines(t, button, status, isUndetectable).map(({ icon, text }) => (
+        <View key={icon} style={styles.statusLine}>
+          <Icon name={icon} size={16} />
+          <Text variant="supportingStrong" color="onSurfaceVariant" style={styles.statusText}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </StackedRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  statusText: { flex: 1 },
+});

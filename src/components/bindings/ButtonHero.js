@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { ACTIONS } from '../../utils/actionCatalog';
+import { getBindingLabel } from '../../utils/bindings';
+import { BUTTON_ICONS, GESTURES, hasCustomBinding, isButtonDisabled } from '../../utils/buttons';
+import { Hero, HeroMessage } from '../layout/Hero';
+
+function describeSingleTap(t, button) {
+  const { buttonId, single } = button;
+  if (single.actionType === 'default') return t(`buttons.${buttonId}.defaultTap`);
+  if (single.actionType === 'none') return t('buttonDetail.hero.tapDoesNothing');
+  return t('buttonDetail.hero.tapReplaced');
+}
+
+function describeButton(t, button) {
+  const icon = BUTTON_ICONS[button.buttonId];
+  if (!hasCustomBinding(button)) {
+    return { icon, title: t('buttonDetail.hero.defaultTitle'), message: t('buttonDetail.hero.defaultMessage') };
+  }
+  if (isButtonDisabled(button)) {
+    return {
+      icon: 'cancel',
+      title: t('buttonDetail.hero.disabledTitle'),
+      message: t('buttonDetail.hero.disabledMessage'),
+    };
+  }
+
+  const message = describeSingleTap(t, button);
+  const gesture = GESTURES.find((name) => !['default', 'none'].includes(button[name].actionType));
+  if (!gesture) return { icon: 'cancel', title: t('buttonDetail.hero.partlyDisabledTitle'), message };
+  const binding = button[gesture];
+  const title = t(`gestures.${gesture}.headline`, { action: getBindingLabel(t, binding) });
+  return { icon: ACTIONS[binding.actionType].icon, title, message };
+}
+
+/** Shows where the button is and what it does now. */
+export function ButtonHero({ button }) {
+  const { t } = useTranslation();
+  return (
+    <Hero buttonIds={[button.buttonId]}>
+      <HeroMessage {...describeButton(t, button)} />
+    </Hero>
+  );
+}

@@ -1,0 +1,24 @@
+import { Icon } from '../base/Icon';
+import { Row } from '../rows/Row';
+import { RowText } from '../rows/RowText';
+import { AppIcon } from './AppIcon';
+
+/** A row with an app's icon. `children` go below its label. */
+export function AppRow({ app, description, descriptionColor, trailingIcon, children, ...rowProps }) {
+  const highlightColor = rowProps.isHighlighted ? 'onPrimaryContainer' : undefined;
+  return (
+    <Row {...rowProps}>
+      <AppIcon iconUri={app.iconUri} />
+      <RowText
+        title={app.label || app.packageName}
+        titleColor={highlightColor}
+        titleLineCount={2}
+        description={description}
+        descriptionColor={highlightColor ?? descriptionColor}
+      >
+        {children}
+      </RowText>
+      {trailingIcon && <Icon name={trailingIcon} color={highlightColor} />}
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADII } from '../../utils/theme';
+import { useIsCompact } from '../../utils/useIsCompact';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { PhoneIllustration } from './PhoneIllustration';
+
+export function HeroCard({ style, children }) {
+  const { colors } = useTheme();
+  return <View style={[styles.card, { backgroundColor: colors.hero }, style]}>{children}</View>;
+}
+
+/** A dark card with `children` beside the phone, which highlights `buttonIds`. */
+export function Hero({ buttonIds, phoneHeight = 164, children }) {
+  const isCompact = useIsCompact();
+  return (
+    <HeroCard style={styles.hero}>
+      <View style={styles.text}>{children}</View>
+      {!isCompact && <PhoneIllustration buttonIds={buttonIds} height={phoneHeight} />}
+    </HeroCard>
+  );
+}
+
+export function HeroMessage({ icon, title, message }) {
+  return (
+    <View aria-live="polite" style={styles.message}>
+      {icon && <Icon name={icon} size={32} color="highlight" />}
+      <Text variant="heading" color="onHero" numberOfLines={4} maxFontSizeMultiplier={1.5}>
+        {title}
+      </Text>
+      <Text variant="supporting" color="onHeroVariant">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.hero, padding: 20 },
+  hero: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 14, paddingRight: 12 },
+  text: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-end', paddingVertical: 6 },
+  message: { gap: 4 },
+});

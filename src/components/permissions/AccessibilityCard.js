@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isServiceRunning, PERMISSION_ICONS } from '../../utils/permissions';
+import { Button } from '../base/Button';
+import { Text } from '../base/Text';
+import { StackedRow } from '../rows/Row';
+import { RowIcon } from '../rows/RowIcon';
+import { PermissionBadge } from './PermissionBadge';
+
+/** The disclosure that Google Play requires: the user reads and accepts it before the system settings open. */
+export function AccessibilityCard({ status, onRequest }) {
+  const { t } = useTranslation();
+  const isStalled = status.accessibility === 'stalled';
+
+  return (
+    <StackedRow>
+      <View style={styles.header}>
+        <RowIcon icon={PERMISSION_ICONS.accessibility} tone="primary" />
+        <View style={styles.text}>
+          <View style={styles.title}>
+            <Text variant="rowTitle">{t('permissions.accessibility.name')}</Text>
+            <PermissionBadge permissionId="accessibility" status={status} />
+          </View>
+          <Text variant="supporting" color="onSurfaceVariant">
+            {t(isStalled ? 'permissions.accessibility.stalledHelp' : 'permissions.accessibility.disclosure')}
+          </Text>
+        </View>
+      </View>
+      {!isServiceRunning(status) && (
+        <Button
+          label={t(isStalled ? 'common.openSettings' : 'permissions.accessibility.agree')}
+          style={styles.button}
+          onPress={onRequest}
+        />
+      )}
+    </StackedRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: 14, paddingVertical: 4 },
+  text: { flex: 1, gap: 2 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  button: { marginVertical: 4 },
+});

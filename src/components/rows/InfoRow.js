@@ -1,0 +1,12 @@
+import { Row } from './Row';
+import { RowIcon } from './RowIcon';
+import { RowText } from './RowText';
+
+export function InfoRow({ icon, title, description, accessory }) {
+  return (
+    <Row>
+      {icon && <RowIcon icon={icon} />}
+      <RowText title={title} description={description} accessory={accessory} />
+    </Row>
+  );
+}

@@ -1,0 +1,19 @@
+import { Icon } from '../base/Icon';
+import { Row } from './Row';
+import { RowIcon } from './RowIcon';
+import { RowText } from './RowText';
+
+export function LinkRow({ icon, tone, title, description, accessory, isDisabled, onPress }) {
+  return (
+    <Row disabled={isDisabled} onPress={onPress}>
+      <RowIcon icon={icon} tone={tone} />
+      <RowText
+        title={title}
+        titleColor={isDisabled ? 'onSurfaceVariant' : 'onSurface'}
+        description={description}
+        accessory={accessory}
+      />
+      {!isDisabled && <Icon name="chevron-right" />}
+    </Row>
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../../utils/theme';
+import { Text } from '../base/Text';
+
+export function RowGroup({ title, role, children }) {
+  return (
+    <View>
+      {title && (
+        <Text variant="label" color="primary" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View role={role} style={styles.rows}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 },
+  rows: { gap: SPACING.row, borderRadius: RADII.group, overflow: 'hidden' },
+});

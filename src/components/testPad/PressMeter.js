@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { Text } from '../base/Text';
+import { HeroCard } from '../layout/Hero';
+
+// The threshold stands in the middle of the track.
+const THRESHOLD_PERCENT = 50;
+
+/** Shows the latest `press`, or a prompt before the first, against the threshold that classified it. */
+export function PressMeter({ press, longPressMs, doubleTapMs }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isDoubleTap = press?.gesture === 'double';
+  const thresholdMs = isDoubleTap ? doubleTapMs : longPressMs;
+  const fillPercent = Math.min(((press?.durationMs ?? 0) / thresholdMs) * THRESHOLD_PERCENT, 100);
+  const caption = press
+    ? t('testPad.caption', {
+        button: t(`buttons.${press.buttonId}.name`),
+        gesture: t(`gestures.${press.gesture}.lowerName`),
+      })
+    : t('testPad.waiting');
+
+  return (
+    <HeroCard>
+      <View style={styles.status}>
+        <View style={[styles.statusDot, { backgroundColor: colors.highlight }]} />
+        <Text variant="supporting" color="onHeroVariant" style={styles.statusText}>
+          {t('testPad.listening')}
+        </Text>
+      </View>
+      <View accessible aria-live="polite" style={styles.reading}>
+        <Text variant="heading" color="onHeroVariant" maxFontSizeMultiplier={1.2}>
+          <Text variant="display" color={press ? 'onHero' : 'heroOutline'} maxFontSizeMultiplier={1.2}>
+            {press?.durationMs ?? 0}
+          </Text>{' '}
+          {t('common.millisecondUnit')}
+        </Text>
+        <Text variant="rowTitle" color="onHero">
+          {caption}
+        </Text>
+      </View>
+      <View style={[styles.track, { backgroundColor: colors.heroInset }]}>
+        <View style={[styles.fill, { width: `${fillPercent}%`, backgroundColor: colors.highlight }]} />
+        <View style={[styles.threshold, { backgroundColor: colors.onHero }]} />
+      </View>
+      <Text variant="caption" color="onHeroVariant" style={styles.thresholdLabel}>
+        {t(isDoubleTap ? 'testPad.doubleThreshold' : 'testPad.longThreshold', { value: thresholdMs })}
+      </Text>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  statusDot: { width: 8, height: 8, borderRadius: 4 },
+  statusText: { flex: 1 },
+  reading: { marginTop: 16, marginBottom: 24 },
+  track: { height: 16, borderRadius: 8, justifyContent: 'center' },
+  fill: { height: 16, borderRadius: 8 },
+  threshold: {
+    position: 'absolute',
+    left: `${THRESHOLD_PERCENT}%`,
+    width: 3,
+    height: 28,
+    marginLeft: -1.5,
+    borderRadius: 2,
+  },
+  thresholdLabel: { marginTop: 12, textAlign: 'center' },
+});

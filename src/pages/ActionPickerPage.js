@@ -1,0 +1,115 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../components/base/IconButton';
+import { SearchField } from '../components/base/SearchField';
+import { Text } from '../components/base/Text';
+import { ActionList } from '../components/bindings/ActionList';
+import { VolumeDirectionList } from '../components/bindings/VolumeDirectionList';
+import { Sheet } from '../components/layout/Sheet';
+import { ChoiceRow } from '../components/rows/ChoiceRow';
+import { RowGroup } from '../components/rows/RowGroup';
+import { useCommands, useConfig, useStatus } from '../stores/storeHooks';
+import { createBinding, createVolumeBinding, getBindingLabel } from '../utils/bindings';
+import { getBinding } from '../utils/configUpdates';
+import { SPACING } from '../utils/theme';
+import { useBackHandler } from '../utils/useBackHandler';
+
+const CHOOSER_ROUTES = { launch_app: 'AppChooser', launch_shortcut: 'ShortcutChooser' };
+
+export function ActionPickerPage({ navigation, route }) {
+  const { t } = useTranslation();
+  const { target } = route.params;
+  const config = useConfig();
+  const status = useStatus();
+  const { saveBinding } = useCommands();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const sheetRef = useRef(null);
+  const [query, setQuery] = useState('');
+  const [isChoosingDirection, setIsChoosingDirection] = useState(false);
+  const currentBinding = getBinding(config, target);
+  const button = t(`buttons.${target.buttonId}.name`);
+
+  const closeSheet = () => sheetRef.current?.close();
+  const showActions = () => setIsChoosingDirection(false);
+  useBackHandler(isFocused, isChoosingDirection ? showActions : closeSheet);
+
+  async function saveAndClose(binding) {
+    if (await saveBinding(target, binding)) closeSheet();
+  }
+
+  function selectAction(actionType) {
+    Keyboard.dismiss();
+    if (actionType === 'volume') setIsChoosingDirection(true);
+    else if (actionType in CHOOSER_ROUTES) navigation.replace(CHOOSER_ROUTES[actionType], { target });
+    else saveAndClose(createBinding(actionType));
+  }
+
+  function renderActions() {
+    return (
+      <>
+        <SearchField label={t('actionPicker.search')} query={query} onChangeQuery={setQuery} />
+        {target.app && query === '' && (
+          <RowGroup role="radiogroup">
+            <ChoiceRow
+              icon="equal"
+              title={t('appBindings.inherited')}
+              description={getBindingLabel(t, config.buttons[target.buttonId][target.gesture])}
+              isSelected={!currentBinding}
+              onPress={() => saveAndClose(undefined)}
+            />
+          </RowGroup>
+        )}
+        <ActionList
+          query={query}
+          currentBinding={currentBinding}
+          status={status}
+          onSelect={selectAction}
+          onClearQuery={() => setQuery('')}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Sheet ref={sheetRef} onClose={navigation.goBack}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}>
+          <View style={styles.header}>
+            {isChoosingDirection && (
+              <IconButton icon="arrow-left" label={t('actionPicker.allActions')} onPress={showActions} />
+            )}
+            <View style={styles.titles}>
+              <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
+                {t(`gestures.${target.gesture}.name`)}
+              </Text>
+              <Text variant="supporting" color="onSurfaceVariant" numberOfLines={2}>
+                {target.app ? t('appBindings.buttonInApp', { button, app: target.app.label }) : button}
+              </Text>
+            </View>
+            <IconButton icon="close" label={t('actionPicker.close')} color="onSurfaceVariant" onPress={closeSheet} />
+          </View>
+          {isChoosingDirection ? (
+            <VolumeDirectionList
+              currentBinding={currentBinding}
+              onSelect={(direction) => saveAndClose(createVolumeBinding(direction))}
+            />
+          ) : (
+            renderActions()
+          )}
+        </View>
+      </BottomSheetScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.group, paddingHorizontal: SPACING.page },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, paddingHorizontal: 4 },
+});

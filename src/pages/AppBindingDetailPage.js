@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../components/base/Banner';
+import { Button } from '../components/base/Button';
+import { GestureRow } from '../components/bindings/GestureRow';
+import { Hero, HeroMessage } from '../components/layout/Hero';
+import { StackPage } from '../components/layout/StackPage';
+import { RowGroup } from '../components/rows/RowGroup';
+import { useCommands, useConfig, useMissingPackages, useStatus } from '../stores/storeHooks';
+import { findAppBinding, GESTURES } from '../utils/buttons';
+
+/** Edits the bindings of one button in one app. The app is stored once it has a binding of its own. */
+export function AppBindingDetailPage({ navigation, route }) {
+  const { t } = useTranslation();
+  const { buttonId, app } = route.params;
+  const config = useConfig();
+  const status = useStatus();
+  const missingPackages = useMissingPackages();
+  const { removeAppBinding } = useCommands();
+  const button = config.buttons[buttonId];
+  const appBinding = findAppBinding(button, app.packageName);
+  const buttonName = t(`buttons.${buttonId}.name`);
+
+  async function removeAndClose() {
+    if (await removeAppBinding(buttonId, app)) navigation.goBack();
+  }
+
+  return (
+    <StackPage title={buttonName} onBack={navigation.goBack}>
+      <Hero buttonIds={[buttonId]}>
+        <HeroMessage
+          icon="apps"
+          title={t('appBindings.inApp', { app: app.label })}
+          message={t('appBindings.detailMessage')}
+        />
+      </Hero>
+      {config.settings.excludedPackages.includes(app.packageName) && (
+        <Banner
+          tone="error"
+          icon="pause-circle"
+          title={t('appBindings.excludedTitle')}
+          message={t('appBindings.excludedMessage')}
+          onPress={() => navigation.navigate('ExcludedApps')}
+        />
+      )}
+      <RowGroup>
+        {GESTURES.map((gesture) => (
+          <GestureRow
+            key={gesture}
+            gesture={gesture}
+            binding={appBinding?.[gesture] ?? button[gesture]}
+            isInherited={!appBinding?.[gesture]}
+            isChanged={Boolean(appBinding?.[gesture])}
+            status={status}
+            missingPackages={missingPackages}
+            onPress={() => navigation.navigate('ActionPicker', { target: { buttonId, gesture, app } })}
+          />
+        ))}
+      </RowGroup>
+      {appBinding && (
+        <Button
+          tone="errorText"
+          icon="delete-outline"
+          label={t('appBindings.remove')}
+          style={styles.remove}
+          onPress={removeAndClose}
+        />
+      )}
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  remove: { alignSelf: 'center' },
+});

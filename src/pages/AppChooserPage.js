@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppRow } from '../components/choosers/AppRow';
+import { Chooser } from '../components/choosers/Chooser';
+import { Page } from '../components/layout/Page';
+import { TopBar } from '../components/layout/TopBar';
+import { useCommands, useConfig } from '../stores/storeHooks';
+import { useInstalledApps } from '../stores/usePackageLists';
+import { createAppLaunchBinding } from '../utils/bindings';
+import { getBinding } from '../utils/configUpdates';
+
+/** Chooses one app: the one that `target` launches or, given a `buttonId` instead, one to get per-app bindings. */
+export function AppChooserPage({ navigation, route }) {
+  const { t } = useTranslation();
+  const { target, buttonId } = route.params;
+  const config = useConfig();
+  const { saveBinding } = useCommands();
+  const { loadState, items, reloadList } = useInstalledApps();
+  const currentPackage = target && getBinding(config, target)?.param;
+
+  async function selectApp({ packageName, label }) {
+    const app = { packageName, label };
+    if (!target) navigation.replace('AppBindingDetail', { buttonId, app });
+    else if ((await saveBinding(target, createAppLaunchBinding(app))) && navigation.isFocused()) navigation.goBack();
+  }
+
+  function renderRow(app) {
+    const isCurrent = app.packageName === currentPackage;
+    return (
+      <AppRow
+        app={app}
+        role="radio"
+        aria-checked={isCurrent}
+        isHighlighted={isCurrent}
+        trailingIcon={isCurrent ? 'check-circle' : null}
+        onPress={() => selectApp(app)}
+      />
+    );
+  }
+
+  return (
+    <Page>
+      <TopBar title={t('chooser.apps.title')} onBack={navigation.goBack} />
+      <Chooser kind="apps" loadState={loadState} items={items} renderRow={renderRow} onRetry={reloadList} />
+    </Page>
+  );
+}

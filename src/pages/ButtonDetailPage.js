@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../components/base/Banner';
+import { Button } from '../components/base/Button';
+import { ButtonHero } from '../components/bindings/ButtonHero';
+import { ButtonNotes } from '../components/bindings/ButtonNotes';
+import { GestureRow } from '../components/bindings/GestureRow';
+import { StackPage } from '../components/layout/StackPage';
+import { LinkRow } from '../components/rows/LinkRow';
+import { RowGroup } from '../components/rows/RowGroup';
+import { SwitchRow } from '../components/rows/SwitchRow';
+import { useCommands, useConfig, useConfigStore, useMissingPackages } from '../stores/storeHooks';
+import { useFreshStatus } from '../stores/useFreshStatus';
+import { GESTURES, getKeyDetection } from '../utils/buttons';
+import { WORN_BUTTON_DEBOUNCE_MS } from '../utils/configSchema';
+import { setButtonFields } from '../utils/configUpdates';
+import { formatAppCount } from '../utils/formatAppCount';
+import { isServiceRunning } from '../utils/permissions';
+
+export function ButtonDetailPage({ navigation, route }) {
+  const { t } = useTranslation();
+  const { buttonId } = route.params;
+  const config = useConfig();
+  const status = useFreshStatus();
+  const missingPackages = useMissingPackages();
+  const updateConfig = useConfigStore((state) => state.updateConfig);
+  const { resetButton } = useCommands();
+  const button = config.buttons[buttonId];
+  const keyDetection = getKeyDetection(config, buttonId);
+  const isUndetectable = keyDetection === 'undetectable';
+
+  // Without the service no press can arrive, so the check would wrongly store "undetectable".
+  function openEditor(name, params) {
+    if (keyDetection === 'unknown' && isServiceRunning(status)) {
+      navigation.navigate('KeyDetection', { buttonId, nextRoute: { name, params } });
+    } else {
+      navigation.navigate(name, params);
+    }
+  }
+
+  function setDebounceEnabled(isEnabled) {
+    const debounceMs = isEnabled ? WORN_BUTTON_DEBOUNCE_MS : 0;
+    updateConfig((latestConfig) => setButtonFields(latestConfig, buttonId, { debounceMs }));
+  }
+
+  return (
+    <StackPage title={t(`buttons.${buttonId}.name`)} onBack={navigation.goBack}>
+      {isUndetectable ? (
+        <Banner
+          icon="eye-off-outline"
+          title={t('buttonCard.undetectable')}
+          message={t('buttonDetail.undetectableMessage')}
+          action={
+            <Button
+              isSmall
+              label={t('keyDetection.retry')}
+              onPress={() => navigation.navigate('KeyDetection', { buttonId })}
+            />
+          }
+        />
+      ) : (
+        <ButtonHero button={button} />
+      )}
+      <RowGroup>
+        {GESTURES.map((gesture) => (
+          <GestureRow
+            key={gesture}
+            gesture={gesture}
+            binding={button[gesture]}
+            isChanged={button[gesture].actionType !== 'default'}
+            isDisabled={isUndetectable}
+            status={status}
+            missingPackages={missingPackages}
+            onPress={() => openEditor('ActionPicker', { target: { buttonId, gesture } })}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        <SwitchRow
+          icon="waveform"
+          title={t('changes.fields.debounceMs')}
+          description={t('buttonDetail.debounceDescription')}
+          isOn={button.debounceMs > 0}
+          isDisabled={isUndetectable}
+          onChange={setDebounceEnabled}
+        />
+        <LinkRow
+          icon="apps"
+          title={t('changes.fields.appBindings')}
+          description={formatAppCount(t, button.appBindings.length)}
+          isDisabled={isUndetectable}
+          onPress={() => openEditor('AppBindings', { buttonId })}
+        />
+      </RowGroup>
+      <Button
+        tone="text"
+        icon="restore"
+        label={t('buttonDetail.reset')}
+        style={styles.reset}
+        onPress={() => resetButton(buttonId)}
+      />
+      {!isUndetectable && <ButtonNotes button={button} settings={config.settings} status={status} />}
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  reset: { alignSelf: 'center' },
+});

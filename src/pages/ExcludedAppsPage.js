@@ -1,0 +1,100 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Note } from '../components/base/Note';
+import { AppRow } from '../components/choosers/AppRow';
+import { Chooser } from '../components/choosers/Chooser';
+import { Page } from '../components/layout/Page';
+import { PageFooter } from '../components/layout/PageFooter';
+import { TopBar } from '../components/layout/TopBar';
+import { useConfigStore, useFeedbackStore } from '../stores/storeHooks';
+import { useInstalledApps } from '../stores/usePackageLists';
+
+/** Lists the excluded apps first, including those that are no longer installed. */
+function listExcludedFirst(apps, excludedPackages) {
+  const installedPackages = new Set(apps.map(({ packageName }) => packageName));
+  const missingApps = [...excludedPackages]
+    .filter((packageName) => !installedPackages.has(packageName))
+    .map((packageName) => ({ packageName, label: packageName, isMissing: true }));
+  return [
+    ...apps.filter(({ packageName }) => excludedPackages.has(packageName)),
+    ...missingApps,
+    ...apps.filter(({ packageName }) => !excludedPackages.has(packageName)),
+  ];
+}
+
+/** The App Chooser with multiple selection. */
+export function ExcludedAppsPage({ navigation }) {
+  const { t } = useTranslation();
+  const storedPackages = useConfigStore((state) => state.config.settings.excludedPackages);
+  const updateSettings = useConfigStore((state) => state.updateSettings);
+  const showDialog = useFeedbackStore((state) => state.showDialog);
+  const { loadState, items, reloadList } = useInstalledApps();
+  // The order follows the selection at opening, so that a row does not move when it is toggled.
+  const [initialPackages] = useState(() => new Set(storedPackages));
+  const [selectedPackages, setSelectedPackages] = useState(initialPackages);
+  const apps = useMemo(() => listExcludedFirst(items, initialPackages), [items, initialPackages]);
+  const hasUnsavedChanges =
+    selectedPackages.size !== storedPackages.length ||
+    storedPackages.some((packageName) => !selectedPackages.has(packageName));
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const isConfirmed = await showDialog({
+      icon: 'alert-outline',
+      title: t('excludedApps.discardTitle'),
+      message: t('excludedApps.discardMessage'),
+      confirmLabel: t('excludedApps.discard'),
+      cancelLabel: t('excludedApps.keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  function togglePackage(packageName) {
+    const nextPackages = new Set(selectedPackages);
+    if (!nextPackages.delete(packageName)) nextPackages.add(packageName);
+    setSelectedPackages(nextPackages);
+  }
+
+  async function saveAndClose() {
+    if (hasUnsavedChanges && !(await updateSettings({ excludedPackages: [...selectedPackages] }))) return;
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function renderRow(app) {
+    const isSelected = selectedPackages.has(app.packageName);
+    return (
+      <AppRow
+        app={app}
+        role="checkbox"
+        aria-checked={isSelected}
+        isHighlighted={isSelected}
+        description={app.isMissing ? t('excludedApps.missing') : null}
+        trailingIcon={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        onPress={() => togglePackage(app.packageName)}
+      />
+    );
+  }
+
+  const selectedCount = selectedPackages.size;
+  return (
+    <Page>
+      <TopBar title={t('changes.fields.excludedPackages')} onBack={navigation.goBack} />
+      <Chooser
+        kind="apps"
+        loadState={loadState}
+        items={apps}
+        header={<Note>{t('excludedApps.explanation')}</Note>}
+        renderRow={renderRow}
+        onRetry={reloadList}
+      />
+      <PageFooter
+        primary={{
+          label: selectedCount > 0 ? t('excludedApps.done', { count: selectedCount }) : t('common.done'),
+          onPress: saveAndClose,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '../components/base/Text';
+import { Hero } from '../components/layout/Hero';
+import { Page } from '../components/layout/Page';
+import { PageContent } from '../components/layout/PageContent';
+import { PageFooter } from '../components/layout/PageFooter';
+import { TopBar } from '../components/layout/TopBar';
+import { AccessibilityCard } from '../components/permissions/AccessibilityCard';
+import { HelpRow } from '../components/permissions/HelpRow';
+import { PermissionRow } from '../components/permissions/PermissionRow';
+import { ServiceBanner } from '../components/permissions/ServiceBanner';
+import { RowGroup } from '../components/rows/RowGroup';
+import { useConfigStore, useDeviceStore, useStatus } from '../stores/storeHooks';
+import { isServiceRunning, listAccessibilityHelpTopics, OPTIONAL_PERMISSION_IDS } from '../utils/permissions';
+
+const ILLUSTRATED_BUTTON_IDS = ['volume_up', 'volume_down', 'back'];
+
+/** Serves the first launch as route "Onboarding", and every return visit as route "Permissions". */
+export function OnboardingPage({ navigation, route }) {
+  const { t } = useTranslation();
+  const status = useStatus();
+  const requestPermission = useDeviceStore((state) => state.requestPermission);
+  const openSettings = useDeviceStore((state) => state.openSettings);
+  const updateSettings = useConfigStore((state) => state.updateSettings);
+  const isReturnVisit = route.name === 'Permissions';
+  const isRunning = isServiceRunning(status);
+
+  // On the first launch, the router replaces this page once onboardingDone is set.
+  function finishOnboarding() {
+    updateSettings({ onboardingDone: true, accessibilitySkipped: !isRunning });
+    if (isReturnVisit) navigation.goBack();
+  }
+
+  return (
+    <Page>
+      {isReturnVisit && <TopBar title={t('onboarding.returnTitle')} onBack={navigation.goBack} />}
+      <PageContent>
+        {isReturnVisit ? (
+          <ServiceBanner status={status} />
+        ) : (
+          <Hero buttonIds={ILLUSTRATED_BUTTON_IDS}>
+            <Text variant="heroTitle" color="onHero" role="heading" maxFontSizeMultiplier={1.5}>
+              {t('onboarding.headline')}{' '}
+              <Text variant="heroTitle" color="highlight" maxFontSizeMultiplier={1.5}>
+                {t('onboarding.headlineHighlight')}
+              </Text>
+            </Text>
+          </Hero>
+        )}
+        <RowGroup title={t('onboarding.required')}>
+          <AccessibilityCard status={status} onRequest={() => requestPermission('accessibility')} />
+          {listAccessibilityHelpTopics(status).map((topicId) => (
+            <HelpRow key={topicId} topicId={topicId} onOpenSettings={openSettings} />
+          ))}
+        </RowGroup>
+        <RowGroup title={t('onboarding.optional')}>
+          {OPTIONAL_PERMISSION_IDS.map((permissionId) => (
+            <PermissionRow
+              key={permissionId}
+              permissionId={permissionId}
+              status={status}
+              isRequested={permissionId === route.params?.permissionId}
+              onRequest={() => requestPermission(permissionId)}
+            />
+          ))}
+        </RowGroup>
+      </PageContent>
+      <PageFooter
+        primary={{ label: t('common.continue'), isDisabled: !isRunning, onPress: finishOnboarding }}
+        secondary={isRunning ? null : { label: t('onboarding.skip'), onPress: finishOnboarding }}
+      />
+    </Page>
+  );
+}

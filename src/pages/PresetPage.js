@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Note } from '../components/base/Note';
+import { ChangeList } from '../components/changes/ChangeList';
+import { ReviewFooter } from '../components/changes/ReviewFooter';
+import { Hero, HeroMessage } from '../components/layout/Hero';
+import { StackPage } from '../components/layout/StackPage';
+import { ServiceBanner } from '../components/permissions/ServiceBanner';
+import { RowGroup } from '../components/rows/RowGroup';
+import { SwitchRow } from '../components/rows/SwitchRow';
+import { useStatus } from '../stores/storeHooks';
+import { useChangeReview } from '../stores/useChangeReview';
+import { formatTarget } from '../utils/formatTarget';
+import { planPreset, PRESETS } from '../utils/presets';
+
+export function PresetPage({ navigation, route }) {
+  const { t } = useTranslation();
+  const { presetId } = route.params;
+  const status = useStatus();
+  const [shouldOverwrite, setShouldOverwrite] = useState(false);
+  const review = useChangeReview((config) => planPreset(config, presetId, shouldOverwrite));
+  const { changes, targets, conflicts } = review.plan;
+  const isActive = review.isApplied || (changes.length === 0 && conflicts.length === 0);
+
+  return (
+    <StackPage
+      title={t(`presets.${presetId}.name`)}
+      footer={<ReviewFooter review={review} onDone={navigation.goBack} />}
+      onBack={navigation.goBack}
+    >
+      <ServiceBanner status={status} onPress={() => navigation.navigate('Permissions')} />
+      <Hero buttonIds={targets.map(({ buttonId }) => buttonId)}>
+        <HeroMessage
+          icon={isActive ? 'check-circle' : PRESETS[presetId].icon}
+          title={t(`presets.${presetId}.headline`, { instruction: formatTarget(t, targets[0]) })}
+          message={t(isActive ? 'guide.activeMessage' : 'presets.proposalMessage')}
+        />
+      </Hero>
+      <ChangeList changes={changes} isApplied={review.isApplied} />
+      {!review.isApplied && conflicts.length > 0 && (
+        <RowGroup>
+          <SwitchRow
+            icon="swap-horizontal"
+            title={t('presets.overwriteTitle')}
+            description={t('presets.overwriteDescription', {
+              count: conflicts.length,
+              gestures: conflicts.map((target) => formatTarget(t, target)).join(', '),
+            })}
+            isOn={shouldOverwrite}
+            onChange={setShouldOverwrite}
+          />
+        </RowGroup>
+      )}
+      {changes.some(({ field }) => field === 'double') && <Note icon="timer-sand">{t('notes.doubleTapDelay')}</Note>}
+      <Note icon="cellphone">{t('notes.screenOn')}</Note>
+    </StackPage>
+  );
+}

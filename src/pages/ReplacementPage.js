@@ -1,0 +1,78 @@
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Note } from '../components/base/Note';
+import { ChangeList } from '../components/changes/ChangeList';
+import { ReplacementHero } from '../components/changes/ReplacementHero';
+import { ReviewFooter } from '../components/changes/ReviewFooter';
+import { StackPage } from '../components/layout/StackPage';
+import { ServiceBanner } from '../components/permissions/ServiceBanner';
+import { ChoiceRow } from '../components/rows/ChoiceRow';
+import { RowGroup } from '../components/rows/RowGroup';
+import { SwitchRow } from '../components/rows/SwitchRow';
+import { useConfig } from '../stores/storeHooks';
+import { useChangeReview } from '../stores/useChangeReview';
+import { useFreshStatus } from '../stores/useFreshStatus';
+import { BUTTON_ICONS, getKeyDetection } from '../utils/buttons';
+import { formatTarget } from '../utils/formatTarget';
+import { planReplacement } from '../utils/replacementPlan';
+
+/** Proposes a gesture to do the job of a broken button. */
+export function ReplacementPage({ navigation, route }) {
+  const { t } = useTranslation();
+  const { brokenButtonId } = route.params;
+  const status = useFreshStatus();
+  const isUndetectable = getKeyDetection(useConfig(), brokenButtonId) === 'undetectable';
+  const [preferredTarget, setPreferredTarget] = useState(null);
+  const [shouldDisable, setShouldDisable] = useState(false);
+  const review = useChangeReview((config) =>
+    planReplacement(config, { brokenButtonId, preferredTarget, shouldDisable }),
+  );
+  const { changes, target, freeTargets, isAlreadyReplaced } = review.plan;
+  const button = t(`buttons.${brokenButtonId}.name`);
+
+  return (
+    <StackPage
+      title={t('guide.replaceTitle', { button })}
+      footer={<ReviewFooter review={review} onDone={navigation.popToTop} />}
+      onBack={navigation.goBack}
+    >
+      <ServiceBanner status={status} onPress={() => navigation.navigate('Permissions')} />
+      <ReplacementHero
+        brokenButtonId={brokenButtonId}
+        target={target}
+        isActive={review.isApplied || isAlreadyReplaced}
+      />
+      <ChangeList changes={changes} isApplied={review.isApplied} />
+      {target?.gesture === 'double' && <Note icon="timer-sand">{t('notes.doubleTapDelay')}</Note>}
+      {review.isApplied ? (
+        <Note icon="cellphone">{t('notes.screenOn')}</Note>
+      ) : (
+        <RowGroup>
+          <SwitchRow
+            icon="cancel"
+            title={t('guide.disableTitle')}
+            description={t(isUndetectable ? 'guide.disableUnavailable' : 'guide.disableDescription', { button })}
+            isOn={shouldDisable}
+            isDisabled={isUndetectable}
+            onChange={setShouldDisable}
+          />
+        </RowGroup>
+      )}
+      {!review.isApplied && freeTargets.length > 1 && (
+        <RowGroup title={t('guide.alternatives')} role="radiogroup">
+          {freeTargets.map((freeTarget) => (
+            <ChoiceRow
+              key={`${freeTarget.buttonId}.${freeTarget.gesture}`}
+              icon={BUTTON_ICONS[freeTarget.buttonId]}
+              title={formatTarget(t, freeTarget)}
+              isSelected={isEqual(freeTarget, target)}
+              onPress={() => setPreferredTarget(freeTarget)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </StackPage>
+  );
+}

@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../components/base/EmptyState';
+import { Note } from '../components/base/Note';
+import { PageFooter } from '../components/layout/PageFooter';
+import { StackPage } from '../components/layout/StackPage';
+import { RowGroup } from '../components/rows/RowGroup';
+import { PressMeter } from '../components/testPad/PressMeter';
+import { PressRow } from '../components/testPad/PressRow';
+import { TimingSuggestion } from '../components/testPad/TimingSuggestion';
+import { useConfigStore, useDeviceStore, useStatus, useTestPadStore } from '../stores/storeHooks';
+import { isServiceRunning } from '../utils/permissions';
+import { suggestDoubleTapWindow } from '../utils/timingSuggestion';
+
+const VISIBLE_PRESS_COUNT = 10;
+
+export function TestPadPage({ navigation }) {
+  const { t } = useTranslation();
+  const isRunning = isServiceRunning(useStatus());
+  const isFocused = useIsFocused();
+  const isAppActive = useDeviceStore((state) => state.isAppActive);
+  const { longPressMs, doubleTapMs } = useConfigStore((state) => state.config.settings);
+  const updateSettings = useConfigStore((state) => state.updateSettings);
+  const { presses, startListening, clearPresses } = useTestPadStore((state) => state);
+
+  // Native code closes the Test Pad when the activity pauses, so it is opened again on resume.
+  const isListening = isRunning && isFocused && isAppActive;
+  useEffect(() => (isListening ? startListening() : undefined), [isListening, startListening]);
+  useEffect(() => clearPresses, [clearPresses]);
+
+  if (!isRunning) {
+    return (
+      <StackPage title={t('testPad.title')} onBack={navigation.goBack}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="error"
+          title={t('serviceBanner.title')}
+          message={t('testPad.notRunning')}
+          actionLabel={t('testPad.openPermissions')}
+          onAction={() => navigation.navigate('Permissions')}
+        />
+      </StackPage>
+    );
+  }
+
+  const footer = <PageFooter primary={{ label: t('testPad.exit'), tone: 'tonal', onPress: navigation.goBack }} />;
+  return (
+    <StackPage title={t('testPad.title')} footer={footer} onBack={navigation.goBack}>
+      <PressMeter press={presses.at(-1)} longPressMs={longPressMs} doubleTapMs={doubleTapMs} />
+      <TimingSuggestion
+        suggestion={suggestDoubleTapWindow(presses)}
+        doubleTapMs={doubleTapMs}
+        onApply={(suggestedMs) => updateSettings({ doubleTapMs: suggestedMs })}
+      />
+      {presses.length > 0 ? (
+        <RowGroup title={t('testPad.recentPresses')}>
+          {presses
+            .slice(-VISIBLE_PRESS_COUNT)
+            .reverse()
+            .map((press) => (
+              <PressRow key={press.id} press={press} />
+            ))}
+        </RowGroup>
+      ) : (
+        <Note>{t('testPad.explanation')}</Note>
+      )}
+    </StackPage>
+  );
+}
