@@ -4,6 +4,8 @@ import { createButtonHelpers } from './buttonHelpers.mjs';
 // The first load waits for Maven and for Vite's dependency bundling.
 const LOAD_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 15_000;
+// Status 504 is not a failure: Vite sends it when it has bundled the dependencies again, then reloads the page.
+const FAILURE_STATUSES = [403, 404, 500];
 const PANEL_WIDTH = 780;
 const MIN_PAGE_HEIGHT = 900;
 const PAGE_PADDING = 48;
@@ -21,11 +23,22 @@ function createContext(browser, url, options) {
   });
 }
 
+function collectPageErrors(page) {
+  const pageErrors = [];
+  const firstError = new Promise((resolve) => {
+    const addError = (message) => resolve(pageErrors.push(message));
+    page.on('pageerror', (error) => addError(error.stack || error.message));
+    page.on('response', (response) => {
+      if (FAILURE_STATUSES.includes(response.status())) addError(`Status ${response.status()} for ${response.url()}`);
+    });
+  });
+  return { pageErrors, firstError };
+}
+
 async function waitUntilLoaded(page) {
   await page.waitForFunction(
     () => {
-      const phoneDocument = document.querySelector('iframe')?.contentDocument;
-      const isPhoneLoaded = phoneDocument?.getElementById('root') && phoneDocument.readyState === 'complete';
+      const isPhoneLoaded = document.querySelector('iframe')?.contentDocument?.querySelector('#root > *');
       return isPhoneLoaded && window.device.store.getState().engineStatus !== 'starting';
     },
     null,
@@ -43,11 +56,7 @@ export async function openSession(browser, url, { shouldRequireEngine = true, ..
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
   const page = await context.newPage();
-  const pageErrors = [];
-  page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
-  page.on('response', (response) => {
-    if (response.status() >= 400) pageErrors.push(`Status ${response.status()} for ${response.url()}`);
-  });
+  const { pageErrors, firstError } = collectPageErrors(page);
 
   const panel = page.getByRole('complementary', { name: 'Preview panel' });
   const phone = page.getByTestId('phone');
@@ -60,7 +69,7 @@ export async function openSession(browser, url, { shouldRequireEngine = true, ..
 
   async function loadPage() {
     await page.goto(url);
-    if (pageErrors.length === 0) await waitUntilLoaded(page);
+    await Promise.race([waitUntilLoaded(page), firstError]);
     if (pageErrors.length > 0) await close();
     const { engineFailure } = await getDeviceState();
     if (engineFailure && shouldRequireEngine) throw new Error(`The engine did not start: ${engineFailure}`);

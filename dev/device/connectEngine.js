@@ -23,7 +23,9 @@ export function connectEngine({ store, events }) {
   channel.send('simulator:start');
 
   /** Resolves once the engine has processed all earlier input and has no pending deadline. */
-  function waitUntilIdle() {
+  async function waitUntilIdle() {
+    const { engineStatus } = store.getState();
+    if (engineStatus !== 'ready') throw new Error(`Expected engineStatus "ready", but it is "${engineStatus}"`);
     const token = crypto.randomUUID();
     return new Promise((resolve) => {
       const unsubscribe = events.subscribe(`idle ${token}`, () => {
