@@ -1,0 +1,23 @@
+import { getVersion } from 'react-native-device-info';
+import { createBackupService } from './backupService';
+import { createConfigStore } from './configStore';
+import { createNotificationService } from './notificationService';
+import { createPackageService } from './packageService';
+import { createPermissionService } from './permissionService';
+import { createRemapService } from './remapService';
+import { createTelemetry } from './telemetry';
+
+/** Builds the `services` prop of `<App>` from the phone's native modules. */
+export function createServices() {
+  const permissionService = createPermissionService();
+  return {
+    appInfo: { version: getVersion() },
+    backupService: createBackupService(),
+    configStore: createConfigStore(),
+    notificationService: createNotificationService(permissionService),
+    packageService: createPackageService(),
+    permissionService,
+    remapService: createRemapService(),
+    telemetry: createTelemetry(),
+  };
+}

@@ -1,0 +1,87 @@
+import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
+import { i18n } from '../utils/i18n';
+import { toResult } from './toResult';
+
+/** The key of the Headless JS task that PermissionNotificationService.kt starts. */
+export const PERMISSION_NOTIFICATION_TASK = 'RebuttonPermissionNotification';
+
+// Each permission has at most one notification, whose ID is the permission ID.
+const PERMISSION_IDS = ['accessibility', 'deviceAdmin', 'notificationPolicy', 'writeSettings'];
+
+function isGranted(status, permissionId) {
+  return permissionId === 'accessibility' ? status.accessibility !== 'off' : status[permissionId];
+}
+
+async function displayNotification(permissionId) {
+  const channelId = await notifee.createChannel({
+    id: 'permissions',
+    name: i18n.t('notifications.channelName'),
+    // A heads-up notification is the only response that the user gets to the failed button press.
+    importance: AndroidImportance.HIGH,
+    vibration: false,
+  });
+  const isPersistent = permissionId === 'accessibility';
+  await notifee.displayNotification({
+    id: permissionId,
+    title: i18n.t(`notifications.${permissionId}.title`),
+    body: i18n.t(`notifications.${permissionId}.body`),
+    android: {
+      channelId,
+      smallIcon: 'ic_mark',
+      importance: AndroidImportance.HIGH,
+      ongoing: isPersistent,
+      autoCancel: !isPersistent,
+      pressAction: { id: 'default', launchActivity: 'default' },
+    },
+  });
+}
+
+/** Posts and cancels the notifications about missing permissions, and reports taps on them. */
+export function createNotificationService(permissionService) {
+  const openListeners = new Set();
+  // A tap can start JavaScript before the app has subscribed.
+  let pendingPermissionId = null;
+  let hasReadInitialNotification = false;
+
+  function reportOpen(notification) {
+    if (!PERMISSION_IDS.includes(notification?.id)) return;
+    pendingPermissionId = openListeners.size === 0 ? notification.id : null;
+    openListeners.forEach((listener) => listener(notification.id));
+  }
+
+  async function receiveEvent({ type, detail }) {
+    if (type === EventType.PRESS) reportOpen(detail.notification);
+  }
+
+  // The activity keeps its launch intent, so a second read would report the same tap again.
+  async function readInitialNotificationOnce() {
+    if (hasReadInitialNotification) return;
+    hasReadInitialNotification = true;
+    const { initial } = await toResult(notifee.getInitialNotification(), { valueKey: 'initial' });
+    reportOpen(initial?.notification);
+  }
+
+  function subscribeToOpen(listener) {
+    openListeners.add(listener);
+    reportOpen({ id: pendingPermissionId });
+    readInitialNotificationOnce();
+    return () => {
+      openListeners.delete(listener);
+    };
+  }
+
+  async function syncWithStatus(status) {
+    const grantedIds = PERMISSION_IDS.filter((permissionId) => isGranted(status, permissionId));
+    await Promise.all(grantedIds.map((permissionId) => toResult(notifee.cancelDisplayedNotification(permissionId))));
+  }
+
+  /** The Headless JS task. It reads the status again, because the permission can change while JavaScript starts. */
+  async function updateNotification({ permissionId }) {
+    const status = await permissionService.getStatus();
+    if (isGranted(status, permissionId)) await notifee.cancelDisplayedNotification(permissionId);
+    else await displayNotification(permissionId);
+  }
+
+  notifee.onForegroundEvent(receiveEvent);
+  return { subscribeToOpen, syncWithStatus, receiveEvent, updateNotification };
+}

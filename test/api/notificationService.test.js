@@ -1,0 +1,105 @@
+import notifee, { EventType } from '@notifee/react-native';
+import { createNotificationService } from '../../src/api/notificationService';
+import en from '../../src/utils/locales/en.json';
+import { waitForPendingPromises } from './nativeFakes';
+
+// notifee's own mock has the library's constants and spies in place of its methods.
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+
+const NOTHING_GRANTED = { accessibility: 'off', deviceAdmin: false, notificationPolicy: false, writeSettings: false };
+
+function createService(status = NOTHING_GRANTED) {
+  return createNotificationService({ getStatus: async () => status });
+}
+
+function createEvent(type, notificationId) {
+  return { type, detail: { notification: { id: notificationId } } };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  notifee.getInitialNotification.mockResolvedValue(null);
+});
+
+describe('the Headless JS task', () => {
+  test.each(Object.keys(NOTHING_GRANTED))('posts the translated notification for missing %s', async (permissionId) => {
+    await createService().updateNotification({ permissionId });
+
+    const { title, body } = en.notifications[permissionId];
+    expect(notifee.displayNotification).toHaveBeenCalledWith(
+      expect.objectContaining({ id: permissionId, title, body }),
+    );
+  });
+
+  test.each([
+    ['accessibility', { ongoing: true, autoCancel: false }],
+    ['deviceAdmin', { ongoing: false, autoCancel: true }],
+  ])('posts the %s notification with %j', async (permissionId, expectedOptions) => {
+    await createService().updateNotification({ permissionId });
+
+    expect(notifee.displayNotification.mock.calls[0][0].android).toMatchObject(expectedOptions);
+  });
+
+  test('cancels the notification when the permission has returned', async () => {
+    const service = createService({ ...NOTHING_GRANTED, accessibility: 'running' });
+
+    await service.updateNotification({ permissionId: 'accessibility' });
+
+    expect(notifee.cancelDisplayedNotification).toHaveBeenCalledWith('accessibility');
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+});
+
+test('a status read cancels only the notifications of granted permissions', async () => {
+  await createService().syncWithStatus({ ...NOTHING_GRANTED, deviceAdmin: true });
+
+  expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([['deviceAdmin']]);
+});
+
+describe('a tap', () => {
+  test('is reported while the app is in the foreground', () => {
+    const listener = jest.fn();
+    createService().subscribeToOpen(listener);
+
+    const [receiveForegroundEvent] = notifee.onForegroundEvent.mock.calls[0];
+    receiveForegroundEvent(createEvent(EventType.PRESS, 'deviceAdmin'));
+
+    expect(listener.mock.calls).toEqual([['deviceAdmin']]);
+  });
+
+  test('is kept for the first subscriber only', async () => {
+    const service = createService();
+    const listener = jest.fn();
+    await service.receiveEvent(createEvent(EventType.PRESS, 'writeSettings'));
+
+    const unsubscribe = service.subscribeToOpen(listener);
+    unsubscribe();
+    service.subscribeToOpen(listener);
+
+    expect(listener.mock.calls).toEqual([['writeSettings']]);
+  });
+
+  test('that launched the app is reported once', async () => {
+    notifee.getInitialNotification.mockResolvedValue({ notification: { id: 'accessibility' } });
+    const service = createService();
+    const listener = jest.fn();
+
+    const unsubscribe = service.subscribeToOpen(listener);
+    await waitForPendingPromises();
+    unsubscribe();
+    service.subscribeToOpen(listener);
+    await waitForPendingPromises();
+
+    expect(listener.mock.calls).toEqual([['accessibility']]);
+  });
+});
+
+test('a dismissed notification opens nothing', async () => {
+  const service = createService();
+  const listener = jest.fn();
+  service.subscribeToOpen(listener);
+
+  await service.receiveEvent(createEvent(EventType.DISMISSED, 'deviceAdmin'));
+
+  expect(listener).not.toHaveBeenCalled();
+});
