@@ -22,7 +22,7 @@ fun main() {
             Timeline.parse(file.text)
         } catch (error: MalformedTimelineException) {
             output.flush()
-            System.err.writer().use { it.write("${file.name}:${error.lineNumber}: ${error.message}\n") }
+            System.err.writer().use { it.write("${file.name}: ${error.message}\n") }
             exitProcess(MALFORMED_INPUT_EXIT_STATUS)
         }
         output.print("== ${file.name}\n")
