@@ -30,7 +30,9 @@ export default [
   { files: ['index.js', 'src/**', 'dev/**/*.js'], ...reactHooks.configs.flat.recommended },
   {
     files: ['index.js', 'src/**'],
-    languageOptions: { globals: { setTimeout: 'readonly', clearTimeout: 'readonly', ErrorUtils: 'readonly' } },
+    languageOptions: {
+      globals: { setTimeout: 'readonly', clearTimeout: 'readonly', ErrorUtils: 'readonly', TextEncoder: 'readonly' },
+    },
     rules: { 'no-restricted-syntax': ['error', REQUIRE_ACCESSIBILITY_ROLE] },
   },
   { files: ['dev/**/*.js'], languageOptions: { globals: globals.browser } },

@@ -16,8 +16,11 @@ import { StoresContext } from './stores/storeHooks';
 import { i18n } from './utils/i18n';
 import { DARK_THEME, LIGHT_THEME } from './utils/theme';
 
-/** Everything platform-bound arrives as props. docs/architecture.md lists the services. */
-export default function App({ services, DialogContainer }) {
+/**
+ * Everything platform-bound arrives as props; docs/architecture.md lists the services.
+ * `navigationRef` is optional, for a host that drives navigation itself.
+ */
+export default function App({ services, DialogContainer, navigationRef }) {
   const [stores] = useState(() => createStores(services));
   const isDark = useColorScheme() === 'dark';
 
@@ -32,7 +35,7 @@ export default function App({ services, DialogContainer }) {
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
               <ErrorBoundary Fallback={RecoveryPage} onError={(error) => services.telemetry.recordCrash(error)}>
                 <StartupGate>
-                  <Router />
+                  <Router externalRef={navigationRef} />
                 </StartupGate>
                 <FeedbackLayer DialogContainer={DialogContainer} />
               </ErrorBoundary>

@@ -34,6 +34,10 @@ export function ActionPickerPage({ navigation, route }) {
   const [isChoosingDirection, setIsChoosingDirection] = useState(false);
   const currentBinding = getBinding(config, target);
   const button = t(`buttons.${target.buttonId}.name`);
+  const subtitle = t('actionPicker.subtitle', {
+    button: target.app ? t('appBindings.buttonInApp', { button, app: target.app.label }) : button,
+    action: currentBinding ? getBindingLabel(t, currentBinding) : t('appBindings.inherited'),
+  });
 
   const closeSheet = () => sheetRef.current?.close();
   const showActions = () => setIsChoosingDirection(false);
@@ -89,7 +93,7 @@ export function ActionPickerPage({ navigation, route }) {
                 {t(`gestures.${target.gesture}.name`)}
               </Text>
               <Text variant="supporting" color="onSurfaceVariant" numberOfLines={2}>
-                {target.app ? t('appBindings.buttonInApp', { button, app: target.app.label }) : button}
+                {subtitle}
               </Text>
             </View>
             <IconButton icon="close" label={t('actionPicker.close')} color="onSurfaceVariant" onPress={closeSheet} />

@@ -14,8 +14,9 @@ function useNavigationTheme() {
 }
 
 /** Also opens the permissions page when accessibility is lost or a notification is tapped. */
-export function Router() {
-  const navigationRef = useNavigationContainerRef();
+export function Router({ externalRef }) {
+  const ownRef = useNavigationContainerRef();
+  const navigationRef = externalRef ?? ownRef;
   const theme = useNavigationTheme();
   const { notificationService } = useServices();
   const isOnboardingDone = useConfigStore((state) => state.config.settings.onboardingDone);

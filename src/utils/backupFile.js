@@ -42,8 +42,9 @@ export function parseBackup(fileText) {
   const value = parseJson(text);
   if (value === undefined) return { ok: false, reason: getMalformedReason(text) };
   if (value?.format !== FORMAT) return { ok: false, reason: 'foreign' };
-  if (Number.isInteger(value.schemaVersion) && value.schemaVersion > SCHEMA_VERSION)
+  if (Number.isInteger(value.schemaVersion) && value.schemaVersion > SCHEMA_VERSION) {
     return { ok: false, reason: 'newer' };
+  }
 
   const result = backupSchema.safeParse(value);
   if (!result.success) return { ok: false, reason: 'invalid', path: result.error.issues[0].path.join('.') };

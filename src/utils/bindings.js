@@ -40,7 +40,8 @@ export function getBindingLabel(t, binding) {
 
 export function getProblemMessage(t, binding, problem, status) {
   if (problem === 'unsupported') return t(`actions.${binding.actionType}.unsupported`);
-  if (problem === 'permissionMissing')
+  if (problem === 'permissionMissing') {
     return t(`permissions.${getMissingPermission(binding.actionType, status)}.needed`);
+  }
   return t('problems.notInstalled');
 }

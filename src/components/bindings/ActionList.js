@@ -16,8 +16,9 @@ import { RowGroup } from '../rows/RowGroup';
 const PARAMETERIZED_ACTION_TYPES = ['volume', 'launch_app', 'launch_shortcut'];
 
 function describeAction(t, actionType, status, currentBinding) {
-  if (!isActionSupported(actionType, status))
+  if (!isActionSupported(actionType, status)) {
     return { description: t(`actions.${actionType}.unsupported`), isDisabled: true };
+  }
   const permissionId = getMissingPermission(actionType, status);
   if (permissionId) return { description: t(`permissions.${permissionId}.needed`), trailingIcon: 'lock-outline' };
 

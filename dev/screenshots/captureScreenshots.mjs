@@ -1,0 +1,57 @@
+// Usage: npm run capture-screenshots [-- NAME_PATTERN]
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+
+import { startHarness } from '../browser/startHarness.mjs';
+import { BINDING_SCENES } from './scenes/bindingScenes.mjs';
+import { CHOOSER_SCENES } from './scenes/chooserScenes.mjs';
+import { GUIDE_SCENES } from './scenes/guideScenes.mjs';
+import { listLayoutScenes } from './scenes/layoutScenes.mjs';
+import { SETTINGS_SCENES } from './scenes/settingsScenes.mjs';
+import { STARTUP_SCENES } from './scenes/startupScenes.mjs';
+
+const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../build/screenshots');
+const ANIMATION_TIMEOUT_MS = 700;
+const STATE_SCENES = { ...STARTUP_SCENES, ...BINDING_SCENES, ...CHOOSER_SCENES, ...SETTINGS_SCENES, ...GUIDE_SCENES };
+
+/** A scene holds the options of a session, and `prepare(session)`, which drives the app to the state. */
+async function captureScene(harness, name, { prepare, ...options }) {
+  const session = await harness.openSession({ deviceScaleFactor: 2, ...options });
+  try {
+    await prepare?.(session);
+    await session.page.mouse.move(0, 0);
+    for (const colorScheme of ['light', 'dark']) {
+      await session.page.emulateMedia({ colorScheme });
+      await setTimeout(ANIMATION_TIMEOUT_MS);
+      await session.capturePhone(path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`));
+    }
+  } finally {
+    await session.close();
+  }
+}
+
+const namePattern = process.argv[2];
+if (!namePattern) await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+
+const scenes = Object.entries({ ...STATE_SCENES, ...listLayoutScenes(STATE_SCENES) });
+const remainingScenes = scenes.filter(([name]) => new RegExp(namePattern ?? '').test(name));
+const harness = await startHarness();
+
+async function captureRemainingScenes() {
+  while (remainingScenes.length > 0) {
+    const [name, scene] = remainingScenes.shift();
+    try {
+      await captureScene(harness, name, scene);
+      console.log(`Captured ${name}`);
+    } catch (error) {
+      console.error(`Scene "${name}" failed: ${error.message}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+// A scene mostly waits for animations, so two run at a time.
+await Promise.all([captureRemainingScenes(), captureRemainingScenes()]);
+await harness.close();

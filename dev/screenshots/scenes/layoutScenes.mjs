@@ -1,0 +1,35 @@
+const LAYOUTS = {
+  narrow: { width: 320, height: 640 },
+  'large-font': { width: 360, height: 1100, fontScale: 2 },
+  landscape: { width: 844, height: 390 },
+};
+
+const SCENE_NAMES = [
+  'onboarding-off',
+  'buttons-problems',
+  'detail-invalid',
+  'detail-reset-confirmation',
+  'picker-groups',
+  'apps-multiple-selection',
+  'advanced-default',
+  'test-pad-shorter-window',
+  'guide-question',
+  'guide-proposal',
+  'restore-preview',
+  'about-admin-inactive',
+];
+
+/** Returns the main scenes of `stateScenes` again, in each of the demanding layouts. */
+export function listLayoutScenes(stateScenes) {
+  return Object.fromEntries(
+    Object.entries(LAYOUTS).flatMap(([layoutName, { width, height, fontScale = 1 }]) =>
+      SCENE_NAMES.map((sceneName) => {
+        const scene = stateScenes[sceneName];
+        return [
+          `${layoutName}-${sceneName}`,
+          { ...scene, width, height, deviceState: { ...scene.deviceState, fontScale } },
+        ];
+      }),
+    ),
+  );
+}
