@@ -4,6 +4,7 @@ import App from '../src/App';
 import { DialogContainer } from './phone/DialogContainer';
 import { installAppState } from './phone/installAppState';
 import { installBackHandler } from './phone/installBackHandler';
+import { installFontScale } from './phone/installFontScale';
 import { installTextInputState } from './phone/installTextInputState';
 import { createServices } from './services/createServices';
 
@@ -13,6 +14,7 @@ const navigationRef = createNavigationContainerRef();
 
 installAppState(device);
 installBackHandler(device, navigationRef);
+installFontScale(device);
 installTextInputState();
 
 AppRegistry.registerComponent('Rebutton', () => App);

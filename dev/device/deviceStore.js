@@ -33,6 +33,7 @@ const PERSISTENT_STATE = {
   pendingCalls: [],
   phoneWidth: 390,
   phoneHeight: 844,
+  fontScale: 1,
 };
 
 /** These fields start again with each page, as its engine does. */

@@ -23,3 +23,12 @@ input {
 body > [style*='safe-area-inset'] {
   padding: 40px 0 20px !important;
 }
+
+/* Approximates Android's nonlinear font scaling. Icons keep their size, and headings and tab labels stop at 150%. */
+div[dir='auto']:not([aria-hidden]) {
+  zoom: var(--font-scale);
+}
+
+div[dir='auto']:is([style*='ExtraBold'], [role='tab'] *):not([aria-hidden]) {
+  zoom: min(var(--font-scale), 1.5);
+}

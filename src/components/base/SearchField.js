@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
     paddingRight: 4,
   },
-  input: { flex: 1, minWidth: 0, minHeight: 52, padding: 0, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { flex: 1, minWidth: 0, minHeight: 52, padding: 0, fontSize: 16 },
 });
