@@ -1,4 +1,5 @@
 // Steps through the app's UI that the end-to-end tests and the screenshots share.
+import { readFile } from 'node:fs/promises';
 
 /** Finds a control whose accessible name starts with the words of `label`. Rows append their description to it. */
 export function findControl({ app }, role, label) {
@@ -35,4 +36,63 @@ export async function pickBackupFile(session, content) {
     clickButtons(session, 'Restore a backup'),
   ]);
   await fileChooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+}
+
+/** Saves a backup from the Advanced tab, and resolves to the downloaded file. */
+export async function downloadBackupFile(session) {
+  const [download] = await Promise.all([session.page.waitForEvent('download'), clickButtons(session, 'Save a backup')]);
+  return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+}
+
+export const waitForButton = (session, label) => findControl(session, 'button', label).waitFor();
+export const waitForHeading = ({ app }, name) => app.getByRole('heading', { name, exact: true }).waitFor();
+export const findDialog = ({ app }) => app.getByRole('dialog');
+
+export async function answerDialog(session, label) {
+  await findDialog(session).getByRole('button', { name: label, exact: true }).click();
+}
+
+export const findPickerCloseButton = (session) => findControl(session, 'button', 'Close actions');
+export const waitUntilPickerClosed = (session) => findPickerCloseButton(session).waitFor({ state: 'detached' });
+
+/** Searches the App Chooser, whose list is virtualized, and clicks the row with `role` for `appLabel`. */
+export async function chooseApp(session, appLabel, role = 'radio') {
+  await findControl(session, 'searchbox', 'Search apps').fill(appLabel);
+  await findControl(session, role, appLabel).click();
+}
+
+/** Binds an action that has no parameter and no prompt, from a page that lists the three gestures. */
+export async function bindGesture(session, gestureLabel, actionLabel) {
+  await clickButtons(session, gestureLabel);
+  await clickChoice(session, actionLabel);
+  await waitUntilPickerClosed(session);
+}
+
+/** Like bindGesture, but starts and ends on the Buttons tab. */
+export async function bindButton(session, buttonLabel, gestureLabel, actionLabel) {
+  await clickButtons(session, buttonLabel);
+  await bindGesture(session, gestureLabel, actionLabel);
+  await clickButtons(session, 'Navigate up');
+}
+
+/** Holds a button until the engine has no pending deadline, so the press is long whatever the machine's load. */
+export async function longPressButton(session, buttonId) {
+  await session.sendKeySequence([{ keyEvent: 'key_down', buttonId }]);
+  await session.waitUntilIdle();
+  await session.sendKeySequence([{ keyEvent: 'key_up', buttonId }]);
+  await session.waitUntilIdle();
+}
+
+export const switchToApp = (session, foregroundPackage) => session.setDeviceState({ foregroundPackage });
+
+/** Waits for the app or system surface, such as "Maps" or "Quick Settings", that hides Rebutton. */
+export const waitForCover = ({ phone }, name) => phone.getByRole('heading', { name, exact: true }).waitFor();
+
+/** Resolves to the texts of the panel's results, keyed by label. */
+export async function getResults(session, ...labels) {
+  return Object.fromEntries(await Promise.all(labels.map(async (label) => [label, await session.getResult(label)])));
+}
+
+export async function getStoredConfig(session) {
+  return JSON.parse((await session.getDeviceState()).configText);
 }
