@@ -1,5 +1,6 @@
 <?xml version="1.0" encoding="UTF-8"?>
 <!-- Builds the engine with the simulator, for tests and the preview. The phone build uses build.gradle instead. -->
+<!-- .mvn/jvm.config turns off the optimizing JIT in Maven itself, which a short Kotlin compilation does not repay. -->
 <project xmlns="http://maven.apache.org/POM/4.0.0" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"
   xsi:schemaLocation="http://maven.apache.org/POM/4.0.0 https://maven.apache.org/xsd/maven-4.0.0.xsd">
   <modelVersion>4.0.0</modelVersion>
