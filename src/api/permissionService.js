@@ -5,7 +5,10 @@ import { toResult } from './toResult';
 
 const NOTIFICATION_PROMPT_API_LEVEL = 33;
 
-/** Resolves to false if Android did not ask the user, so that only the settings screen can grant notifications. */
+/**
+ * Resolves to false if Android has no prompt or reports a final denial, so that only the settings screen can grant
+ * notifications. Android reports a dismissed first prompt as a final denial too.
+ */
 async function showNotificationPrompt() {
   if (Platform.Version < NOTIFICATION_PROMPT_API_LEVEL) return false;
   const { ok, value } = await toResult(PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS), {
