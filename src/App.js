@@ -7,7 +7,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/base/ErrorBoundary';
 import { RecoveryPage } from './pages/RecoveryPage';
-import { FeedbackLayer } from './router/FeedbackLayer';
 import { Router } from './router/Router';
 import { StartupGate } from './router/StartupGate';
 import { createStores } from './stores/createStores';
@@ -35,9 +34,8 @@ export default function App({ services, DialogContainer, navigationRef }) {
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
               <ErrorBoundary Fallback={RecoveryPage} onError={(error) => services.telemetry.recordCrash(error)}>
                 <StartupGate>
-                  <Router externalRef={navigationRef} />
+                  <Router externalRef={navigationRef} DialogContainer={DialogContainer} />
                 </StartupGate>
-                <FeedbackLayer DialogContainer={DialogContainer} />
               </ErrorBoundary>
             </StoresContext>
           </I18nextProvider>

@@ -15,6 +15,12 @@ const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../build/screensh
 const ANIMATION_TIMEOUT_MS = 700;
 const STATE_SCENES = { ...STARTUP_SCENES, ...BINDING_SCENES, ...CHOOSER_SCENES, ...SETTINGS_SCENES, ...GUIDE_SCENES };
 
+/** Runs in the app's frame, so that a toast or a key detection check lasts through both captures. */
+function cancelTimeouts() {
+  const lastTimeoutId = globalThis.setTimeout(() => {});
+  for (let timeoutId = 1; timeoutId <= lastTimeoutId; timeoutId++) clearTimeout(timeoutId);
+}
+
 /** A scene holds the options of a session, and `prepare(session)`, which drives the app to the state. */
 async function captureScene(harness, name, { prepare, ...options }) {
   const session = await harness.openSession({ deviceScaleFactor: 2, ...options });
@@ -24,6 +30,7 @@ async function captureScene(harness, name, { prepare, ...options }) {
     for (const colorScheme of ['light', 'dark']) {
       await session.page.emulateMedia({ colorScheme });
       await setTimeout(ANIMATION_TIMEOUT_MS);
+      await session.app.locator('body').evaluate(cancelTimeouts);
       await session.capturePhone(path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`));
     }
   } finally {

@@ -81,7 +81,7 @@ export function ActionPickerPage({ navigation, route }) {
   }
 
   return (
-    <Sheet ref={sheetRef} onClose={navigation.goBack}>
+    <Sheet ref={sheetRef} size={isChoosingDirection ? 'short' : 'tall'} onClose={navigation.goBack}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}>
           <View style={styles.header}>

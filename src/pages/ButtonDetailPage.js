@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../components/base/Banner';
 import { Button } from '../components/base/Button';
 import { ButtonHero } from '../components/bindings/ButtonHero';
 import { ButtonNotes } from '../components/bindings/ButtonNotes';
 import { GestureRow } from '../components/bindings/GestureRow';
+import { UndetectableHero } from '../components/bindings/UndetectableHero';
 import { StackPage } from '../components/layout/StackPage';
 import { LinkRow } from '../components/rows/LinkRow';
 import { RowGroup } from '../components/rows/RowGroup';
@@ -47,18 +47,7 @@ export function ButtonDetailPage({ navigation, route }) {
   return (
     <StackPage title={t(`buttons.${buttonId}.name`)} onBack={navigation.goBack}>
       {isUndetectable ? (
-        <Banner
-          icon="eye-off-outline"
-          title={t('buttonCard.undetectable')}
-          message={t('buttonDetail.undetectableMessage')}
-          action={
-            <Button
-              isSmall
-              label={t('keyDetection.retry')}
-              onPress={() => navigation.navigate('KeyDetection', { buttonId })}
-            />
-          }
-        />
+        <UndetectableHero onCheckAgain={() => navigation.navigate('KeyDetection', { buttonId })} />
       ) : (
         <ButtonHero button={button} />
       )}

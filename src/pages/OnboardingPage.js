@@ -25,11 +25,26 @@ export function OnboardingPage({ navigation, route }) {
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const isReturnVisit = route.name === 'Permissions';
   const isRunning = isServiceRunning(status);
+  // The permission that a notification or a link asked for comes first, so that it is visible on any screen.
+  const isRequested = (permissionId) => permissionId === route.params?.permissionId;
+  const requestedIds = OPTIONAL_PERMISSION_IDS.filter(isRequested);
 
   // On the first launch, the router replaces this page once onboardingDone is set.
   function finishOnboarding() {
     updateSettings({ onboardingDone: true, accessibilitySkipped: !isRunning });
     if (isReturnVisit) navigation.goBack();
+  }
+
+  function renderPermission(permissionId) {
+    return (
+      <PermissionRow
+        key={permissionId}
+        permissionId={permissionId}
+        status={status}
+        isRequested={isRequested(permissionId)}
+        onRequest={() => requestPermission(permissionId)}
+      />
+    );
   }
 
   return (
@@ -48,6 +63,7 @@ export function OnboardingPage({ navigation, route }) {
             </Text>
           </Hero>
         )}
+        {requestedIds.length > 0 && <RowGroup>{requestedIds.map(renderPermission)}</RowGroup>}
         <RowGroup title={t('onboarding.required')}>
           <AccessibilityCard status={status} onRequest={() => requestPermission('accessibility')} />
           {listAccessibilityHelpTopics(status).map((topicId) => (
@@ -55,15 +71,7 @@ export function OnboardingPage({ navigation, route }) {
           ))}
         </RowGroup>
         <RowGroup title={t('onboarding.optional')}>
-          {OPTIONAL_PERMISSION_IDS.map((permissionId) => (
-            <PermissionRow
-              key={permissionId}
-              permissionId={permissionId}
-              status={status}
-              isRequested={permissionId === route.params?.permissionId}
-              onRequest={() => requestPermission(permissionId)}
-            />
-          ))}
+          {OPTIONAL_PERMISSION_IDS.filter((permissionId) => !isRequested(permissionId)).map(renderPermission)}
         </RowGroup>
       </PageContent>
       <PageFooter

@@ -12,6 +12,7 @@ import { SwitchRow } from '../components/rows/SwitchRow';
 import { useStatus } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
 import { formatTarget } from '../utils/formatTarget';
+import { isServiceRunning } from '../utils/permissions';
 import { planPreset, PRESETS } from '../utils/presets';
 
 export function PresetPage({ navigation, route }) {
@@ -22,6 +23,7 @@ export function PresetPage({ navigation, route }) {
   const review = useChangeReview((config) => planPreset(config, presetId, shouldOverwrite));
   const { changes, targets, conflicts } = review.plan;
   const isActive = review.isApplied || (changes.length === 0 && conflicts.length === 0);
+  const activeMessageKey = isServiceRunning(status) ? 'guide.activeMessage' : 'guide.waitingMessage';
 
   return (
     <StackPage
@@ -34,7 +36,7 @@ export function PresetPage({ navigation, route }) {
         <HeroMessage
           icon={isActive ? 'check-circle' : PRESETS[presetId].icon}
           title={t(`presets.${presetId}.headline`, { instruction: formatTarget(t, targets[0]) })}
-          message={t(isActive ? 'guide.activeMessage' : 'presets.proposalMessage')}
+          message={t(isActive ? activeMessageKey : 'presets.proposalMessage')}
         />
       </Hero>
       <ChangeList changes={changes} isApplied={review.isApplied} />

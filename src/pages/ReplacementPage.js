@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,14 +10,16 @@ import { ReviewFooter } from '../components/changes/ReviewFooter';
 import { StackPage } from '../components/layout/StackPage';
 import { ServiceBanner } from '../components/permissions/ServiceBanner';
 import { ChoiceRow } from '../components/rows/ChoiceRow';
+import { LinkRow } from '../components/rows/LinkRow';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useConfig } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
 import { useFreshStatus } from '../stores/useFreshStatus';
-import { BUTTON_ICONS, getKeyDetection } from '../utils/buttons';
+import { BUTTON_ICONS, getKeyDetection, VOLUME_BUTTON_IDS } from '../utils/buttons';
 import { formatTarget } from '../utils/formatTarget';
 import { planReplacement } from '../utils/replacementPlan';
+import { useBackHandler } from '../utils/useBackHandler';
 
 /** Proposes a gesture to do the job of a broken button. */
 export function ReplacementPage({ navigation, route }) {
@@ -31,6 +34,10 @@ export function ReplacementPage({ navigation, route }) {
   );
   const { changes, target, freeTargets, isAlreadyReplaced } = review.plan;
   const button = t(`buttons.${brokenButtonId}.name`);
+  const isFocused = useIsFocused();
+
+  // Trying out a new Back gesture finishes the guide, instead of returning to its question.
+  useBackHandler(isFocused && review.isApplied, () => navigation.popToTop());
 
   return (
     <StackPage
@@ -42,14 +49,20 @@ export function ReplacementPage({ navigation, route }) {
       <ReplacementHero
         brokenButtonId={brokenButtonId}
         target={target}
+        status={status}
         isActive={review.isApplied || isAlreadyReplaced}
       />
-      <ChangeList changes={changes} isApplied={review.isApplied} />
-      {target?.gesture === 'double' && <Note icon="timer-sand">{t('notes.doubleTapDelay')}</Note>}
-      {review.isApplied ? (
-        <Note icon="cellphone">{t('notes.screenOn')}</Note>
-      ) : (
+      {!review.isApplied && (
         <RowGroup>
+          {!target &&
+            VOLUME_BUTTON_IDS.filter((buttonId) => buttonId !== brokenButtonId).map((buttonId) => (
+              <LinkRow
+                key={buttonId}
+                icon={BUTTON_ICONS[buttonId]}
+                title={t('guide.editButton', { button: t(`buttons.${buttonId}.name`) })}
+                onPress={() => navigation.navigate('ButtonDetail', { buttonId })}
+              />
+            ))}
           <SwitchRow
             icon="cancel"
             title={t('guide.disableTitle')}
@@ -60,6 +73,9 @@ export function ReplacementPage({ navigation, route }) {
           />
         </RowGroup>
       )}
+      <ChangeList changes={changes} isApplied={review.isApplied} />
+      {target?.gesture === 'double' && <Note icon="timer-sand">{t('notes.doubleTapDelay')}</Note>}
+      {review.isApplied && <Note icon="cellphone">{t('notes.screenOn')}</Note>}
       {!review.isApplied && freeTargets.length > 1 && (
         <RowGroup title={t('guide.alternatives')} role="radiogroup">
           {freeTargets.map((freeTarget) => (

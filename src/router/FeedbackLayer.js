@@ -2,12 +2,22 @@ import { Dialog } from '../components/base/Dialog';
 import { Toast } from '../components/base/Toast';
 import { useFeedbackStore } from '../stores/storeHooks';
 
+const ROUTES_WITHOUT_BOTTOM_BAR = ['ButtonDetail', 'ActionPicker', 'AppChooser', 'ShortcutChooser', 'AppBindingDetail'];
+
 /** Shows the current toast and dialog above every route. */
-export function FeedbackLayer({ DialogContainer }) {
+export function FeedbackLayer({ routeName, DialogContainer }) {
   const { toast, hideToast, dialog, isDialogVisible, closeDialog } = useFeedbackStore((state) => state);
   return (
     <>
-      {toast && <Toast key={toast.id} message={toast.message} isError={toast.isError} onDismiss={hideToast} />}
+      {toast && (
+        <Toast
+          key={toast.id}
+          message={toast.message}
+          isError={toast.isError}
+          isAboveBottomBar={!ROUTES_WITHOUT_BOTTOM_BAR.includes(routeName)}
+          onDismiss={hideToast}
+        />
+      )}
       {dialog && (
         <Dialog Container={DialogContainer} isVisible={isDialogVisible} content={dialog} onClose={closeDialog} />
       )}

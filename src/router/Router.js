@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { useConfigStore, useDeviceStore, useServices } from '../stores/storeHooks';
+import { FeedbackLayer } from './FeedbackLayer';
 import { StackNavigator } from './StackNavigator';
 
 const PERMISSIONS_OVER_TABS = { routes: [{ name: 'Tabs' }, { name: 'Permissions' }] };
@@ -14,7 +15,7 @@ function useNavigationTheme() {
 }
 
 /** Also opens the permissions page when accessibility is lost or a notification is tapped. */
-export function Router({ externalRef }) {
+export function Router({ externalRef, DialogContainer }) {
   const ownRef = useNavigationContainerRef();
   const navigationRef = externalRef ?? ownRef;
   const theme = useNavigationTheme();
@@ -23,6 +24,7 @@ export function Router({ externalRef }) {
   const isAccessibilitySkipped = useConfigStore((state) => state.config.settings.accessibilitySkipped);
   const isAccessibilityOff = useDeviceStore((state) => state.status.accessibility === 'off');
   const [isReady, setIsReady] = useState(false);
+  const [routeName, setRouteName] = useState(null);
   const canNavigate = isReady && isOnboardingDone;
   const isAccessibilityLost = isOnboardingDone && isAccessibilityOff && !isAccessibilitySkipped;
 
@@ -38,13 +40,17 @@ export function Router({ externalRef }) {
   }, [canNavigate, navigationRef, notificationService]);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      initialState={isAccessibilityLost ? PERMISSIONS_OVER_TABS : undefined}
-      onReady={() => setIsReady(true)}
-    >
-      <StackNavigator />
-    </NavigationContainer>
+    <>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        initialState={isAccessibilityLost ? PERMISSIONS_OVER_TABS : undefined}
+        onReady={() => setIsReady(true)}
+        onStateChange={({ routes, index }) => setRouteName(routes[index].name)}
+      >
+        <StackNavigator />
+      </NavigationContainer>
+      <FeedbackLayer routeName={routeName} DialogContainer={DialogContainer} />
+    </>
   );
 }

@@ -80,7 +80,10 @@ export const BINDING_SCENES = {
   'picker-search': createPickerScene({}, searchActions('screen')),
   'picker-no-match': createPickerScene({}, searchActions('teleport')),
   'picker-permission-prompt': createPickerScene({}, (session) => clickChoice(session, 'Turn screen off')),
-  'picker-volume-direction': createPickerScene({}, (session) => clickChoice(session, 'Change volume')),
+  'picker-volume-direction': createPickerScene({}, async (session) => {
+    await searchActions('volume')(session);
+    await clickChoice(session, 'Change volume');
+  }),
   'picker-saved-toast': createPickerScene({}, (session) => clickChoice(session, 'Screenshot')),
 
   'per-app-empty': createScene({}, clickThrough('Volume Up', 'Different in some apps')),

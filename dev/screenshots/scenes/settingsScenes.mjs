@@ -36,7 +36,7 @@ function createTestPadScene(prepare) {
 async function doubleTapRepeatedly(session, intervalMs) {
   for (let index = 0; index < 5; index++) {
     await session.doubleTapButton('volume_up', intervalMs);
-    await session.page.waitForTimeout(intervalMs);
+    await session.page.waitForTimeout(2 * intervalMs);
   }
 }
 

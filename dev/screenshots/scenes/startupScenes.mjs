@@ -1,4 +1,4 @@
-import { clickButtons, clickSwitch, openTab } from '../../browser/appSteps.mjs';
+import { clickButtons, clickChoice, clickSwitch, openTab } from '../../browser/appSteps.mjs';
 import { createScene } from './createScene.mjs';
 
 const ALL_PERMISSIONS = { notifications: true, deviceAdmin: true, notificationPolicy: true, writeSettings: true };
@@ -12,10 +12,10 @@ export const STARTUP_SCENES = {
   ),
   // An object is not a valid React child, so this label makes the list throw while it renders.
   'startup-unexpected-error': createScene(
-    { device: { apps: [{ packageName: 'com.example.broken', label: { text: 'Broken' }, iconUri: null }] } },
+    { device: { shortcutProviders: [{ providerId: 'invalid', label: { text: 'Invalid' } }] } },
     async (session) => {
-      await openTab(session, 'Advanced');
-      await clickButtons(session, 'Excluded apps');
+      await clickButtons(session, 'Volume Up', 'Long press');
+      await clickChoice(session, 'Launch shortcut');
     },
   ),
 

@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 22,
     paddingVertical: 8,
   },
-  smallContent: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 18 },
+  smallContent: { minHeight: MIN_TOUCH_SIZE, minWidth: 76, paddingHorizontal: 18 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -19,7 +19,7 @@ export function Dialog({ Container, isVisible, content, onClose }) {
     ...styles.content,
     width: Math.min(window.width - 3 * SPACING.page, MAX_WIDTH),
     maxHeight: window.height * MAX_HEIGHT_RATIO,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.dialog,
   };
 
   return (
@@ -38,7 +38,12 @@ export function Dialog({ Container, isVisible, content, onClose }) {
         <Text color="onSurfaceVariant">{message}</Text>
         <View style={styles.actions}>
           {cancelLabel && <Button isSmall tone="text" label={cancelLabel} onPress={cancelDialog} />}
-          <Button isSmall label={confirmLabel} onPress={() => onClose(true)} />
+          <Button
+            isSmall
+            tone={isDestructive && cancelLabel ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onClose(true)}
+          />
         </View>
       </ScrollView>
     </Container>

@@ -5,17 +5,17 @@ import { MAX_CONTENT_WIDTH } from '../../utils/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-// Clears the tab bar and page footers, which are about equally high.
-const BOTTOM_OFFSET = 76;
+// The tab bar and page footers are about equally high.
+const BOTTOM_BAR_HEIGHT = 76;
 
-export function Toast({ message, isError, onDismiss }) {
+export function Toast({ message, isError, isAboveBottomBar, onDismiss }) {
   return (
     <Snackbar
       visible
       role="alert"
       elevation={0}
       duration={isError ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, isAboveBottomBar && styles.raisedWrapper]}
       style={styles.toast}
       onDismiss={onDismiss}
     >
@@ -30,7 +30,8 @@ export function Toast({ message, isError, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', pointerEvents: 'none' },
+  wrapper: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', pointerEvents: 'none' },
+  raisedWrapper: { bottom: BOTTOM_BAR_HEIGHT },
   toast: { borderRadius: 16, marginHorizontal: 16, pointerEvents: 'none' },
   content: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   message: { flex: 1 },

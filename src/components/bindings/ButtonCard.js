@@ -24,7 +24,7 @@ function listStatusLines(t, button, status, isUndetectable) {
   return [
     isUndetectable && { icon: 'eye-off-outline', text: t('buttonCard.undetectable') },
     button.buttonId === 'headset' &&
-      !status.isHeadsetConnected && { icon: 'audio-input-stereo-minijack', text: t('buttonCard.noHeadset') },
+      !status.isHeadsetConnected && { icon: 'power-plug-outline', text: t('buttonCard.noHeadset') },
     appCount > 0 && { icon: 'apps', text: t('buttonCard.appCount', { count: appCount }) },
     button.debounceMs > 0 && { icon: 'waveform', text: t('buttonCard.debounce') },
   ].filter(Boolean);
@@ -34,6 +34,7 @@ export const ButtonCard = memo(function ButtonCard({ button, isUndetectable, sta
   const { t } = useTranslation();
   const { buttonId } = button;
   const isRemapped = isButtonRemapped(button);
+  const problemMessages = listProblemMessages(t, button, status, missingPackages);
 
   return (
     <StackedRow onPress={() => onOpen(buttonId)}>
@@ -44,13 +45,17 @@ export const ButtonCard = memo(function ButtonCard({ button, isUndetectable, sta
             {t(`buttons.${buttonId}.name`)}
           </Text>
           {!isRemapped && <Badge label={t('buttonCard.notRemapped')} />}
-          {listProblemMessages(t, button, status, missingPackages).map((message) => (
-            <Badge key={message} tone="error" icon="alert-circle" label={message} />
-          ))}
         </View>
         <Icon name="chevron-right" />
       </View>
       <BindingSummary bindings={button} status={status} missingPackages={missingPackages} />
+      {problemMessages.length > 0 && (
+        <View style={styles.problems}>
+          {problemMessages.map((message) => (
+            <Badge key={message} tone="error" icon="alert-circle" label={message} />
+          ))}
+        </View>
+      )}
       {listStatusLines(t, button, status, isUndetectable).map(({ icon, text }) => (
         <View key={icon} style={styles.statusLine}>
           <Icon name={icon} size={16} />
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
   name: { flexGrow: 1, flexShrink: 1 },
+  problems: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   statusText: { flex: 1 },
 });

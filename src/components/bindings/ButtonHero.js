@@ -29,7 +29,10 @@ function describeButton(t, button) {
   const gesture = GESTURES.find((name) => !['default', 'none'].includes(button[name].actionType));
   if (!gesture) return { icon: 'cancel', title: t('buttonDetail.hero.partlyDisabledTitle'), message };
   const binding = button[gesture];
-  const title = t(`gestures.${gesture}.headline`, { action: getBindingLabel(t, binding) });
+  const purpose = t([`actions.${binding.actionType}.purpose`, 'buttonDetail.hero.purpose'], {
+    action: getBindingLabel(t, binding),
+  });
+  const title = t(`gestures.${gesture}.headline`, { purpose });
   return { icon: ACTIONS[binding.actionType].icon, title, message };
 }
 

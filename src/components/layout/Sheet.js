@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII } from '../../utils/theme';
 
-const SNAP_POINTS = ['92%'];
+const SNAP_POINTS = { tall: ['92%'], short: [320] };
 const SPRING = { damping: 32, stiffness: 340, mass: 1, overshootClamping: true };
 
 function SheetBackdrop(props) {
@@ -34,7 +34,7 @@ function SheetHandle() {
 }
 
 /** A modal bottom sheet that opens on mount. `ref.current.close()` animates it out and then calls `onClose`. */
-export function Sheet({ ref, onClose, children }) {
+export function Sheet({ ref, size, onClose, children }) {
   const { top, left, right } = useSafeAreaInsets();
 
   return (
@@ -45,7 +45,7 @@ export function Sheet({ ref, onClose, children }) {
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel=""
-          snapPoints={SNAP_POINTS}
+          snapPoints={SNAP_POINTS[size]}
           topInset={top}
           enableDynamicSizing={false}
           enablePanDownToClose

@@ -6,6 +6,7 @@ import { useTheme } from 'react-native-paper';
 
 import { TIMING_STEP_MS } from '../../utils/configSchema';
 import { MIN_TOUCH_SIZE } from '../../utils/theme';
+import { Duration } from '../base/Duration';
 import { Text } from '../base/Text';
 import { GestureTile } from '../bindings/GestureTile';
 import { StackedRow } from './Row';
@@ -31,9 +32,7 @@ export function TimingRow({ gesture, description, valueMs, limits, onChange, onC
   }
 
   const value = (
-    <Text variant="supporting" color="onSurfaceVariant">
-      <Text variant="heroTitle">{valueMs}</Text> {t('common.millisecondUnit')}
-    </Text>
+    <Duration valueMs={valueMs} valueVariant="heroTitle" unitVariant="supporting" unitColor="onSurfaceVariant" />
   );
 
   return (
@@ -44,11 +43,9 @@ export function TimingRow({ gesture, description, valueMs, limits, onChange, onC
       </View>
       <View>
         <Slider
-          aria-label={title}
-          aria-valuemin={limits.minMs}
-          aria-valuemax={limits.maxMs}
-          aria-valuenow={valueMs}
-          aria-valuetext={t('common.milliseconds', { value: valueMs })}
+          // The native slider ignores the aria-* aliases.
+          accessibilityLabel={title}
+          accessibilityValue={{ text: t('common.milliseconds', { value: valueMs }) }}
           value={valueMs}
           minimumValue={limits.minMs}
           maximumValue={limits.maxMs}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { Duration } from '../base/Duration';
 import { Text } from '../base/Text';
 import { HeroCard } from '../layout/Hero';
 
@@ -31,12 +32,13 @@ export function PressMeter({ press, longPressMs, doubleTapMs }) {
         </Text>
       </View>
       <View accessible aria-live="polite" style={styles.reading}>
-        <Text variant="heading" color="onHeroVariant" maxFontSizeMultiplier={1.2}>
-          <Text variant="display" color={press ? 'onHero' : 'heroOutline'} maxFontSizeMultiplier={1.2}>
-            {press?.durationMs ?? 0}
-          </Text>{' '}
-          {t('common.millisecondUnit')}
-        </Text>
+        <Duration
+          valueMs={press?.durationMs ?? 0}
+          valueVariant="display"
+          valueColor={press ? 'onHero' : 'onHeroVariant'}
+          unitVariant="heading"
+          unitColor="onHeroVariant"
+        />
         <Text variant="rowTitle" color="onHero">
           {caption}
         </Text>

@@ -9,7 +9,9 @@ export function TimingSuggestion({ suggestion, doubleTapMs, onApply }) {
   const { sampleCount, suggestedMs } = suggestion;
 
   if (suggestedMs === null) {
-    const message = t('testPad.suggestion.collectingMessage', { count: MIN_SAMPLE_COUNT - sampleCount });
+    const message = t(sampleCount === 0 ? 'testPad.suggestion.startMessage' : 'testPad.suggestion.collectingMessage', {
+      count: MIN_SAMPLE_COUNT - sampleCount,
+    });
     return (
       <Banner
         tone="neutral"
