@@ -3,6 +3,7 @@ import { getBindingLabel, getLaunchedPackage } from '../utils/bindings';
 import { applyChanges } from '../utils/configChanges';
 import { removeAppBinding, resetButton, setBinding } from '../utils/configUpdates';
 import { i18n } from '../utils/i18n';
+import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
 import { listLostNavigation } from '../utils/navigationSafety';
 import { PERMISSION_ICONS } from '../utils/permissions';
 
@@ -51,24 +52,30 @@ export function createBindingCommands(stores, telemetry) {
         confirmLabel: t('common.openSettings'),
         cancelLabel: t('common.notNow'),
       });
-      if (isConfirmed) await Promise.all([waitForResume(), requestPermission(permissionId)]);
+      if (isConfirmed) {
+        // Subscribed first, because the app can pause and resume before the request resolves.
+        const resume = waitForResume();
+        if (await requestPermission(permissionId)) await resume;
+      }
     }
     if (permissionId || getLaunchedPackage(binding)) await promptForNotifications();
   }
 
+  async function saveBinding(target, binding) {
+    if (!(await saveUpdate((config) => setBinding(config, target, binding)))) return false;
+    const action = binding ? getBindingLabel(t, binding) : t('appBindings.inherited');
+    showToast(t('actionPicker.saved', { gesture: t(`gestures.${target.gesture}.name`), action }));
+    if (binding) {
+      const { buttonId, gesture } = target;
+      telemetry.record('binding_saved', { buttonId, gesture, actionType: binding.actionType });
+      // Not awaited: the picker closes while the prompt is open.
+      promptForPermissions(binding);
+    }
+    return true;
+  }
+
   return {
-    async saveBinding(target, binding) {
-      if (!(await saveUpdate((config) => setBinding(config, target, binding)))) return false;
-      const action = binding ? getBindingLabel(t, binding) : t('appBindings.inherited');
-      showToast(t('actionPicker.saved', { gesture: t(`gestures.${target.gesture}.name`), action }));
-      if (binding) {
-        const { buttonId, gesture } = target;
-        telemetry.record('binding_saved', { buttonId, gesture, actionType: binding.actionType });
-        // Not awaited: the picker closes while the prompt is open.
-        promptForPermissions(binding);
-      }
-      return true;
-    },
+    saveBinding: ignoreConcurrentCalls(saveBinding),
 
     async resetButton(buttonId) {
       const button = t(`buttons.${buttonId}.name`);

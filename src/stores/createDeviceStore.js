@@ -8,6 +8,7 @@ export function createDeviceStore(permissionService, { onSettingsUnavailable, on
   async function checkOpened(request) {
     const { ok } = await request;
     if (!ok) onSettingsUnavailable();
+    return ok;
   }
 
   return createStore((set, get) => ({
@@ -20,9 +21,11 @@ export function createDeviceStore(permissionService, { onSettingsUnavailable, on
       if (requestId === latestRequestId && !isEqual(status, get().status)) set({ status });
     },
 
+    /** Resolves to whether the system screen opened. */
     async requestPermission(permissionId) {
-      await checkOpened(permissionService.request(permissionId));
+      const isOpened = await checkOpened(permissionService.request(permissionId));
       await get().refreshStatus();
+      return isOpened;
     },
 
     async promptForNotifications() {

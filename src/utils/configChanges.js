@@ -9,10 +9,17 @@ import { setButtonFields, setSettings } from './configUpdates';
 const BUTTON_FIELDS = [...GESTURES, 'debounceMs', 'appBindings'];
 const SETTING_FIELDS = Object.keys(portableSettingsSchema.shape);
 
+// The order of a list of apps has no meaning, so lists are compared by package name.
+// The prefix keeps a package named "constructor" or "valueOf" from shadowing the property that isEqual reads.
+function toComparable(value) {
+  if (!Array.isArray(value)) return value;
+  return Object.fromEntries(value.map((entry) => [`package:${entry.packageName ?? entry}`, entry]));
+}
+
 function compareFields(fields, beforeValues, afterValues) {
   return fields
     .map((field) => ({ field, before: beforeValues[field], after: afterValues[field] }))
-    .filter(({ before, after }) => !isEqual(before, after));
+    .filter(({ before, after }) => !isEqual(toComparable(before), toComparable(after)));
 }
 
 export function listChanges(config, targetConfig) {

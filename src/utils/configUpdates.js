@@ -38,6 +38,8 @@ export function setBinding(config, { buttonId, gesture, app }, binding) {
     label,
     [gesture]: binding,
   };
+  // An undefined property would make the entry differ from its stored copy.
+  if (!binding) delete appBinding[gesture];
   const configWithoutApp = removeAppBinding(config, buttonId, packageName);
   if (GESTURES.every((name) => !appBinding[name])) return configWithoutApp;
   const appBindings = [...configWithoutApp.buttons[buttonId].appBindings, appBinding];

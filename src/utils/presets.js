@@ -40,6 +40,7 @@ export function planPreset(config, presetId, shouldOverwrite) {
   const appliedEntries = entries.filter(({ isConflict }) => shouldOverwrite || !isConflict);
   let nextConfig = appliedEntries.length > 0 ? setSettings(config, { mappingEnabled: true }) : config;
   for (const { actionType, target } of appliedEntries) {
+    if (getBinding(config, target).actionType === actionType) continue;
     nextConfig = setBinding(nextConfig, target, createBinding(actionType));
   }
   return {

@@ -34,9 +34,11 @@ function listTargets(buttonIds, gestures) {
 
 /** Returns the gesture on a working button that already does the job of `brokenButtonId`, or undefined. */
 function findExistingReplacement(config, brokenButtonId) {
-  return listTargets(listWorkingButtons(config, brokenButtonId), GESTURES).find((target) =>
-    isEqual(getBinding(config, target), REPLACEMENT_BINDINGS[brokenButtonId]),
-  );
+  const { actionType, param } = REPLACEMENT_BINDINGS[brokenButtonId];
+  return listTargets(listWorkingButtons(config, brokenButtonId), GESTURES).find((target) => {
+    const binding = getBinding(config, target);
+    return binding.actionType === actionType && binding.param === param;
+  });
 }
 
 /** Returns the free gestures that can replace `brokenButtonId`, best first. */
@@ -65,7 +67,7 @@ export function planReplacement(config, { brokenButtonId, preferredTarget, shoul
     existingTarget ?? freeTargets.find((freeTarget) => isEqual(freeTarget, preferredTarget)) ?? freeTargets[0];
 
   let nextConfig = config;
-  if (target) nextConfig = setBinding(nextConfig, target, REPLACEMENT_BINDINGS[brokenButtonId]);
+  if (target && !existingTarget) nextConfig = setBinding(nextConfig, target, REPLACEMENT_BINDINGS[brokenButtonId]);
   if (shouldDisable) nextConfig = disableButton(nextConfig, brokenButtonId);
   if (target || shouldDisable) nextConfig = setSettings(nextConfig, { mappingEnabled: true });
 
