@@ -1,1 +1,16 @@
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// These warnings have no cause in the app. Every other warning is printed.
+const LIBRARY_WARNINGS = [
+  // @react-navigation/stack reads the deprecated export.
+  'InteractionManager has been deprecated',
+  // @gorhom/bottom-sheet passes dependency arrays, which its web build needs.
+  '[Reanimated] Dependencies should only be used on the web',
+  // The test renderer has no native views for @gorhom/bottom-sheet to look up.
+  "Couldn't find the scrollable node handle id!",
+];
+
+const printWarning = console.warn;
+console.warn = (message, ...args) => {
+  if (!LIBRARY_WARNINGS.some((prefix) => String(message).startsWith(prefix))) printWarning(message, ...args);
+};

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../support/renderApp';
+import { getButton, openTab, pressButtons, queryButton } from '../support/userActions';
+
+async function openAbout(options) {
+  const services = await renderApp(options);
+  await openTab('About');
+  return services;
+}
+
+test('the page states the privacy promise and the version', async () => {
+  await openAbout();
+
+  expect(screen.getByText(/never reads the text you type/)).toBeOnTheScreen();
+  expect(screen.getByText('1.2.3')).toBeOnTheScreen();
+});
+
+test('a permission shows its state, and links to the permissions page', async () => {
+  await openAbout({ status: { writeSettings: false } });
+  expect(getButton('System settings')).toHaveTextContent(/Not allowed/);
+
+  await pressButtons('System settings');
+
+  expect(getButton('Allow System settings')).toBeOnTheScreen();
+});
+
+describe('deactivating device admin', () => {
+  test('takes effect after the confirmation', async () => {
+    await openAbout();
+
+    await pressButtons('Deactivate device admin', 'Deactivate');
+
+    expect(screen.getByText('Device admin is off')).toBeOnTheScreen();
+    expect(queryButton('Deactivate device admin')).toBeNull();
+  });
+
+  test('can be canceled', async () => {
+    await openAbout();
+
+    await pressButtons('Deactivate device admin', 'Cancel');
+
+    expect(screen.getByText('Device admin is active')).toBeOnTheScreen();
+  });
+
+  test('reports a failure', async () => {
+    const { permissionService } = await openAbout();
+    permissionService.canDeactivateAdmin = false;
+
+    await pressButtons('Deactivate device admin', 'Deactivate');
+
+    expect(screen.getByText(/Couldn’t deactivate device admin/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+
+import { createConfig } from '../support/createConfig';
+import { pressSystemBack, renderApp } from '../support/renderApp';
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  press,
+  pressButtons,
+  pressTwice,
+  queryHeading,
+  typeQuery,
+} from '../support/userActions';
+
+const LAST_BACK_CONFIG = createConfig({ back: { single: 'none', long: 'none' }, volume_down: { long: 'back' } });
+
+async function openPicker(options) {
+  const services = await renderApp(options);
+  await pressButtons('Volume Down', 'Long press');
+  return services;
+}
+
+const getStoredBinding = ({ configStore }) => configStore.getStoredConfig().buttons.volume_down.long;
+
+test('the actions are grouped, and the current one is checked', async () => {
+  await openPicker({ config: createConfig({ volume_down: { long: 'flashlight' } }) });
+
+  expect(screen.getAllByRole('heading', { name: /^(Basic|Navigation|System|Media|Launch)$/ })).toHaveLength(5);
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Flashlight/);
+});
+
+test('choosing an action saves it, closes the sheet and shows a toast', async () => {
+  const services = await openPicker();
+
+  await press(getRadio('Flashlight'));
+
+  expect(getStoredBinding(services).actionType).toBe('flashlight');
+  expect(getButton('Long press')).toHaveTextContent(/Flashlight/);
+  expect(screen.getByText('Long press saved: Flashlight')).toBeOnTheScreen();
+});
+
+test('a failed save keeps the sheet open on the stored choice', async () => {
+  const { configStore } = await openPicker();
+  configStore.failingMethods.add('save');
+
+  await press(getRadio('Flashlight'));
+
+  expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
+  expect(getRadio('Default')).toBeChecked();
+});
+
+test('search finds an action by a keyword', async () => {
+  await openPicker();
+
+  await typeQuery(' TORCH ');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Flashlight/);
+});
+
+test('a search with no match can be cleared', async () => {
+  await openPicker();
+  await typeQuery('zzz');
+  expect(getHeading('No actions match')).toBeOnTheScreen();
+
+  await pressButtons('Clear search');
+
+  expect(getRadio('Flashlight')).toBeOnTheScreen();
+});
+
+test('actions that the phone cannot perform are disabled with their reasons', async () => {
+  await openPicker({ status: { hasFlash: false, apiLevel: 34 } });
+
+  expect(getRadio('No flashlight')).toBeDisabled();
+  expect(getRadio('Not possible on Android 14 and later')).toBeDisabled();
+});
+
+describe('a locked action', () => {
+  test('opens the settings from its prompt', async () => {
+    const { permissionService } = await openPicker({ status: { deviceAdmin: false } });
+    await press(getRadio('Needs device admin'));
+
+    await pressButtons('Open settings');
+
+    expect(permissionService.openedScreenIds).toEqual(['deviceAdmin']);
+  });
+
+  test('is saved although the prompt is declined', async () => {
+    await openPicker({ status: { deviceAdmin: false } });
+    await press(getRadio('Turn screen off'));
+
+    await pressButtons('Not now');
+
+    expect(getButton('Long press')).toHaveTextContent(/Turn screen off.*Needs device admin/);
+  });
+});
+
+test('Change volume asks for a direction', async () => {
+  const services = await openPicker();
+
+  await press(getRadio('Change volume'));
+  await press(getRadio('Up'));
+
+  expect(getStoredBinding(services)).toMatchObject({ actionType: 'volume', param: 'up' });
+});
+
+test.each([
+  ['Cancel', 'back'],
+  ['Remove anyway', 'flashlight'],
+])('replacing the last Back asks first, and after %s the binding is %s', async (answer, actionType) => {
+  const services = await openPicker({ config: LAST_BACK_CONFIG });
+  await press(getRadio('Flashlight'));
+  expect(getHeading('Remove your last Back button?')).toBeOnTheScreen();
+
+  await pressButtons(answer);
+
+  expect(getStoredBinding(services).actionType).toBe(actionType);
+});
+
+describe('system Back', () => {
+  test('closes only the sheet', async () => {
+    await openPicker();
+
+    await pressSystemBack();
+
+    expect(queryHeading('Long press')).toBeNull();
+    expect(getHeading('Volume Down')).toBeOnTheScreen();
+  });
+
+  test('returns from the directions to the actions', async () => {
+    await openPicker();
+    await press(getRadio('Change volume'));
+
+    await pressSystemBack();
+
+    expect(getRadio('Flashlight')).toBeOnTheScreen();
+  });
+});
+
+describe('a double press', () => {
+  test('on an action closes only the sheet', async () => {
+    await openPicker();
+
+    await pressTwice(getRadio('Flashlight'));
+
+    expect(getHeading('Volume Down')).toBeOnTheScreen();
+  });
+
+  test('on Launch app opens one chooser', async () => {
+    await openPicker();
+    await pressTwice(getRadio('Launch app'));
+
+    await pressSystemBack();
+
+    expect(getHeading('Volume Down')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,39 @@
+import { createAppBinding, createConfig } from '../support/createConfig';
+import { pressSystemBack, renderApp } from '../support/renderApp';
+import { MUSIC } from '../support/sampleApps';
+import { getButton, getHeading, getRadio, pressButtons, pressTwice } from '../support/userActions';
+
+const CONFIG = createConfig({ volume_up: { appBindings: [createAppBinding(MUSIC)] } });
+
+async function openAppBindings(options) {
+  await renderApp(options);
+  await pressButtons('Volume Up', 'Different in some apps');
+}
+
+test('an empty list says what it is for', async () => {
+  await openAppBindings();
+
+  expect(getHeading('The same in every app')).toBeOnTheScreen();
+});
+
+test('an app shows with its bindings', async () => {
+  await openAppBindings({ config: CONFIG });
+
+  expect(getButton('Music')).toHaveTextContent(/Tap: Next track/);
+});
+
+test('an uninstalled app is marked', async () => {
+  await openAppBindings({ config: CONFIG, apps: [] });
+
+  expect(getButton('Music')).toHaveTextContent(/App not installed/);
+});
+
+test('a double press on an app to add opens one page', async () => {
+  await openAppBindings();
+  await pressButtons('Add an app');
+  await pressTwice(getRadio('Music'));
+
+  await pressSystemBack();
+
+  expect(getHeading('The same in every app')).toBeOnTheScreen();
+});

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { createAppLaunchBinding } from '../../src/utils/bindings';
+import { createAppBinding, createConfig } from '../support/createConfig';
+import { pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
+import { APPS, MAPS, MUSIC } from '../support/sampleApps';
+import { getButton, getHeading, getRadio, getSwitch, press, pressButtons, pressTwice } from '../support/userActions';
+
+test('with nothing remapped, six cards have the badge and the guide is offered', async () => {
+  await renderApp();
+
+  expect(screen.getAllByText('Not remapped')).toHaveLength(6);
+  expect(getButton('Fix a broken button')).toBeOnTheScreen();
+});
+
+test('a remapped card has its summary and no badge', async () => {
+  await renderApp({ config: createConfig({ volume_up: { double: 'flashlight', long: 'none' } }) });
+
+  expect(getButton('Volume Up')).toHaveTextContent(/Tap: Default · Double: Flashlight · Long: Off/);
+  expect(getButton('Volume Up')).not.toHaveTextContent(/Not remapped/);
+});
+
+test.each([
+  [
+    'Needs device admin',
+    'Back',
+    { config: createConfig({ back: { long: 'screen_off' } }), status: { deviceAdmin: false } },
+  ],
+  ['No flashlight', 'Back', { config: createConfig({ back: { long: 'flashlight' } }), status: { hasFlash: false } }],
+  ['Not detectable on this device', 'Home', { config: createConfig({ keyDetection: { home: 'undetectable' } }) }],
+  ['Connect a headset to test', 'Headset', { status: { isHeadsetConnected: false } }],
+  ['Different in 1 app', 'Back', { config: createConfig({ back: { appBindings: [createAppBinding(MUSIC)] } }) }],
+])('"%s" shows on the %s card', async (text, name, options) => {
+  await renderApp(options);
+
+  expect(getButton(name)).toHaveTextContent(text, { exact: false });
+});
+
+test('the invalid mark follows an uninstall and a reinstall', async () => {
+  const { packageService } = await renderApp({
+    config: createConfig({ back: { long: createAppLaunchBinding(MAPS) } }),
+  });
+
+  await runAndSettle(() => packageService.emitApps([MUSIC]));
+  expect(getButton('Back')).toHaveTextContent(/App not installed/);
+
+  await runAndSettle(() => packageService.emitApps(APPS));
+  expect(getButton('Back')).not.toHaveTextContent(/App not installed/);
+});
+
+test('the banner of a stopped service opens the permissions page', async () => {
+  const { permissionService } = await renderApp();
+  await runAndSettle(() => permissionService.emitStatus({ accessibility: 'stalled' }));
+
+  await pressButtons(/Android stopped it/);
+
+  expect(getHeading('Permissions')).toBeOnTheScreen();
+});
+
+describe('the master switch', () => {
+  test('stores its state', async () => {
+    const { configStore } = await renderApp();
+
+    await press(getSwitch('Remapping'));
+
+    expect(screen.getByText('Remapping is off')).toBeOnTheScreen();
+    expect(configStore.getStoredConfig().settings.mappingEnabled).toBe(false);
+  });
+
+  test('returns to the stored state when the save fails', async () => {
+    const { configStore } = await renderApp();
+    configStore.failingMethods.add('save');
+
+    await press(getSwitch('Remapping'));
+
+    expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
+    expect(getSwitch('Remapping')).toBeChecked();
+  });
+
+  test('shows a tile change on resume', async () => {
+    const { configStore } = await renderApp();
+    await pauseApp();
+    configStore.writeFromTile(false);
+
+    await resumeApp();
+
+    expect(getSwitch('Remapping')).not.toBeChecked();
+  });
+});
+
+test('a double press on a card opens one page', async () => {
+  await renderApp();
+  await pressTwice(getButton('Volume Up'));
+
+  await pressSystemBack();
+
+  expect(getHeading('Buttons')).toBeOnTheScreen();
+});
+
+test('changing one binding re-renders one card', async () => {
+  // Every render of a card creates new elements, so a summary with the same props object was not rendered again.
+  const listSummaryProps = () =>
+    screen.getAllByText(/^Tap: /, { includeHiddenElements: true }).map((text) => text.props);
+  await renderApp();
+  await pressButtons('Volume Down', 'Long press');
+  const previousProps = listSummaryProps();
+
+  await press(getRadio('Flashlight'));
+
+  const renderedFlags = listSummaryProps().map((props, index) => props !== previousProps[index]);
+  expect(renderedFlags).toEqual([false, true, false, false, false, false]);
+});

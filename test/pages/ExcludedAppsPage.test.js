@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { createConfig } from '../support/createConfig';
+import { pressSystemBack, renderApp } from '../support/renderApp';
+import { MAPS, MUSIC } from '../support/sampleApps';
+import { getButton, getHeading, openTab, press, pressButtons, typeQuery } from '../support/userActions';
+
+const getCheckbox = (name) => screen.getByRole('checkbox', { name });
+
+async function openExcludedApps(excludedPackages = []) {
+  const services = await renderApp({ config: createConfig({ settings: { excludedPackages } }) });
+  await openTab('Advanced');
+  await pressButtons('Excluded apps');
+  return services;
+}
+
+test('Done stores the apps that were selected across searches', async () => {
+  const { configStore } = await openExcludedApps();
+  await press(getCheckbox('Maps'));
+  await typeQuery('mus');
+  await press(getCheckbox('Music'));
+
+  await pressButtons('Done · 2 apps');
+
+  expect(configStore.getStoredConfig().settings.excludedPackages).toEqual([MAPS.packageName, MUSIC.packageName]);
+  expect(getHeading('Advanced')).toBeOnTheScreen();
+});
+
+test('an excluded app that is no longer installed can be removed', async () => {
+  const { configStore } = await openExcludedApps(['com.example.gone']);
+
+  await press(getCheckbox('No longer installed'));
+  await pressButtons('Done');
+
+  expect(configStore.getStoredConfig().settings.excludedPackages).toEqual([]);
+});
+
+test('a failed save keeps the page and the selection', async () => {
+  const { configStore } = await openExcludedApps();
+  configStore.failingMethods.add('save');
+  await press(getCheckbox('Maps'));
+
+  await pressButtons(/^Done/);
+
+  expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
+  expect(getCheckbox('Maps')).toBeChecked();
+});
+
+describe('system Back with an unsaved selection', () => {
+  async function leaveUnsaved() {
+    await openExcludedApps();
+    await press(getCheckbox('Maps'));
+    await pressSystemBack();
+  }
+
+  test('keeps it after Keep editing', async () => {
+    await leaveUnsaved();
+
+    await pressButtons('Keep editing');
+
+    expect(getCheckbox('Maps')).toBeChecked();
+  });
+
+  test('drops it after Discard', async () => {
+    await leaveUnsaved();
+
+    await pressButtons('Discard');
+
+    expect(getButton('Excluded apps')).toHaveTextContent(/None/);
+  });
+});

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../support/createFakeServices';
+import { renderAppWith, runAndSettle } from '../support/renderApp';
+import { ROUTE_PROVIDER, ROUTE_SHORTCUT } from '../support/sampleApps';
+import { getButton, getHeading, getRadio, press, pressButtons, pressTwice } from '../support/userActions';
+
+async function openChooser(services = createFakeServices()) {
+  await renderAppWith(services);
+  await pressButtons('Volume Up', 'Long press');
+  await press(getRadio('Launch shortcut'));
+  return services;
+}
+
+test('a placeholder shows until the shortcuts arrive', async () => {
+  const services = createFakeServices();
+  services.packageService.listGate.close();
+  await openChooser(services);
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+  await runAndSettle(services.packageService.listGate.open);
+
+  expect(getButton('Directions')).toHaveTextContent(/Maps/);
+});
+
+test('an empty list says so', async () => {
+  await openChooser(createFakeServices({ providers: [] }));
+
+  expect(getHeading('No shortcuts available')).toBeOnTheScreen();
+});
+
+test('choosing a shortcut stores its intent', async () => {
+  const { packageService, configStore } = await openChooser();
+  packageService.shortcutResult = { ok: true, shortcut: ROUTE_SHORTCUT };
+
+  await pressButtons('Directions');
+
+  expect(configStore.getStoredConfig().buttons.volume_up.long.shortcut).toEqual(ROUTE_SHORTCUT);
+  expect(getButton('Long press')).toHaveTextContent(/Way home/);
+});
+
+test.each([
+  ['canceled', /No shortcut was chosen/],
+  ['empty', /Maps didn’t return a shortcut/],
+  ['unsupported', /can’t open this shortcut from Maps/],
+])('the result %s is explained and stores nothing', async (reason, message) => {
+  const { packageService, configStore } = await openChooser();
+  packageService.shortcutResult = { ok: false, reason };
+
+  await pressButtons('Directions');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(configStore.savedTexts).toEqual([]);
+});
+
+test('a double press opens the provider once', async () => {
+  const { packageService } = await openChooser();
+
+  await pressTwice(getButton('Directions'));
+
+  expect(packageService.requestedProviderIds).toEqual([ROUTE_PROVIDER.providerId]);
+});

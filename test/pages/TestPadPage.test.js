@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+
+import { pauseApp, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
+import { getHeading, openTab, pressButtons } from '../support/userActions';
+
+const LONG_PRESS = { buttonId: 'volume_down', gesture: 'long', durationMs: 612 };
+const DOUBLE_TAP = { buttonId: 'volume_up', gesture: 'double', durationMs: 100 };
+
+async function openTestPad(options) {
+  const services = await renderApp(options);
+  await openTab('Advanced');
+  await pressButtons('Test Pad');
+  return services;
+}
+
+function emitPresses({ remapService }, press, count = 1) {
+  return runAndSettle(() => Array.from({ length: count }, () => remapService.emitPress(press)));
+}
+
+test('the page suspends actions and waits for a press', async () => {
+  const { remapService } = await openTestPad();
+
+  expect(screen.getByText('Press any button')).toBeOnTheScreen();
+  expect(remapService.isTestPadOpen).toBe(true);
+});
+
+test('a press shows with its duration', async () => {
+  await emitPresses(await openTestPad(), LONG_PRESS);
+
+  expect(screen.getByLabelText('Volume Down · long press · 612 ms')).toBeOnTheScreen();
+});
+
+test('1,000 presses mount ten rows', async () => {
+  await emitPresses(await openTestPad(), LONG_PRESS, 1000);
+
+  expect(screen.getAllByLabelText(/612 ms$/)).toHaveLength(10);
+});
+
+test('one press applies the suggestion from five double taps', async () => {
+  const services = await openTestPad();
+  await emitPresses(services, DOUBLE_TAP, 5);
+  expect(screen.getByText(/from 300 ms to 150 ms/)).toBeOnTheScreen();
+
+  await pressButtons('Use it');
+
+  expect(services.configStore.getStoredConfig().settings.doubleTapMs).toBe(150);
+  expect(screen.getByText('Your timing fits')).toBeOnTheScreen();
+});
+
+test('the on-screen exit lets actions run again', async () => {
+  const { remapService } = await openTestPad();
+
+  await pressButtons('Close Test Pad');
+
+  expect(remapService.isTestPadOpen).toBe(false);
+});
+
+test('a second visit starts empty', async () => {
+  await emitPresses(await openTestPad(), LONG_PRESS);
+
+  await pressButtons('Close Test Pad', 'Test Pad');
+
+  expect(screen.getByText('Press any button')).toBeOnTheScreen();
+});
+
+test('actions are suspended again on resume', async () => {
+  const { remapService } = await openTestPad();
+  await pauseApp();
+
+  await resumeApp();
+
+  expect(remapService.isTestPadOpen).toBe(true);
+});
+
+test('without the service, the page leads to the permissions', async () => {
+  await openTestPad({ status: { accessibility: 'stalled' } });
+
+  await pressButtons('Open permissions');
+
+  expect(getHeading('Permissions')).toBeOnTheScreen();
+});

@@ -1,0 +1,116 @@
+import { createDefaultConfig } from '../../src/utils/configSchema';
+import { createConfig } from '../support/createConfig';
+import { createConfigStoreOnFake } from '../support/createConfigStoreOnFake';
+import { waitForPendingPromises } from '../support/startStores';
+
+const STORED_CONFIG = createConfig({ back: { long: 'search' } });
+const STORED_TEXT = JSON.stringify(STORED_CONFIG);
+
+async function loadStore(text = STORED_TEXT) {
+  const store = createConfigStoreOnFake(text);
+  await store.getState().loadConfig();
+  return store;
+}
+
+describe('loading', () => {
+  test('a first launch has the defaults, and is no reset', async () => {
+    const { getState, reports } = await loadStore(null);
+
+    expect(getState().config).toEqual(createDefaultConfig());
+    expect(reports).toEqual([]);
+  });
+
+  test('a failed read is not mistaken for an invalid configuration', async () => {
+    const { getState, storage, reports } = createConfigStoreOnFake(STORED_TEXT);
+    storage.failingMethods.add('load');
+
+    await getState().loadConfig();
+
+    expect(getState()).toMatchObject({ config: null, hasLoadFailed: true });
+    expect(storage).toMatchObject({ text: STORED_TEXT, rejectedText: null });
+    expect(reports).toEqual([]);
+  });
+
+  test('a failed reload keeps the loaded configuration', async () => {
+    const { getState, storage } = await loadStore();
+    storage.failingMethods.add('load');
+
+    await getState().loadConfig();
+
+    expect(getState()).toMatchObject({ config: STORED_CONFIG, hasLoadFailed: false });
+  });
+
+  test('an invalid text that cannot be kept is not replaced', async () => {
+    const { getState, storage } = createConfigStoreOnFake('{"settings":');
+    storage.failingMethods.add('reset');
+
+    await getState().loadConfig();
+
+    expect(getState()).toMatchObject({ config: null, hasLoadFailed: true });
+    expect(storage.text).toBe('{"settings":');
+  });
+});
+
+describe('saving', () => {
+  test('an update shows before it is stored', async () => {
+    const { getState, storage } = await loadStore();
+    storage.saveGate.close();
+
+    getState().updateSettings({ longPressMs: 800 });
+
+    expect(getState().config.settings.longPressMs).toBe(800);
+  });
+
+  test.each(['save', 'load'])('when %s fails, the update is reported and rolled back', async (methodName) => {
+    const { getState, storage, reports } = await loadStore();
+    storage.failingMethods.add(methodName);
+
+    const isSaved = await getState().updateSettings({ longPressMs: 800 });
+
+    expect({ isSaved, reports, text: storage.text }).toEqual({
+      isSaved: false,
+      reports: ['saveFailed'],
+      text: STORED_TEXT,
+    });
+    expect(getState().config).toEqual(STORED_CONFIG);
+  });
+
+  test('an update that violates the schema is not stored, and does not block the next', async () => {
+    const { getState, storage } = await loadStore();
+
+    await Promise.all([getState().updateSettings({ longPressMs: 1 }), getState().updateSettings({ doubleTapMs: 200 })]);
+
+    expect(storage.getStoredConfig().settings).toMatchObject({ longPressMs: 500, doubleTapMs: 200 });
+  });
+
+  test('rapid updates are stored in order behind a slow save', async () => {
+    const { getState, storage } = await loadStore();
+    storage.saveGate.close();
+    const saves = [600, 700, 800].map((longPressMs) => getState().updateSettings({ longPressMs }));
+    await waitForPendingPromises();
+
+    storage.saveGate.open();
+    await Promise.all(saves);
+
+    expect(storage.savedTexts.map((text) => JSON.parse(text).settings.longPressMs)).toEqual([600, 700, 800]);
+  });
+
+  test('a completed save does not hide a later update', async () => {
+    const { getState } = await loadStore();
+    const firstSave = getState().updateSettings({ longPressMs: 600 });
+    getState().updateSettings({ longPressMs: 700 });
+
+    await firstSave;
+
+    expect(getState().config.settings.longPressMs).toBe(700);
+  });
+
+  test('a tile change that the store has not seen is not overwritten', async () => {
+    const { getState, storage } = await loadStore();
+    storage.writeFromTile(false);
+
+    await getState().updateSettings({ longPressMs: 800 });
+
+    expect(storage.getStoredConfig().settings).toMatchObject({ mappingEnabled: false, longPressMs: 800 });
+  });
+});

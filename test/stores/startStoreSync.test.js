@@ -1,0 +1,61 @@
+import { createAppLaunchBinding } from '../../src/utils/bindings';
+import { createConfig } from '../support/createConfig';
+import { MAPS } from '../support/sampleApps';
+import { emitAppState, startStores, waitForPendingPromises } from '../support/startStores';
+
+test('the change event of the tile reloads the configuration', async () => {
+  const { config, services } = await startStores();
+  services.configStore.writeFromTile(false);
+
+  services.configStore.emitChange();
+  await waitForPendingPromises();
+
+  expect(config.getState().config.settings.mappingEnabled).toBe(false);
+});
+
+test('starting writes nothing', async () => {
+  const { services } = await startStores();
+
+  expect(services.configStore.savedTexts).toEqual([]);
+});
+
+test.each([true, false])('telemetry follows a stored opt-in of %p, and its change', async (telemetryOptIn) => {
+  const { config, services } = await startStores({ config: createConfig({ settings: { telemetryOptIn } }) });
+  expect(services.telemetry.isEnabled).toBe(telemetryOptIn);
+
+  await config.getState().updateSettings({ telemetryOptIn: !telemetryOptIn });
+
+  expect(services.telemetry.isEnabled).toBe(!telemetryOptIn);
+});
+
+test('a button that the service has seen is stored as detected', async () => {
+  const { services } = await startStores({ status: { seenButtonIds: ['volume_up', 'recents'] } });
+
+  expect(services.configStore.getStoredConfig().keyDetection).toEqual({
+    back: 'unknown',
+    home: 'unknown',
+    recents: 'detected',
+  });
+});
+
+test('notifications are synchronized with the status that is read on resume', async () => {
+  const { services } = await startStores({ status: { deviceAdmin: false } });
+  services.permissionService.setStatus({ deviceAdmin: true });
+
+  emitAppState('active');
+  await waitForPendingPromises();
+
+  expect(services.notificationService.syncedStatus.deviceAdmin).toBe(true);
+});
+
+test('a failed package check marks no app as missing', async () => {
+  const { packages, services } = await startStores({
+    config: createConfig({ back: { long: createAppLaunchBinding(MAPS) } }),
+  });
+  services.packageService.isFailing = true;
+
+  services.packageService.emitApps([]);
+  await waitForPendingPromises();
+
+  expect(packages.getState().missingPackages).toEqual(new Set());
+});

@@ -1,0 +1,18 @@
+/** Keeps every call, enabled or not, so that tests see all that the app hands over. */
+export class FakeTelemetry {
+  isEnabled = false;
+  events = [];
+  crashes = [];
+
+  setEnabled(isEnabled) {
+    this.isEnabled = isEnabled;
+  }
+
+  record(name, properties) {
+    this.events.push({ name, properties });
+  }
+
+  recordCrash(error) {
+    this.crashes.push(error);
+  }
+}

@@ -1,0 +1,77 @@
+import '@shopify/flash-list/jestSetup';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Modal } from 'react-native';
+import Dialog from 'react-native-dialog';
+
+import App from '../../src/App';
+import { createFakeServices } from './createFakeServices';
+import { installFakeAppState } from './fakes/installFakeAppState';
+
+// Two steps outlast every transition, and are shorter than a toast.
+const TRANSITION_STEP_MS = 400;
+const SCREEN_LAYOUT = { x: 0, y: 0, width: 400, height: 900 };
+const HANDLE_LAYOUT = { ...SCREEN_LAYOUT, height: 28 };
+
+jest.useFakeTimers();
+const emitAppState = installFakeAppState();
+let services;
+
+// The test renderer has no layout pass, and the bottom sheet neither opens nor closes until it has been measured.
+function measureSheet() {
+  const [container] = screen.UNSAFE_root.findAll((node) => node.props?.shouldCalculateHeight !== undefined);
+  if (!container) return;
+  const [host, ...descendants] = container.findAll((node) => node.type === 'View' && node.props.onLayout);
+  fireEvent(host, 'layout', { nativeEvent: { layout: SCREEN_LAYOUT } });
+  descendants.forEach((node) => fireEvent(node, 'layout', { nativeEvent: { layout: HANDLE_LAYOUT } }));
+}
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `action`, then the promises, renders and animations that it starts. */
+export async function runAndSettle(action) {
+  act(() => {
+    action();
+  });
+  measureSheet();
+  await advanceTime(TRANSITION_STEP_MS);
+  await advanceTime(TRANSITION_STEP_MS);
+}
+
+/** Renders the real app on `fakeServices`, and returns them. */
+export async function renderAppWith(fakeServices) {
+  services = fakeServices;
+  render(<App services={services} DialogContainer={Dialog.Container} />);
+  await runAndSettle(() => {});
+  return services;
+}
+
+/** `options` are those of createFakeServices. */
+export function renderApp(options) {
+  return renderAppWith(createFakeServices(options));
+}
+
+/** Android gives Back to an open dialog's own window, and otherwise to the activity. */
+export function pressSystemBack() {
+  const dialog = screen.UNSAFE_queryAllByType(Modal).find(({ props }) => props.visible);
+  if (dialog) return runAndSettle(() => fireEvent(dialog, 'requestClose'));
+  return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export function pauseApp() {
+  services.remapService.pauseActivity();
+  return runAndSettle(() => emitAppState('background'));
+}
+
+export function resumeApp() {
+  return runAndSettle(() => emitAppState('active'));
+}
+
+/** Leaves the app, changes `status` in the system settings, and returns. */
+export async function changeStatusInBackground(status) {
+  await pauseApp();
+  services.permissionService.setStatus(status);
+  await resumeApp();
+}

@@ -1,0 +1,33 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { runAndSettle } from './renderApp';
+
+export const getButton = (name) => screen.getByRole('button', { name });
+export const queryButton = (name) => screen.queryByRole('button', { name });
+export const getSwitch = (name) => screen.getByRole('switch', { name });
+export const getRadio = (name) => screen.getByRole('radio', { name });
+export const getHeading = (name) => screen.getByRole('heading', { name });
+export const queryHeading = (name) => screen.queryByRole('heading', { name });
+
+export function press(element) {
+  return runAndSettle(() => fireEvent.press(element));
+}
+
+/** Presses twice, with a render in between but no response from a service and no end of a transition. */
+export function pressTwice(element) {
+  fireEvent.press(element);
+  return press(element);
+}
+
+/** Presses the buttons with the given names, one after the other. */
+export async function pressButtons(...names) {
+  for (const name of names) await press(getButton(name));
+}
+
+export function openTab(name) {
+  return press(screen.getByRole('tab', { name }));
+}
+
+export function typeQuery(query) {
+  return runAndSettle(() => fireEvent.changeText(screen.getByRole('searchbox'), query));
+}
