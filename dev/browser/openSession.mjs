@@ -11,20 +11,22 @@ const MIN_PAGE_HEIGHT = 900;
 const PAGE_PADDING = 48;
 const PHONE_ONLY_STYLE = 'body { background: none !important } .phone { box-shadow: none !important }';
 
-function createContext(browser, url, options) {
-  const { configText = null, deviceState, width = 390, height = 844, ...contextOptions } = options;
-  const state = { configText, phoneWidth: width, phoneHeight: height, ...deviceState };
-  const localStorage = [{ name: 'rebutton.device', value: JSON.stringify({ state, version: 0 }) }];
-  return browser.newContext({
-    viewport: { width: width + PANEL_WIDTH, height: Math.max(height + PAGE_PADDING, MIN_PAGE_HEIGHT) },
-    storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
-    locale: 'en-US',
-    ...contextOptions,
-  });
+function splitOptions({ configText = null, deviceState, width = 390, height = 844, ...contextOptions }) {
+  const viewport = { width: width + PANEL_WIDTH, height: Math.max(height + PAGE_PADDING, MIN_PAGE_HEIGHT) };
+  return {
+    initialState: { configText, phoneWidth: width, phoneHeight: height, ...deviceState },
+    contextOptions: { viewport, locale: 'en-US', ...contextOptions },
+  };
+}
+
+/** Runs in every frame before its scripts. It replaces all that an earlier session stored. */
+function storeDeviceState(state) {
+  if (window === window.top) window.localStorage.setItem('rebutton.device', JSON.stringify({ state, version: 0 }));
 }
 
 function collectPageErrors(page) {
   const pageErrors = [];
+  page.removeAllListeners('pageerror').removeAllListeners('response');
   const firstError = new Promise((resolve) => {
     const addError = (message) => resolve(pageErrors.push(message));
     page.on('pageerror', (error) => addError(error.stack || error.message));
@@ -50,12 +52,12 @@ async function waitUntilLoaded(page) {
   });
 }
 
-/** Opens the preview in a new browser context, with its own storage and engine. See docs/preview.md. */
-export async function openSession(browser, url, { shouldRequireEngine = true, ...options } = {}) {
-  const context = await createContext(browser, url, options);
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
-  const page = await context.newPage();
+/** Opens the preview with its own storage and engine. See docs/preview.md. */
+export async function openSession(acquirePage, url, { shouldRequireEngine = true, ...options } = {}) {
+  const { initialState, contextOptions } = splitOptions(options);
+  const { page, releasePage } = await acquirePage(contextOptions);
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
   const { pageErrors, firstError } = collectPageErrors(page);
 
   const panel = page.getByRole('complementary', { name: 'Preview panel' });
@@ -63,7 +65,7 @@ export async function openSession(browser, url, { shouldRequireEngine = true, ..
   const getDeviceState = () => page.evaluate(() => window.device.store.getState());
 
   async function close() {
-    await context.close();
+    await releasePage();
     if (pageErrors.length > 0) throw new Error(`The page reported errors:\n${pageErrors.join('\n')}`);
   }
 
@@ -75,7 +77,12 @@ export async function openSession(browser, url, { shouldRequireEngine = true, ..
     if (engineFailure && shouldRequireEngine) throw new Error(`The engine did not start: ${engineFailure}`);
   }
 
-  await loadPage();
+  const initScript = await page.addInitScript(storeDeviceState, initialState);
+  try {
+    await loadPage();
+  } finally {
+    if (!page.isClosed()) await initScript.dispose();
+  }
   return {
     page,
     panel,

@@ -5,7 +5,7 @@ import { startHarness } from './startHarness.mjs';
 export function setUpHarness() {
   let harness;
   before(async () => {
-    harness = await startHarness();
+    harness = await startHarness({ shouldReusePages: true });
   });
   after(() => harness?.close());
 

@@ -1,4 +1,5 @@
 import { startPreviewServer } from '../server/previewServer.mjs';
+import { createPagePool } from './createPagePool.mjs';
 import { launchChromium } from './launchChromium.mjs';
 import { openSession } from './openSession.mjs';
 
@@ -6,11 +7,12 @@ import { openSession } from './openSession.mjs';
 const FIRST_PORT = 5273;
 
 /** Starts the preview and Chromium. See docs/preview.md. */
-export async function startHarness() {
+export async function startHarness({ shouldReusePages = false } = {}) {
   const browser = await launchChromium();
   const server = await startPreviewServer({ port: FIRST_PORT, shouldWatchFiles: false });
+  const acquirePage = createPagePool(browser, { shouldReusePages });
   return {
-    openSession: (options) => openSession(browser, server.url, options),
+    openSession: (options) => openSession(acquirePage, server.url, options),
     async close() {
       await browser.close();
       await server.close();
