@@ -25,10 +25,10 @@ body > [style*='safe-area-inset'] {
 }
 
 /* Approximates Android's nonlinear font scaling. Icons keep their size, and headings and tab labels stop at 150%. */
-div[dir='auto']:not([aria-hidden]) {
+:is(div, h1, input)[dir='auto']:not([aria-hidden]) {
   zoom: var(--font-scale);
 }
 
-div[dir='auto']:is([style*='ExtraBold'], [role='tab'] *):not([aria-hidden]) {
+:is(div, h1)[dir='auto']:is([style*='ExtraBold'], [role='tab'] *):not([aria-hidden]) {
   zoom: min(var(--font-scale), 1.5);
 }

@@ -2,8 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppRow } from '../components/choosers/AppRow';
 import { Chooser } from '../components/choosers/Chooser';
-import { Page } from '../components/layout/Page';
-import { TopBar } from '../components/layout/TopBar';
 import { useCommands, useConfig } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
 import { createAppLaunchBinding } from '../utils/bindings';
@@ -39,9 +37,14 @@ export function AppChooserPage({ navigation, route }) {
   }
 
   return (
-    <Page>
-      <TopBar title={t('chooser.apps.title')} onBack={navigation.goBack} />
-      <Chooser kind="apps" loadState={loadState} items={items} renderRow={renderRow} onRetry={reloadList} />
-    </Page>
+    <Chooser
+      kind="apps"
+      title={t('chooser.apps.title')}
+      loadState={loadState}
+      items={items}
+      renderRow={renderRow}
+      onRetry={reloadList}
+      onBack={navigation.goBack}
+    />
   );
 }

@@ -2,12 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Note } from '../components/base/Note';
 import { AppRow } from '../components/choosers/AppRow';
 import { Chooser } from '../components/choosers/Chooser';
-import { Page } from '../components/layout/Page';
-import { PageFooter } from '../components/layout/PageFooter';
-import { TopBar } from '../components/layout/TopBar';
 import { useConfigStore, useFeedbackStore } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
 
@@ -78,23 +74,18 @@ export function ExcludedAppsPage({ navigation }) {
   }
 
   const selectedCount = selectedPackages.size;
+  const doneLabel = selectedCount > 0 ? t('excludedApps.done', { count: selectedCount }) : t('common.done');
   return (
-    <Page>
-      <TopBar title={t('changes.fields.excludedPackages')} onBack={navigation.goBack} />
-      <Chooser
-        kind="apps"
-        loadState={loadState}
-        items={apps}
-        header={<Note>{t('excludedApps.explanation')}</Note>}
-        renderRow={renderRow}
-        onRetry={reloadList}
-      />
-      <PageFooter
-        primary={{
-          label: selectedCount > 0 ? t('excludedApps.done', { count: selectedCount }) : t('common.done'),
-          onPress: saveAndClose,
-        }}
-      />
-    </Page>
+    <Chooser
+      kind="apps"
+      title={t('changes.fields.excludedPackages')}
+      explanation={t('excludedApps.explanation')}
+      loadState={loadState}
+      items={apps}
+      renderRow={renderRow}
+      confirmButton={{ label: doneLabel, onPress: saveAndClose }}
+      onRetry={reloadList}
+      onBack={navigation.goBack}
+    />
   );
 }

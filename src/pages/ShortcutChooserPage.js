@@ -1,13 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Note } from '../components/base/Note';
 import { AppRow } from '../components/choosers/AppRow';
 import { Chooser } from '../components/choosers/Chooser';
-import { Page } from '../components/layout/Page';
-import { TopBar } from '../components/layout/TopBar';
 import { useCommands, useFeedbackStore, useServices } from '../stores/storeHooks';
 import { useShortcutProviders } from '../stores/usePackageLists';
 import { createShortcutBinding } from '../utils/bindings';
+import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
 
 export function ShortcutChooserPage({ navigation, route }) {
   const { t } = useTranslation();
@@ -15,9 +14,13 @@ export function ShortcutChooserPage({ navigation, route }) {
   const { saveBinding } = useCommands();
   const showToast = useFeedbackStore((state) => state.showToast);
   const { loadState, items, reloadList } = useShortcutProviders();
+  const [createShortcut] = useState(() =>
+    ignoreConcurrentCalls((providerId) => packageService.createShortcut(providerId)),
+  );
 
   async function selectProvider({ providerId, appLabel }) {
-    const result = await packageService.createShortcut(providerId);
+    const result = await createShortcut(providerId);
+    if (result === null) return;
     if (!result.ok) {
       showToast(t(`chooser.shortcuts.failures.${result.reason}`, { app: appLabel }), { isError: true });
       return;
@@ -26,24 +29,27 @@ export function ShortcutChooserPage({ navigation, route }) {
     if (isSaved && navigation.isFocused()) navigation.goBack();
   }
 
-  return (
-    <Page>
-      <TopBar title={t('chooser.shortcuts.title')} onBack={navigation.goBack} />
-      <Chooser
-        kind="shortcuts"
-        loadState={loadState}
-        items={items}
-        header={<Note>{t('chooser.shortcuts.explanation')}</Note>}
-        renderRow={(provider) => (
-          <AppRow
-            app={provider}
-            description={provider.appLabel}
-            trailingIcon="chevron-right"
-            onPress={() => selectProvider(provider)}
-          />
-        )}
-        onRetry={reloadList}
+  function renderRow(provider) {
+    return (
+      <AppRow
+        app={provider}
+        description={provider.appLabel}
+        trailingIcon="chevron-right"
+        onPress={() => selectProvider(provider)}
       />
-    </Page>
+    );
+  }
+
+  return (
+    <Chooser
+      kind="shortcuts"
+      title={t('chooser.shortcuts.title')}
+      explanation={t('chooser.shortcuts.explanation')}
+      loadState={loadState}
+      items={items}
+      renderRow={renderRow}
+      onRetry={reloadList}
+      onBack={navigation.goBack}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { TouchableRipple, useTheme } from 'react-native-paper';
 
 import { RADII, TONES } from '../../utils/theme';
 import { useIsCompact } from '../../utils/useIsCompact';
+import { Chevron } from '../rows/Chevron';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -27,7 +28,7 @@ export function Banner({ tone = 'tonal', icon, title, message, action, onPress }
         </View>
         {action}
       </View>
-      {onPress && <Icon name="chevron-right" color={foreground} />}
+      {onPress && <Chevron color={foreground} />}
     </View>
   );
 

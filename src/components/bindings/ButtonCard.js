@@ -8,6 +8,7 @@ import { Badge } from '../base/Badge';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { IconTile } from '../base/Tile';
+import { Chevron } from '../rows/Chevron';
 import { StackedRow } from '../rows/Row';
 import { BindingSummary } from './BindingSummary';
 
@@ -46,7 +47,7 @@ export const ButtonCard = memo(function ButtonCard({ button, isUndetectable, sta
           </Text>
           {!isRemapped && <Badge label={t('buttonCard.notRemapped')} />}
         </View>
-        <Icon name="chevron-right" />
+        <Chevron />
       </View>
       <BindingSummary bindings={button} status={status} missingPackages={missingPackages} />
       {problemMessages.length > 0 && (

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getBindingLabel, getBindingProblem, getProblemMessage } from '../../utils/bindings';
-import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
+import { Chevron } from '../rows/Chevron';
 import { Row } from '../rows/Row';
 import { RowText } from '../rows/RowText';
 import { GestureTile } from './GestureTile';
@@ -35,7 +35,7 @@ export function GestureRow({ gesture, binding, isInherited, isChanged, isDisable
           </Text>
         )}
       </RowText>
-      {!isDisabled && <Icon name="chevron-right" />}
+      {!isDisabled && <Chevron />}
     </Row>
   );
 }

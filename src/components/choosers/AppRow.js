@@ -12,7 +12,7 @@ export function AppRow({ app, description, descriptionColor, trailingIcon, child
       <RowText
         title={app.label || app.packageName}
         titleColor={highlightColor}
-        titleLineCount={2}
+        titleLineCount={app.isMissing ? 1 : 2}
         description={description}
         descriptionColor={highlightColor ?? descriptionColor}
       >

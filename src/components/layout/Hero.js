@@ -1,11 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADII } from '../../utils/theme';
 import { useIsCompact } from '../../utils/useIsCompact';
+import { useIsShortWindow } from '../../utils/useIsShortWindow';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { PhoneIllustration } from './PhoneIllustration';
+
+const REFERENCE_WIDTH = 390;
+const SHORT_PHONE_HEIGHT = 100;
 
 export function HeroCard({ style, children }) {
   const { colors } = useTheme();
@@ -15,10 +19,14 @@ export function HeroCard({ style, children }) {
 /** A dark card with `children` beside the phone, which highlights `buttonIds`. */
 export function Hero({ buttonIds, phoneHeight = 164, children }) {
   const isCompact = useIsCompact();
+  const isShortWindow = useIsShortWindow();
+  const { width } = useWindowDimensions();
+  const height = isShortWindow ? SHORT_PHONE_HEIGHT : phoneHeight * Math.min(width / REFERENCE_WIDTH, 1);
+
   return (
     <HeroCard style={styles.hero}>
       <View style={styles.text}>{children}</View>
-      {!isCompact && <PhoneIllustration buttonIds={buttonIds} height={phoneHeight} />}
+      {!isCompact && <PhoneIllustration buttonIds={buttonIds} height={height} />}
     </HeroCard>
   );
 }

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
 
-export function TopBar({ title, onBack }) {
+/** `children` go after the title. */
+export function TopBar({ title, onBack, children }) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -12,6 +13,7 @@ export function TopBar({ title, onBack }) {
       <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </Text>
+      {children}
     </View>
   );
 }

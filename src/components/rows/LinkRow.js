@@ -1,4 +1,4 @@
-import { Icon } from '../base/Icon';
+import { Chevron } from './Chevron';
 import { Row } from './Row';
 import { RowIcon } from './RowIcon';
 import { RowText } from './RowText';
@@ -13,7 +13,7 @@ export function LinkRow({ icon, tone, title, description, accessory, isDisabled,
         description={description}
         accessory={accessory}
       />
-      {!isDisabled && <Icon name="chevron-right" />}
+      {!isDisabled && <Chevron />}
     </Row>
   );
 }
