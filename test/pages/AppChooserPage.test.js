@@ -85,7 +85,7 @@ test('a label with template and markup syntax appears verbatim in the list, the 
   await press(getRadio(label));
 
   expect(getButton(label)).toHaveTextContent(/Long press/);
-  expect(screen.getByText(`Hold for ${label}`)).toBeOnTheScreen();
+  expect(screen.getByText(`Hold to open ${label}`)).toBeOnTheScreen();
   expect(screen.getByText(`Long press saved: ${label}`)).toBeOnTheScreen();
 });
 
