@@ -48,6 +48,10 @@ export const waitForButton = (session, label) => findControl(session, 'button', 
 export const waitForHeading = ({ app }, name) => app.getByRole('heading', { name, exact: true }).waitFor();
 export const findDialog = ({ app }) => app.getByRole('dialog');
 
+/** Finds the card of a button on the Buttons tab, provided that it shows `text`. */
+export const findCardWithText = (session, buttonLabel, text) =>
+  findControl(session, 'button', buttonLabel).filter({ hasText: text });
+
 export async function answerDialog(session, label) {
   await findDialog(session).getByRole('button', { name: label, exact: true }).click();
 }

@@ -6,6 +6,7 @@ import {
   chooseApp,
   clickButtons,
   clickSwitch,
+  findCardWithText,
   getResults,
   getStoredConfig,
   longPressButton,
@@ -83,7 +84,7 @@ test('the worn button filter stores a debounce of 40 ms and shows on the card', 
   await clickSwitch(session, 'Worn button filter');
 
   await clickButtons(session, 'Navigate up');
-  await session.app.getByRole('button', { name: /^Volume Up .* Worn button filter is on$/ }).waitFor();
+  await findCardWithText(session, 'Volume Up', 'Worn button filter is on').waitFor();
   assert.equal((await getStoredConfig(session)).buttons.volume_up.debounceMs, 40);
 });
 
@@ -124,7 +125,7 @@ test('a per-app binding runs in its app and nowhere else', async (t) => {
 
 test('Reset clears the per-app bindings that the card counts', async (t) => {
   const session = await openSession(t, createOnboardedOptions(NEXT_TRACK_IN_TWO_APPS));
-  await session.app.getByRole('button', { name: /^Volume Up .* Different in 2 apps$/ }).click();
+  await findCardWithText(session, 'Volume Up', 'Different in 2 apps').click();
 
   await clickButtons(session, 'Reset to default');
   await answerDialog(session, 'Reset');

@@ -30,6 +30,16 @@ test('three taps from the Buttons tab give a broken Back button a working replac
   assert.equal(await session.getResult('Media volume'), '7 / 15');
 });
 
+test('trying the new Back gesture at once finishes the guide', async (t) => {
+  const session = await openSession(t, createOnboardedOptions());
+  await clickButtons(session, 'Fix a broken button', 'Back', 'Apply');
+  await waitForText(session, 'Try it now');
+
+  await longPressButton(session, 'volume_down');
+
+  await waitForButton(session, 'Volume Down Tap: Default · Double: Default · Long: Back');
+});
+
 test('Undo in the guide gives the replacement button its normal job again', async (t) => {
   const session = await openSession(t, createOnboardedOptions());
   await clickButtons(session, 'Fix a broken button', 'Back', 'Apply');

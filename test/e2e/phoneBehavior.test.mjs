@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import {
   clickButtons,
   clickChoice,
+  findCardWithText,
   findControl,
   findDialog,
   findPickerCloseButton,
@@ -76,7 +77,7 @@ test('a Home press that the system handles makes the button undetectable and not
   await clickButtons(session, 'Close');
   assert.equal(await findControl(session, 'button', 'Long press').isDisabled(), true);
   await clickButtons(session, 'Navigate up');
-  await session.app.getByRole('button', { name: /^Home .* Not detectable on this device$/ }).waitFor();
+  await findCardWithText(session, 'Home', 'Not detectable on this device').waitFor();
 });
 
 test('a Back press that the system handles ends the check without leaving its page', async (t) => {

@@ -96,6 +96,15 @@ test('Undo after a restore brings the earlier bindings back', async (t) => {
   assert.equal(await session.getResult('Torch'), 'on');
 });
 
+test('a restore does not carry over the reporting choice', async (t) => {
+  const session = await openAdvancedTab(t);
+
+  await restoreBackup(session, createBackupText({ settings: { telemetryOptIn: true, longPressMs: 750 } }));
+
+  const { telemetryOptIn, longPressMs } = (await getStoredConfig(session)).settings;
+  assert.deepEqual({ telemetryOptIn, longPressMs }, { telemetryOptIn: false, longPressMs: 750 });
+});
+
 test('a backup that was saved again restores the same', async (t) => {
   const session = await openAdvancedTab(t);
 
