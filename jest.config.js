@@ -23,4 +23,6 @@ module.exports = {
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts' },
   // The first test of a file includes the Babel transform of React Native when the cache is empty.
   testTimeout: 120_000,
+  // A worker's heap grows with each file that loads React Native, to over 1 GB, so workers are restarted.
+  workerIdleMemoryLimit: '600MB',
 };
