@@ -36,7 +36,7 @@ export default [
     rules: { 'no-restricted-syntax': ['error', REQUIRE_ACCESSIBILITY_ROLE] },
   },
   { files: ['dev/**/*.js'], languageOptions: { globals: globals.browser } },
-  { files: ['*.config.js', '**/*.mjs'], languageOptions: { globals: globals.node } },
+  { files: ['*.config.js', '**/*.mjs', 'dev/benchmark/*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   restrictImports(['index.js'], [], []),
   restrictImports(['src/App.js', 'src/router/**'], ['api']),

@@ -1,11 +1,11 @@
 import { createServer, mergeConfig } from 'vite';
 import { createSimulatorPlugin } from './simulatorPlugin.mjs';
-import { viteConfig } from './viteConfig.mjs';
+import { productionOverrides, viteConfig } from './viteConfig.mjs';
 
 /** Serves the preview on loopback, at `port` or at the next free port after it. */
-export async function startPreviewServer({ port, shouldWatchFiles }) {
+export async function startPreviewServer({ port, shouldWatchFiles, isProduction = false }) {
   const server = await createServer({
-    ...mergeConfig(viteConfig, { plugins: [createSimulatorPlugin()] }),
+    ...mergeConfig(viteConfig, { plugins: [createSimulatorPlugin()], ...(isProduction && productionOverrides) }),
     server: { host: '127.0.0.1', port, watch: shouldWatchFiles ? {} : null },
   });
   await server.listen();

@@ -39,3 +39,10 @@ export const viteConfig = {
     rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions: EXTENSIONS } },
   },
 };
+
+/** Selects the production builds of React and the libraries, for benchmarks. */
+export const productionOverrides = {
+  cacheDir: fileURLToPath(new URL('../../build/vite-production', import.meta.url)),
+  define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },
+  optimizeDeps: { rolldownOptions: { transform: { define: { 'process.env.NODE_ENV': '"production"' } } } },
+};
