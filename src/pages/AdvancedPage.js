@@ -48,7 +48,7 @@ export function AdvancedPage({ navigation }) {
         render={({ field }) => (
           <SwitchRow
             icon={icon}
-            title={t(`changes.fields.${name}`)}
+            title={t(`fields.${name}`)}
             description={t(`advanced.descriptions.${descriptionKey}`)}
             isOn={field.value}
             onChange={(isOn) => {
@@ -83,7 +83,7 @@ export function AdvancedPage({ navigation }) {
         {renderSwitch('pauseOnCall', 'phone-outline', status.hasTelephony ? 'pauseOnCall' : 'pauseOnInternetCall')}
         <LinkRow
           icon="apps"
-          title={t('changes.fields.excludedPackages')}
+          title={t('fields.excludedPackages')}
           description={formatAppCount(t, excludedPackages.length)}
           onPress={() => navigation.navigate('ExcludedApps')}
         />

@@ -43,7 +43,7 @@ export function AppBindingsPage({ navigation, route }) {
 
   return (
     <Page>
-      <TopBar title={t('changes.fields.appBindings')} onBack={navigation.goBack} />
+      <TopBar title={t('fields.appBindings')} onBack={navigation.goBack} />
       {appBindings.length > 0 ? (
         <VirtualRowList
           items={sortedAppBindings}

@@ -68,7 +68,7 @@ export function ButtonDetailPage({ navigation, route }) {
       <RowGroup>
         <SwitchRow
           icon="waveform"
-          title={t('changes.fields.debounceMs')}
+          title={t('fields.debounceMs')}
           description={t('buttonDetail.debounceDescription')}
           isOn={button.debounceMs > 0}
           isDisabled={isUndetectable}
@@ -76,7 +76,7 @@ export function ButtonDetailPage({ navigation, route }) {
         />
         <LinkRow
           icon="apps"
-          title={t('changes.fields.appBindings')}
+          title={t('fields.appBindings')}
           description={formatAppCount(t, button.appBindings.length)}
           isDisabled={isUndetectable}
           onPress={() => openEditor('AppBindings', { buttonId })}

@@ -78,7 +78,7 @@ export function ExcludedAppsPage({ navigation }) {
   return (
     <Chooser
       kind="apps"
-      title={t('changes.fields.excludedPackages')}
+      title={t('fields.excludedPackages')}
       explanation={t('excludedApps.explanation')}
       loadState={loadState}
       items={apps}

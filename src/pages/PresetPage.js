@@ -7,10 +7,12 @@ import { ReviewFooter } from '../components/changes/ReviewFooter';
 import { Hero, HeroMessage } from '../components/layout/Hero';
 import { StackPage } from '../components/layout/StackPage';
 import { ServiceBanner } from '../components/permissions/ServiceBanner';
+import { InfoRow } from '../components/rows/InfoRow';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useStatus } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
+import { BUTTON_ICONS } from '../utils/buttons';
 import { formatTarget } from '../utils/formatTarget';
 import { isServiceRunning } from '../utils/permissions';
 import { planPreset, PRESETS } from '../utils/presets';
@@ -21,8 +23,9 @@ export function PresetPage({ navigation, route }) {
   const status = useStatus();
   const [shouldOverwrite, setShouldOverwrite] = useState(false);
   const review = useChangeReview((config) => planPreset(config, presetId, shouldOverwrite));
-  const { changes, targets, conflicts } = review.plan;
-  const isActive = review.isApplied || (changes.length === 0 && conflicts.length === 0);
+  const { changes, entries, conflicts } = review.plan;
+  const isAlreadySetUp = changes.length === 0 && conflicts.length === 0;
+  const isActive = review.isApplied || isAlreadySetUp;
   const activeMessageKey = isServiceRunning(status) ? 'guide.activeMessage' : 'guide.waitingMessage';
 
   return (
@@ -32,13 +35,25 @@ export function PresetPage({ navigation, route }) {
       onBack={navigation.goBack}
     >
       <ServiceBanner status={status} onPress={() => navigation.navigate('Permissions')} />
-      <Hero buttonIds={targets.map(({ buttonId }) => buttonId)}>
+      <Hero buttonIds={entries.map(({ target }) => target.buttonId)}>
         <HeroMessage
           icon={isActive ? 'check-circle' : PRESETS[presetId].icon}
-          title={t(`presets.${presetId}.headline`, { instruction: formatTarget(t, targets[0]) })}
+          title={t(`presets.${presetId}.headline`, { instruction: formatTarget(t, entries[0].target) })}
           message={t(isActive ? activeMessageKey : 'presets.proposalMessage')}
         />
       </Hero>
+      {isAlreadySetUp && (
+        <RowGroup title={t('presets.activeTitle')}>
+          {entries.map(({ actionType, target }) => (
+            <InfoRow
+              key={actionType}
+              icon={BUTTON_ICONS[target.buttonId]}
+              title={formatTarget(t, target)}
+              description={t(`actions.${actionType}.name`)}
+            />
+          ))}
+        </RowGroup>
+      )}
       <ChangeList changes={changes} isApplied={review.isApplied} />
       {!review.isApplied && conflicts.length > 0 && (
         <RowGroup>

@@ -4,8 +4,8 @@ import { EmptyState } from '../components/base/EmptyState';
 import { Page } from '../components/layout/Page';
 import { PageContent } from '../components/layout/PageContent';
 
-/** `cause` is "render" for an unexpected error, or "load" when the stored settings could not be read. */
-export function RecoveryPage({ cause = 'render', onRetry }) {
+/** `cause` is "unexpected" for an unexpected error, or "load" when the stored settings could not be read. */
+export function RecoveryPage({ cause = 'unexpected', onRetry }) {
   const { t } = useTranslation();
   return (
     <Page>

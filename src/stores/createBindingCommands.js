@@ -1,18 +1,17 @@
-import { getMissingPermission } from '../utils/actionCatalog';
-import { getBindingLabel, getLaunchedPackage } from '../utils/bindings';
+import { getBindingLabel } from '../utils/bindings';
 import { applyChanges } from '../utils/configChanges';
 import { removeAppBinding, resetButton, setBinding } from '../utils/configUpdates';
 import { i18n } from '../utils/i18n';
 import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
 import { listLostNavigation } from '../utils/navigationSafety';
-import { PERMISSION_ICONS } from '../utils/permissions';
+import { createPermissionPrompt } from './createPermissionPrompt';
 
 /** The edits of bindings, each with its confirmations and feedback. Each resolves to whether it was saved. */
 export function createBindingCommands(stores, telemetry) {
   const { t } = i18n;
   const { updateConfig } = stores.config.getState();
   const { showDialog, showToast } = stores.feedback.getState();
-  const { requestPermission, promptForNotifications } = stores.device.getState();
+  const promptForPermissions = createPermissionPrompt(stores);
 
   async function saveUpdate(update) {
     const { config } = stores.config.getState();
@@ -29,36 +28,6 @@ export function createBindingCommands(stores, telemetry) {
       if (!isConfirmed) return false;
     }
     return updateConfig(update);
-  }
-
-  function waitForResume() {
-    return new Promise((resolve) => {
-      const unsubscribe = stores.device.subscribe((state, previousState) => {
-        if (!state.isAppActive || previousState.isAppActive) return;
-        unsubscribe();
-        resolve();
-      });
-    });
-  }
-
-  // Without the notification permission, Android hides the notification or toast that explains a failed action.
-  async function promptForPermissions(binding) {
-    const permissionId = getMissingPermission(binding.actionType, stores.device.getState().status);
-    if (permissionId) {
-      const isConfirmed = await showDialog({
-        icon: PERMISSION_ICONS[permissionId],
-        title: t(`permissions.${permissionId}.promptTitle`),
-        message: t(`permissions.${permissionId}.promptMessage`),
-        confirmLabel: t('common.openSettings'),
-        cancelLabel: t('common.notNow'),
-      });
-      if (isConfirmed) {
-        // Subscribed first, because the app can pause and resume before the request resolves.
-        const resume = waitForResume();
-        if (await requestPermission(permissionId)) await resume;
-      }
-    }
-    if (permissionId || getLaunchedPackage(binding)) await promptForNotifications();
   }
 
   async function saveBinding(target, binding) {

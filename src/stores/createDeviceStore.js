@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
 
-/** `status` holds the permissions and capabilities of the phone. It is null until the first read. */
+/** `status` holds the permissions and capabilities of the phone. It is null until the first successful read. */
 export function createDeviceStore(permissionService, { onSettingsUnavailable, onDeactivationFailed }) {
   let latestRequestId = 0;
 
@@ -13,12 +13,15 @@ export function createDeviceStore(permissionService, { onSettingsUnavailable, on
 
   return createStore((set, get) => ({
     status: null,
+    hasLoadFailed: false,
     isAppActive: true,
 
     async refreshStatus() {
       const requestId = ++latestRequestId;
-      const status = await permissionService.getStatus();
-      if (requestId === latestRequestId && !isEqual(status, get().status)) set({ status });
+      const status = await permissionService.getStatus().catch(() => null);
+      if (requestId !== latestRequestId) return;
+      if (status === null) set({ hasLoadFailed: get().status === null });
+      else if (!isEqual(status, get().status)) set({ status, hasLoadFailed: false });
     },
 
     /** Resolves to whether the system screen opened. */

@@ -29,7 +29,7 @@ export function startStoreSync(stores) {
     const { status } = stores.device.getState();
     if (!config || !status) return;
 
-    notificationService.syncWithStatus(status, { isOnboardingDone: config.settings.onboardingDone });
+    notificationService.syncWithStatus(status);
     // Once the service has run, losing it brings Onboarding back even for a user who skipped it before.
     if (status.accessibility === 'running' && config.settings.accessibilitySkipped) {
       updateSettings({ accessibilitySkipped: false });

@@ -25,11 +25,14 @@ export function isButtonDisabled(button) {
   return GESTURES.every((gesture) => button[gesture].actionType === 'none');
 }
 
+/** Returns the bindings that a button, or one entry of its appBindings, holds for the three gestures. */
+export function listGestureBindings(source) {
+  return GESTURES.map((gesture) => source[gesture]).filter(Boolean);
+}
+
 /** Returns the general bindings of `button`, followed by its per-app bindings. */
 export function listBindings(button) {
-  return [button, ...button.appBindings]
-    .flatMap((source) => GESTURES.map((gesture) => source[gesture]))
-    .filter(Boolean);
+  return [button, ...button.appBindings].flatMap(listGestureBindings);
 }
 
 export function findAppBinding(button, packageName) {

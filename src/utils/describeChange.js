@@ -1,5 +1,5 @@
 import { getBindingLabel, getLaunchedPackage } from './bindings';
-import { BUTTON_ICONS, GESTURES, listBindings } from './buttons';
+import { BUTTON_ICONS, GESTURES, listGestureBindings } from './buttons';
 import { formatAppCount } from './formatAppCount';
 
 const MAX_DETAIL_COUNT = 5;
@@ -27,15 +27,31 @@ function describeBinding(t, binding) {
   return packageName ? t('changes.labelWithPackage', { label, packageName }) : label;
 }
 
+function truncateLines(t, lines) {
+  const hiddenCount = lines.length - MAX_DETAIL_COUNT;
+  return hiddenCount > 0 ? [...lines.slice(0, MAX_DETAIL_COUNT), t('changes.more', { count: hiddenCount })] : lines;
+}
+
+function describeAppBinding(t, appBinding) {
+  const actions = listGestureBindings(appBinding)
+    .map((binding) => describeBinding(t, binding))
+    .join(', ');
+  return t('changes.appActions', { app: appBinding.label, actions });
+}
+
+// An app with a shortcut is always listed, however long the list is.
+function describeAppBindings(t, appBindings) {
+  const hasShortcut = (appBinding) => listGestureBindings(appBinding).some((binding) => binding.shortcut);
+  const describeAll = (entries) => entries.map((appBinding) => describeAppBinding(t, appBinding));
+  return [
+    ...describeAll(appBindings.filter(hasShortcut)),
+    ...truncateLines(t, describeAll(appBindings.filter((appBinding) => !hasShortcut(appBinding)))),
+  ];
+}
+
 function listDetails(t, { field, after }) {
-  if (field === 'excludedPackages') return after;
-  if (field === 'appBindings') {
-    return after.map((appBinding) => {
-      const bindings = listBindings({ ...appBinding, appBindings: [] });
-      const actions = bindings.map((binding) => describeBinding(t, binding)).join(', ');
-      return t('changes.appActions', { app: appBinding.label, actions });
-    });
-  }
+  if (field === 'excludedPackages') return truncateLines(t, after);
+  if (field === 'appBindings') return describeAppBindings(t, after);
   const packageName = GESTURES.includes(field) ? getLaunchedPackage(after) : null;
   return packageName ? [t('changes.opensPackage', { packageName })] : [];
 }
@@ -43,16 +59,13 @@ function listDetails(t, { field, after }) {
 /** Returns the icon and the texts that present `change` to the user. */
 export function describeChange(t, change) {
   const { buttonId, field, before, after } = change;
-  const fieldName = GESTURES.includes(field) ? t(`gestures.${field}.name`) : t(`changes.fields.${field}`);
-  const details = listDetails(t, change);
-  const hiddenCount = details.length - MAX_DETAIL_COUNT;
+  const fieldName = GESTURES.includes(field) ? t(`gestures.${field}.name`) : t(`fields.${field}`);
 
   return {
     icon: buttonId ? BUTTON_ICONS[buttonId] : SETTING_ICONS[field],
     title: buttonId ? t('changes.buttonField', { button: t(`buttons.${buttonId}.name`), field: fieldName }) : fieldName,
     before: formatValue(t, field, before),
     after: formatValue(t, field, after),
-    details:
-      hiddenCount > 0 ? [...details.slice(0, MAX_DETAIL_COUNT), t('changes.more', { count: hiddenCount })] : details,
+    details: listDetails(t, change),
   };
 }

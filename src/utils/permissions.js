@@ -16,7 +16,7 @@ export function isServiceRunning(status) {
 export function listAccessibilityHelpTopics({ accessibility, apiLevel, isAdvancedProtectionOn }) {
   if (accessibility === 'running') return [];
   const topics = [];
-  if (isAdvancedProtectionOn) topics.push('advancedProtection');
+  if (isAdvancedProtectionOn && apiLevel >= 37) topics.push('advancedProtection');
   if (accessibility === 'off' && apiLevel >= 33) topics.push('restrictedSettings');
   if (accessibility === 'stalled') topics.push('battery');
   return topics;

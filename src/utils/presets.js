@@ -10,12 +10,12 @@ const DOUBLE_DOWN = { buttonId: 'volume_down', gesture: 'double' };
 
 /** Each entry lists its acceptable targets, best first. Entries of one preset share no target. */
 export const PRESETS = {
+  // It binds no double tap, which would swallow the quick taps that turn loud music down.
   music: {
     icon: 'music-note',
     entries: [
       { actionType: 'next_track', targets: [HOLD_UP] },
       { actionType: 'prev_track', targets: [HOLD_DOWN] },
-      { actionType: 'play_pause', targets: [DOUBLE_DOWN] },
     ],
   },
   flashlight: {
@@ -45,7 +45,7 @@ export function planPreset(config, presetId, shouldOverwrite) {
   }
   return {
     changes: listChanges(config, nextConfig),
-    targets: entries.map(({ target }) => target),
+    entries,
     conflicts: entries.filter(({ isConflict }) => isConflict).map(({ target }) => target),
   };
 }

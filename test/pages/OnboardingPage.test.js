@@ -73,7 +73,7 @@ describe('on the first launch', () => {
   });
 
   test('Advanced Protection is explained', async () => {
-    await launchFirstTime({ ...OFF, isAdvancedProtectionOn: true });
+    await launchFirstTime({ ...OFF, apiLevel: 37, isAdvancedProtectionOn: true });
 
     expect(screen.getByText(/it blocks apps like Rebutton/)).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createConfig } from '../support/createConfig';
 import { createFakeServices } from '../support/createFakeServices';
 import { renderApp, renderAppWith, runAndSettle } from '../support/renderApp';
-import { getHeading } from '../support/userActions';
+import { getHeading, pressButtons } from '../support/userActions';
 
 test.each([
   ['configuration', (services) => services.configStore.loadGate],
@@ -15,6 +15,17 @@ test.each([
   expect(screen.queryAllByText(/./)).toEqual([]);
 
   await runAndSettle(getGate(services).open);
+
+  expect(getHeading('Buttons')).toBeOnTheScreen();
+});
+
+test('a failed status read offers to try again', async () => {
+  const services = createFakeServices();
+  services.permissionService.shouldFailStatus = true;
+  await renderAppWith(services);
+  services.permissionService.shouldFailStatus = false;
+
+  await pressButtons('Try again');
 
   expect(getHeading('Buttons')).toBeOnTheScreen();
 });

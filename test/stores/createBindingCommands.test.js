@@ -68,6 +68,28 @@ describe('the notification prompt', () => {
     expect(stores.services.permissionService.notificationPromptCount).toBe(1);
   });
 
+  test('is skipped once the missing permission is granted', async () => {
+    const stores = await startStores({ status: LOCKED_STATUS });
+    await stores.commands.saveBinding(TARGET, createBinding('screen_off'));
+    await closeDialog(stores, true);
+    emitAppState('background');
+
+    stores.services.permissionService.setStatus({ deviceAdmin: true });
+    emitAppState('active');
+    await waitForPendingPromises();
+
+    expect(stores.services.permissionService.notificationPromptCount).toBe(0);
+  });
+
+  test('is not repeated after a refusal', async () => {
+    const { commands, services } = await startStores({ status: { notifications: false } });
+    await commands.saveBinding(TARGET, createAppLaunchBinding(MAPS));
+
+    await commands.saveBinding({ ...TARGET, gesture: 'double' }, createAppLaunchBinding(MAPS));
+
+    expect(services.permissionService.notificationPromptCount).toBe(1);
+  });
+
   test('does not wait for a settings screen that the phone lacks', async () => {
     const stores = await startStores({ status: LOCKED_STATUS });
     stores.services.permissionService.hasSettingsScreens = false;

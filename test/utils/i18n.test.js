@@ -60,11 +60,14 @@ describe('keys', () => {
       ['needed', 'promptTitle', 'promptMessage'],
     ],
     ['presets', Object.keys(PRESETS), ['name', 'description', 'headline']],
-    ['changes', ['fields'], Object.keys(portableSettingsSchema.shape)],
   ])('the computed keys of %s exist (%#)', (section, ids, names) => {
     const keys = ids.flatMap((id) => names.map((name) => `${section}.${id}.${name}`));
 
     expect(keys.filter((key) => !KEYS.includes(key))).toEqual([]);
+  });
+
+  test('every setting that a restore can change has a name', () => {
+    expect(Object.keys(en.fields)).toEqual(expect.arrayContaining(Object.keys(portableSettingsSchema.shape)));
   });
 
   test.each([

@@ -3,7 +3,7 @@ import { TouchableRipple, useTheme } from 'react-native-paper';
 
 import { RADII, TONES } from '../../utils/theme';
 import { useIsCompact } from '../../utils/useIsCompact';
-import { Chevron } from '../rows/Chevron';
+import { Chevron } from './Chevron';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

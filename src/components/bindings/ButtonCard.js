@@ -6,9 +6,9 @@ import { getBindingProblem, getProblemMessage } from '../../utils/bindings';
 import { BUTTON_ICONS, isButtonRemapped, listBindings } from '../../utils/buttons';
 import { Badge } from '../base/Badge';
 import { Icon } from '../base/Icon';
+import { Chevron } from '../base/Chevron';
 import { Text } from '../base/Text';
 import { IconTile } from '../base/Tile';
-import { Chevron } from '../rows/Chevron';
 import { StackedRow } from '../rows/Row';
 import { BindingSummary } from './BindingSummary';
 

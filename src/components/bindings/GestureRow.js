@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getBindingLabel, getBindingProblem, getProblemMessage } from '../../utils/bindings';
+import { Chevron } from '../base/Chevron';
 import { Text } from '../base/Text';
-import { Chevron } from '../rows/Chevron';
 import { Row } from '../rows/Row';
 import { RowText } from '../rows/RowText';
 import { GestureTile } from './GestureTile';

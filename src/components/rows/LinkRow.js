@@ -1,4 +1,4 @@
-import { Chevron } from './Chevron';
+import { Chevron } from '../base/Chevron';
 import { Row } from './Row';
 import { RowIcon } from './RowIcon';
 import { RowText } from './RowText';

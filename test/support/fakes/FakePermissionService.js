@@ -19,6 +19,7 @@ export class FakePermissionService {
   openedScreenIds = [];
   notificationPromptCount = 0;
   hasSettingsScreens = true;
+  shouldFailStatus = false;
   canDeactivateAdmin = true;
   statusGate = createGate();
   #status;
@@ -29,6 +30,7 @@ export class FakePermissionService {
   }
 
   async getStatus() {
+    if (this.shouldFailStatus) throw new Error('getStatus failed because shouldFailStatus is set');
     const status = this.#status;
     await this.statusGate.waitUntilOpen();
     return status;

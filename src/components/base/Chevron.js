@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../base/Icon';
+import { Icon } from './Icon';
 
 /** Marks a row that opens another page. */
 export function Chevron({ color }) {

@@ -1,0 +1,49 @@
+import { getMissingPermission } from '../utils/actionCatalog';
+import { getLaunchedPackage } from '../utils/bindings';
+import { i18n } from '../utils/i18n';
+import { PERMISSION_ICONS } from '../utils/permissions';
+
+/** Returns a function that asks for the permissions that a newly saved binding needs. */
+export function createPermissionPrompt(stores) {
+  const { t } = i18n;
+  const { showDialog } = stores.feedback.getState();
+  const { requestPermission, refreshStatus, promptForNotifications } = stores.device.getState();
+  const findMissingPermission = (binding) => getMissingPermission(binding.actionType, stores.device.getState().status);
+  // A second refusal denies notifications permanently, so the app asks at most once in a run.
+  let hasPromptedForNotifications = false;
+
+  async function requestAndWaitForReturn(permissionId) {
+    let unsubscribe;
+    // Subscribed first, because the app can pause and resume before the request resolves.
+    const resume = new Promise((resolve) => {
+      unsubscribe = stores.device.subscribe(
+        (state, previous) => state.isAppActive && !previous.isAppActive && resolve(),
+      );
+    });
+    if (await requestPermission(permissionId)) await resume;
+    unsubscribe();
+    await refreshStatus();
+  }
+
+  async function offerPermission(permissionId) {
+    const isConfirmed = await showDialog({
+      icon: PERMISSION_ICONS[permissionId],
+      title: t(`permissions.${permissionId}.promptTitle`),
+      message: t(`permissions.${permissionId}.promptMessage`),
+      confirmLabel: t('common.openSettings'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (isConfirmed) await requestAndWaitForReturn(permissionId);
+  }
+
+  return async function promptForPermissions(binding) {
+    const permissionId = findMissingPermission(binding);
+    if (permissionId) await offerPermission(permissionId);
+
+    // Without the notification permission, Android hides the notification or toast that explains a failed action.
+    const canFail = findMissingPermission(binding) || getLaunchedPackage(binding);
+    if (!canFail || hasPromptedForNotifications) return;
+    hasPromptedForNotifications = true;
+    await promptForNotifications();
+  };
+}

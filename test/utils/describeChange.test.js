@@ -1,0 +1,28 @@
+import { createBinding, createShortcutBinding } from '../../src/utils/bindings';
+import { describeChange } from '../../src/utils/describeChange';
+import { i18n } from '../../src/utils/i18n';
+
+const SHORTCUT = {
+  packageName: 'com.example.wallet',
+  shortcutId: 'pay',
+  label: 'Flashlight',
+  intentUri: 'intent:#Intent;end',
+};
+const APP_BINDINGS = Array.from({ length: 8 }, (_, index) => ({
+  packageName: `com.example.app${index}`,
+  label: `App ${index}`,
+  long: createBinding('home'),
+}));
+
+const listDetails = (after) =>
+  describeChange(i18n.t, { buttonId: 'back', field: 'appBindings', before: [], after }).details;
+
+test('a long list of per-app bindings ends with the number of hidden apps', () => {
+  expect(listDetails(APP_BINDINGS).at(-1)).toBe('and 3 more');
+});
+
+test('a shortcut at the end of a long list is shown with the package that it opens', () => {
+  const appBinding = { packageName: 'com.example.last', label: 'Last', single: createShortcutBinding(SHORTCUT) };
+
+  expect(listDetails([...APP_BINDINGS, appBinding])).toContain('Last: Flashlight (opens com.example.wallet)');
+});
