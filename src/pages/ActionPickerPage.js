@@ -18,6 +18,7 @@ import { createBinding, createVolumeBinding, getBindingLabel } from '../utils/bi
 import { getBinding } from '../utils/configUpdates';
 import { SPACING } from '../utils/theme';
 import { useBackHandler } from '../utils/useBackHandler';
+import { useIsShortWindow } from '../utils/useIsShortWindow';
 
 const CHOOSER_ROUTES = { launch_app: 'AppChooser', launch_shortcut: 'ShortcutChooser' };
 
@@ -29,6 +30,7 @@ export function ActionPickerPage({ navigation, route }) {
   const { saveBinding } = useCommands();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isShortWindow = useIsShortWindow();
   const sheetRef = useRef(null);
   const [query, setQuery] = useState('');
   const [isChoosingDirection, setIsChoosingDirection] = useState(false);
@@ -54,10 +56,13 @@ export function ActionPickerPage({ navigation, route }) {
     else saveAndClose(createBinding(actionType));
   }
 
+  // In a short window the field moves into the header, which leaves room for results above the keyboard.
+  const searchField = <SearchField label={t('actionPicker.search')} query={query} onChangeQuery={setQuery} />;
+
   function renderActions() {
     return (
       <>
-        <SearchField label={t('actionPicker.search')} query={query} onChangeQuery={setQuery} />
+        {!isShortWindow && searchField}
         {target.app && query === '' && (
           <RowGroup role="radiogroup">
             <ChoiceRow
@@ -96,6 +101,7 @@ export function ActionPickerPage({ navigation, route }) {
                 {subtitle}
               </Text>
             </View>
+            {isShortWindow && !isChoosingDirection && <View style={styles.inlineSearch}>{searchField}</View>}
             <IconButton icon="close" label={t('actionPicker.close')} color="onSurfaceVariant" onPress={closeSheet} />
           </View>
           {isChoosingDirection ? (
@@ -115,5 +121,6 @@ export function ActionPickerPage({ navigation, route }) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.group, paddingHorizontal: SPACING.page },
   header: { flexDirection: 'row', alignItems: 'center' },
+  inlineSearch: { flex: 1 },
   titles: { flex: 1, paddingHorizontal: 4 },
 });

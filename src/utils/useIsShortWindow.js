@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 480;
+const MIN_ASPECT_RATIO = 1.5;
 
-/** Returns true when height is scarce, as on a phone in landscape or in split screen. */
+/** Returns true when height is scarce and width is not, as on a phone in landscape. */
 export function useIsShortWindow() {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  return height < MIN_REGULAR_HEIGHT && width > MIN_ASPECT_RATIO * height;
 }

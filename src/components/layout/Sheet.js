@@ -14,6 +14,7 @@ function SheetBackdrop(props) {
   return (
     <BottomSheetBackdrop
       {...props}
+      opacity={0.6}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={t('common.close')}
@@ -25,7 +26,7 @@ function SheetBackdrop(props) {
 // The library's own background and handle are TalkBack stops with untranslated labels.
 function SheetBackground({ style }) {
   const { colors } = useTheme();
-  return <View style={[style, styles.background, { backgroundColor: colors.background }]} />;
+  return <View style={[style, styles.background, { backgroundColor: colors.sheet }]} />;
 }
 
 function SheetHandle() {
