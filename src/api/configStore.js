@@ -7,7 +7,7 @@ export function createConfigStore() {
   const { RebuttonConfig } = NativeModules;
   return {
     load: () => toResult(RebuttonConfig.load(), { valueKey: 'text' }),
-    save: (text) => toResult(RebuttonConfig.save(text)),
+    save: (text, expectedMappingEnabled) => toResult(RebuttonConfig.save(text, expectedMappingEnabled)),
     reset: (rejectedText) => toResult(RebuttonConfig.reset(rejectedText)),
     subscribe: (listener) => subscribeToNativeEvent('rebutton.configChanged', () => listener()),
   };

@@ -35,14 +35,20 @@ export function createConfigStore(storage, { onReset, onSaveFailed }) {
     return true;
   }
 
+  // The Quick Settings tile writes the same text. So an update is applied to a fresh read, and the storage refuses
+  // the save if the tile changed mappingEnabled after that read.
   async function writeStorage(update) {
-    // The Quick Settings tile writes the same text, so the update is applied to a fresh read.
     if (!(await readStorage())) return false;
+    const { mappingEnabled } = stored.config.settings;
     const config = update(stored.config);
     const text = serializeConfig(config);
-    if (text === null || !(await storage.save(text)).ok) return false;
-    stored = { text, config };
-    return true;
+    if (text === null) return false;
+    if ((await storage.save(text, mappingEnabled)).ok) {
+      stored = { text, config };
+      return true;
+    }
+    const hasTileWritten = (await readStorage()) && stored.config.settings.mappingEnabled !== mappingEnabled;
+    return hasTileWritten && writeStorage(update);
   }
 
   return createStore((set, get) => {

@@ -22,8 +22,8 @@ test('a failed read differs from an empty store', async () => {
 test('saves the text unchanged', async () => {
   const save = jest.fn(async () => null);
 
-  expect(await createStore({ save }).save('{"label":"Café"}')).toEqual({ ok: true });
-  expect(save).toHaveBeenCalledWith('{"label":"Café"}');
+  expect(await createStore({ save }).save('{"label":"Café"}', true)).toEqual({ ok: true });
+  expect(save).toHaveBeenCalledWith('{"label":"Café"}', true);
 });
 
 test('a failed save is a return value', async () => {

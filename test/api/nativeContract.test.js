@@ -51,7 +51,7 @@ function listNativeCalls(source) {
 test('src/api calls exactly the Kotlin methods, with their argument counts', () => {
   const kotlinMethods = sortUnique(kotlinSources.flatMap(listKotlinMethods));
 
-  expect(kotlinMethods).toContain('RebuttonConfig.save/1');
+  expect(kotlinMethods).toContain('RebuttonConfig.save/2');
   expect(sortUnique(apiSources.flatMap(listNativeCalls))).toEqual(kotlinMethods);
 });
 

@@ -113,4 +113,17 @@ describe('saving', () => {
 
     expect(storage.getStoredConfig().settings).toMatchObject({ mappingEnabled: false, longPressMs: 800 });
   });
+
+  test('a tile change during a save is not overwritten', async () => {
+    const { getState, storage } = await loadStore();
+    storage.saveGate.close();
+    const saveResult = getState().updateSettings({ longPressMs: 800 });
+    await new Promise(setImmediate);
+
+    storage.writeFromTile(false);
+    storage.saveGate.open();
+    await saveResult;
+
+    expect(storage.getStoredConfig().settings).toMatchObject({ mappingEnabled: false, longPressMs: 800 });
+  });
 });

@@ -1,3 +1,4 @@
+import { parseJson } from '../../../src/utils/configText';
 import { createEmitter } from './createEmitter';
 import { createGate } from './createGate';
 
@@ -19,9 +20,10 @@ export class FakeConfigStore {
     return this.failingMethods.has('load') ? { ok: false } : { ok: true, text: this.text };
   }
 
-  async save(text) {
+  async save(text, expectedMappingEnabled) {
     await this.saveGate.waitUntilOpen();
     if (this.failingMethods.has('save')) return { ok: false };
+    if (parseJson(this.text)?.settings.mappingEnabled === !expectedMappingEnabled) return { ok: false };
     this.text = text;
     this.savedTexts.push(text);
     return { ok: true };
