@@ -17,7 +17,7 @@ import { DARK_THEME, LIGHT_THEME } from './utils/theme';
 
 /**
  * Everything platform-bound arrives as props; docs/architecture.md lists the services.
- * `navigationRef` is optional, for a host that drives navigation itself.
+ * `navigationRef` is for a host without Android's Back, which then pops the stack itself. The phone passes none.
  */
 export default function App({ services, DialogContainer, navigationRef }) {
   const [stores] = useState(() => createStores(services));

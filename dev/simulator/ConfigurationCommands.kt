@@ -8,7 +8,7 @@ import app.rebutton.engine.Gesture
 import app.rebutton.engine.Settings
 import app.rebutton.engine.Shortcut
 
-// A timeline bypasses src/utils/configSchema.js, so the parser applies the same limits.
+// A timeline bypasses src/utils/configSchema.js, so the parser applies its timing limits. Any debounce is allowed.
 private val LONG_PRESS_RANGE_MS = 200L..2000L
 private val DOUBLE_TAP_RANGE_MS = 100L..1000L
 private const val DURATION_STEP_MS = 50L

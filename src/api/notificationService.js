@@ -1,5 +1,6 @@
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import { i18n } from '../utils/i18n';
+import { isPermissionGranted } from '../utils/permissions';
 import { toResult } from './toResult';
 
 /** The key of the Headless JS task that PermissionNotificationService.kt starts. */
@@ -7,10 +8,6 @@ export const PERMISSION_NOTIFICATION_TASK = 'RebuttonPermissionNotification';
 
 // Each permission has at most one notification, whose ID is the permission ID.
 const PERMISSION_IDS = ['accessibility', 'deviceAdmin', 'notificationPolicy', 'writeSettings'];
-
-function isGranted(status, permissionId) {
-  return permissionId === 'accessibility' ? status.accessibility !== 'off' : status[permissionId];
-}
 
 async function displayNotification(permissionId) {
   const channelId = await notifee.createChannel({
@@ -71,14 +68,14 @@ export function createNotificationService(permissionService) {
   }
 
   async function syncWithStatus(status) {
-    const grantedIds = PERMISSION_IDS.filter((permissionId) => isGranted(status, permissionId));
+    const grantedIds = PERMISSION_IDS.filter((permissionId) => isPermissionGranted(status, permissionId));
     await Promise.all(grantedIds.map((permissionId) => toResult(notifee.cancelDisplayedNotification(permissionId))));
   }
 
   /** The Headless JS task. It reads the status again, because the permission can change while JavaScript starts. */
   async function updateNotification({ permissionId }) {
     const status = await permissionService.getStatus();
-    if (isGranted(status, permissionId)) await notifee.cancelDisplayedNotification(permissionId);
+    if (isPermissionGranted(status, permissionId)) await notifee.cancelDisplayedNotification(permissionId);
     else await displayNotification(permissionId);
   }
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '../components/base/Banner';
 import { Button } from '../components/base/Button';
+import { ButtonNotes } from '../components/bindings/ButtonNotes';
 import { GestureRow } from '../components/bindings/GestureRow';
 import { Hero, HeroMessage } from '../components/layout/Hero';
 import { StackPage } from '../components/layout/StackPage';
@@ -17,13 +18,13 @@ export function AppBindingDetailPage({ navigation, route }) {
   const config = useConfig();
   const status = useStatus();
   const missingPackages = useMissingPackages();
-  const { removeAppBinding } = useCommands();
+  const { confirmAndRemoveAppBinding } = useCommands();
   const button = config.buttons[buttonId];
   const appBinding = findAppBinding(button, app.packageName);
   const buttonName = t(`buttons.${buttonId}.name`);
 
   async function removeAndClose() {
-    if (await removeAppBinding(buttonId, app)) navigation.goBack();
+    if (await confirmAndRemoveAppBinding(buttonId, app)) navigation.goBack();
   }
 
   return (
@@ -67,6 +68,7 @@ export function AppBindingDetailPage({ navigation, route }) {
           onPress={removeAndClose}
         />
       )}
+      <ButtonNotes button={{ ...button, ...appBinding }} settings={config.settings} status={status} />
     </StackPage>
   );
 }

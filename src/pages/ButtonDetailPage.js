@@ -25,14 +25,15 @@ export function ButtonDetailPage({ navigation, route }) {
   const status = useFreshStatus();
   const missingPackages = useMissingPackages();
   const updateConfig = useConfigStore((state) => state.updateConfig);
-  const { resetButton } = useCommands();
+  const { confirmAndResetButton } = useCommands();
   const button = config.buttons[buttonId];
   const keyDetection = getKeyDetection(config, buttonId);
   const isUndetectable = keyDetection === 'undetectable';
-
   // Without the service no press can arrive, so the check would wrongly store "undetectable".
+  const needsKeyDetection = keyDetection === 'unknown' && isServiceRunning(status);
+
   function openEditor(name, params) {
-    if (keyDetection === 'unknown' && isServiceRunning(status)) {
+    if (needsKeyDetection) {
       navigation.navigate('KeyDetection', { buttonId, nextRoute: { name, params } });
     } else {
       navigation.navigate(name, params);
@@ -42,6 +43,7 @@ export function ButtonDetailPage({ navigation, route }) {
   function setDebounceEnabled(isEnabled) {
     const debounceMs = isEnabled ? WORN_BUTTON_DEBOUNCE_MS : 0;
     updateConfig((latestConfig) => setButtonFields(latestConfig, buttonId, { debounceMs }));
+    if (isEnabled && needsKeyDetection) navigation.navigate('KeyDetection', { buttonId });
   }
 
   return (
@@ -71,7 +73,7 @@ export function ButtonDetailPage({ navigation, route }) {
           title={t('fields.debounceMs')}
           description={t('buttonDetail.debounceDescription')}
           isOn={button.debounceMs > 0}
-          isDisabled={isUndetectable}
+          isDisabled={isUndetectable && button.debounceMs === 0}
           onChange={setDebounceEnabled}
         />
         <LinkRow
@@ -87,7 +89,7 @@ export function ButtonDetailPage({ navigation, route }) {
         icon="restore"
         label={t('buttonDetail.reset')}
         style={styles.reset}
-        onPress={() => resetButton(buttonId)}
+        onPress={() => confirmAndResetButton(buttonId)}
       />
       {!isUndetectable && <ButtonNotes button={button} settings={config.settings} status={status} />}
     </StackPage>

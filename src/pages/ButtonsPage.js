@@ -11,7 +11,7 @@ import { LinkRow } from '../components/rows/LinkRow';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useConfig, useConfigStore, useMissingPackages, useStatus } from '../stores/storeHooks';
-import { BUTTON_GROUPS, BUTTON_IDS, getKeyDetection, isButtonRemapped } from '../utils/buttons';
+import { BUTTON_GROUPS, BUTTON_IDS, getKeyDetection, isButtonBroken, isButtonRemapped } from '../utils/buttons';
 import { isServiceRunning } from '../utils/permissions';
 
 export function ButtonsPage({ navigation }) {
@@ -54,6 +54,7 @@ export function ButtonsPage({ navigation }) {
             <ButtonCard
               key={buttonId}
               button={config.buttons[buttonId]}
+              isBroken={isButtonBroken(config, buttonId)}
               isUndetectable={getKeyDetection(config, buttonId) === 'undetectable'}
               status={status}
               missingPackages={missingPackages}
@@ -64,7 +65,11 @@ export function ButtonsPage({ navigation }) {
       ))}
       <RowGroup title={t('presets.groupTitle')}>
         {isAnyButtonRemapped && <LinkRow {...guideLink} description={t('guide.linkDescription')} />}
-        <PresetRows status={status} onOpen={(presetId) => navigation.navigate('Preset', { presetId })} />
+        <PresetRows
+          config={config}
+          status={status}
+          onOpen={(presetId) => navigation.navigate('Preset', { presetId })}
+        />
       </RowGroup>
     </TabPage>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Note } from '../components/base/Note';
 import { ChangeList } from '../components/changes/ChangeList';
+import { getActiveMessage } from '../components/changes/getActiveMessage';
 import { ReviewFooter } from '../components/changes/ReviewFooter';
 import { Hero, HeroMessage } from '../components/layout/Hero';
 import { StackPage } from '../components/layout/StackPage';
@@ -14,7 +15,6 @@ import { useStatus } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
 import { BUTTON_ICONS } from '../utils/buttons';
 import { formatTarget } from '../utils/formatTarget';
-import { isServiceRunning } from '../utils/permissions';
 import { planPreset, PRESETS } from '../utils/presets';
 
 export function PresetPage({ navigation, route }) {
@@ -26,7 +26,8 @@ export function PresetPage({ navigation, route }) {
   const { changes, entries, conflicts } = review.plan;
   const isAlreadySetUp = changes.length === 0 && conflicts.length === 0;
   const isActive = review.isApplied || isAlreadySetUp;
-  const activeMessageKey = isServiceRunning(status) ? 'guide.activeMessage' : 'guide.waitingMessage';
+  const pendingMessage = t(changes.length > 0 ? 'presets.proposalMessage' : 'presets.blockedMessage');
+  const conflictingGestures = conflicts.map((target) => formatTarget(t, target)).join(', ');
 
   return (
     <StackPage
@@ -39,7 +40,7 @@ export function PresetPage({ navigation, route }) {
         <HeroMessage
           icon={isActive ? 'check-circle' : PRESETS[presetId].icon}
           title={t(`presets.${presetId}.headline`, { instruction: formatTarget(t, entries[0].target) })}
-          message={t(isActive ? activeMessageKey : 'presets.proposalMessage')}
+          message={isActive ? getActiveMessage(t, status) : pendingMessage}
         />
       </Hero>
       {isAlreadySetUp && (
@@ -62,12 +63,15 @@ export function PresetPage({ navigation, route }) {
             title={t('presets.overwriteTitle')}
             description={t('presets.overwriteDescription', {
               count: conflicts.length,
-              gestures: conflicts.map((target) => formatTarget(t, target)).join(', '),
+              gestures: conflictingGestures,
             })}
             isOn={shouldOverwrite}
             onChange={setShouldOverwrite}
           />
         </RowGroup>
+      )}
+      {review.isApplied && !shouldOverwrite && conflicts.length > 0 && (
+        <Note>{t('presets.kept', { gestures: conflictingGestures })}</Note>
       )}
       {changes.some(({ field }) => field === 'double') && <Note icon="timer-sand">{t('notes.doubleTapDelay')}</Note>}
       <Note icon="cellphone">{t('notes.screenOn')}</Note>

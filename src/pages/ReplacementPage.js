@@ -26,7 +26,8 @@ export function ReplacementPage({ navigation, route }) {
   const { t } = useTranslation();
   const { brokenButtonId } = route.params;
   const status = useFreshStatus();
-  const isUndetectable = getKeyDetection(useConfig(), brokenButtonId) === 'undetectable';
+  const keyDetection = getKeyDetection(useConfig(), brokenButtonId);
+  const isUndetectable = keyDetection === 'undetectable';
   const [preferredTarget, setPreferredTarget] = useState(null);
   const [shouldDisable, setShouldDisable] = useState(false);
   const review = useChangeReview((config) =>
@@ -73,6 +74,7 @@ export function ReplacementPage({ navigation, route }) {
           />
         </RowGroup>
       )}
+      {shouldDisable && keyDetection === 'unknown' && <Note>{t('guide.disableCaveat')}</Note>}
       <ChangeList changes={changes} isApplied={review.isApplied} />
       {target?.gesture === 'double' && <Note icon="timer-sand">{t('notes.doubleTapDelay')}</Note>}
       {review.isApplied && <Note icon="cellphone">{t('notes.screenOn')}</Note>}

@@ -6,7 +6,7 @@ import { Note } from '../components/base/Note';
 import { ChangeList } from '../components/changes/ChangeList';
 import { ReviewFooter } from '../components/changes/ReviewFooter';
 import { StackPage } from '../components/layout/StackPage';
-import { useServices } from '../stores/storeHooks';
+import { useCommands, useServices } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
 import { listBindings } from '../utils/buttons';
 import { listChanges } from '../utils/configChanges';
@@ -15,15 +15,17 @@ export function RestorePage({ navigation, route }) {
   const { t } = useTranslation();
   const { backup } = route.params;
   const { telemetry } = useServices();
+  const { offerNotifications } = useCommands();
   const review = useChangeReview((config) => ({ changes: listChanges(config, backup) }));
   const { changes } = review.plan;
-  const hasShortcut = Object.values(backup.buttons)
-    .flatMap(listBindings)
-    .some(({ actionType }) => actionType === 'launch_shortcut');
+  const bindings = Object.values(backup.buttons).flatMap(listBindings);
+  const hasShortcut = bindings.some(({ actionType }) => actionType === 'launch_shortcut');
   const phase = review.isApplied ? 'applied' : 'pending';
 
   async function restoreBackup() {
-    if (await review.applyPlan()) telemetry.record('backup_restored');
+    if (!(await review.applyPlan())) return;
+    telemetry.record('backup_restored');
+    offerNotifications(bindings);
   }
 
   return (

@@ -10,7 +10,7 @@ import { RowGroup } from '../components/rows/RowGroup';
 import { PressMeter } from '../components/testPad/PressMeter';
 import { PressRow } from '../components/testPad/PressRow';
 import { TimingSuggestion } from '../components/testPad/TimingSuggestion';
-import { useConfigStore, useDeviceStore, useStatus, useTestPadStore } from '../stores/storeHooks';
+import { useConfig, useConfigStore, useDeviceStore, useStatus, useTestPadStore } from '../stores/storeHooks';
 import { isServiceRunning } from '../utils/permissions';
 import { suggestDoubleTapWindow } from '../utils/timingSuggestion';
 
@@ -21,7 +21,8 @@ export function TestPadPage({ navigation }) {
   const isRunning = isServiceRunning(useStatus());
   const isFocused = useIsFocused();
   const isAppActive = useDeviceStore((state) => state.isAppActive);
-  const { longPressMs, doubleTapMs } = useConfigStore((state) => state.config.settings);
+  const { settings, buttons } = useConfig();
+  const { longPressMs, doubleTapMs } = settings;
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const { presses, startListening, clearPresses } = useTestPadStore((state) => state);
 
@@ -45,10 +46,16 @@ export function TestPadPage({ navigation }) {
     );
   }
 
+  const latestPress = presses.at(-1);
   const footer = <PageFooter primary={{ label: t('testPad.exit'), tone: 'tonal', onPress: navigation.goBack }} />;
   return (
     <StackPage title={t('testPad.title')} footer={footer} onBack={navigation.goBack}>
-      <PressMeter press={presses.at(-1)} longPressMs={longPressMs} doubleTapMs={doubleTapMs} />
+      <PressMeter
+        press={latestPress}
+        debounceMs={buttons[latestPress?.buttonId]?.debounceMs ?? 0}
+        longPressMs={longPressMs}
+        doubleTapMs={doubleTapMs}
+      />
       <TimingSuggestion
         suggestion={suggestDoubleTapWindow(presses)}
         doubleTapMs={doubleTapMs}

@@ -18,8 +18,15 @@ export function FeedbackLayer({ routeName, DialogContainer }) {
           onDismiss={hideToast}
         />
       )}
+      {/* The key remounts the container: react-native-dialog stays hidden if it is shown again while it fades out. */}
       {dialog && (
-        <Dialog Container={DialogContainer} isVisible={isDialogVisible} content={dialog} onClose={closeDialog} />
+        <Dialog
+          key={dialog.id}
+          Container={DialogContainer}
+          isVisible={isDialogVisible}
+          content={dialog}
+          onClose={closeDialog}
+        />
       )}
     </>
   );

@@ -1,17 +1,15 @@
-import { getBindingLabel } from '../utils/bindings';
+import { getBindingLabel } from '../utils/bindingTexts';
 import { applyChanges } from '../utils/configChanges';
 import { removeAppBinding, resetButton, setBinding } from '../utils/configUpdates';
 import { i18n } from '../utils/i18n';
 import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
 import { listLostNavigation } from '../utils/navigationSafety';
-import { createPermissionPrompt } from './createPermissionPrompt';
 
 /** The edits of bindings, each with its confirmations and feedback. Each resolves to whether it was saved. */
-export function createBindingCommands(stores, telemetry) {
+export function createBindingCommands(stores, permissionCommands, telemetry) {
   const { t } = i18n;
   const { updateConfig } = stores.config.getState();
   const { showDialog, showToast } = stores.feedback.getState();
-  const promptForPermissions = createPermissionPrompt(stores);
 
   async function saveUpdate(update) {
     const { config } = stores.config.getState();
@@ -38,7 +36,7 @@ export function createBindingCommands(stores, telemetry) {
       const { buttonId, gesture } = target;
       telemetry.record('binding_saved', { buttonId, gesture, actionType: binding.actionType });
       // Not awaited: the picker closes while the prompt is open.
-      promptForPermissions(binding);
+      permissionCommands.offerBindingPermissions(binding);
     }
     return true;
   }
@@ -46,7 +44,7 @@ export function createBindingCommands(stores, telemetry) {
   return {
     saveBinding: ignoreConcurrentCalls(saveBinding),
 
-    async resetButton(buttonId) {
+    async confirmAndResetButton(buttonId) {
       const button = t(`buttons.${buttonId}.name`);
       const isConfirmed = await showDialog({
         icon: 'restore',
@@ -62,7 +60,7 @@ export function createBindingCommands(stores, telemetry) {
       return true;
     },
 
-    async removeAppBinding(buttonId, app) {
+    async confirmAndRemoveAppBinding(buttonId, app) {
       const isConfirmed = await showDialog({
         icon: 'delete-outline',
         title: t('appBindings.removeTitle'),

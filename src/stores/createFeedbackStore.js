@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 /** Holds the one toast and the one dialog that the app shows at a time. */
 export function createFeedbackStore() {
-  let nextToastId = 0;
+  let nextId = 0;
   let resolveDialog = () => {};
 
   return createStore((set, get) => ({
@@ -11,13 +11,13 @@ export function createFeedbackStore() {
     dialog: null,
     isDialogVisible: false,
 
-    showToast: (message, { isError = false } = {}) => set({ toast: { id: nextToastId++, message, isError } }),
+    showToast: (message, { isError = false } = {}) => set({ toast: { id: nextId++, message, isError } }),
     hideToast: () => set({ toast: null }),
 
     /** Shows { icon, title, message, confirmLabel, cancelLabel, isDestructive }. Resolves to true if it is confirmed. */
     showDialog(dialog) {
       get().closeDialog(false);
-      set({ dialog, isDialogVisible: true });
+      set({ dialog: { ...dialog, id: nextId++ }, isDialogVisible: true });
       return new Promise((resolve) => {
         resolveDialog = resolve;
       });

@@ -5,6 +5,7 @@ import { createConfigStore } from './createConfigStore';
 import { createDeviceStore } from './createDeviceStore';
 import { createFeedbackStore } from './createFeedbackStore';
 import { createPackageStore } from './createPackageStore';
+import { createPermissionCommands } from './createPermissionCommands';
 import { createTestPadStore } from './createTestPadStore';
 
 export function createStores(services) {
@@ -28,11 +29,14 @@ export function createStores(services) {
     testPad: createTestPadStore(services.remapService),
   };
 
+  const permissionCommands = createPermissionCommands(stores);
+
   return {
     ...stores,
     services,
     commands: {
-      ...createBindingCommands(stores, services.telemetry),
+      ...permissionCommands,
+      ...createBindingCommands(stores, permissionCommands, services.telemetry),
       ...createBackupCommands(stores, services.backupService, services.telemetry),
     },
   };

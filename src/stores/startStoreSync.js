@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 
 import { getLaunchedPackage } from '../utils/bindings';
-import { getKeyDetection, listBindings } from '../utils/buttons';
-import { setKeyDetection } from '../utils/configUpdates';
+import { listBindings } from '../utils/buttons';
+import { storeStatusFacts } from './storeStatusFacts';
 
 function listReferencedPackages(buttons) {
   const packageNames = Object.values(buttons).flatMap((button) => [
@@ -15,7 +15,7 @@ function listReferencedPackages(buttons) {
 /** Loads the stores and keeps them in step with the phone and each other, until the returned function is called. */
 export function startStoreSync(stores) {
   const { configStore, permissionService, packageService, notificationService, telemetry } = stores.services;
-  const { loadConfig, updateConfig, updateSettings } = stores.config.getState();
+  const { loadConfig } = stores.config.getState();
   const { refreshStatus } = stores.device.getState();
   const { checkPackages, invalidatePackages } = stores.packages.getState();
 
@@ -30,13 +30,7 @@ export function startStoreSync(stores) {
     if (!config || !status) return;
 
     notificationService.syncWithStatus(status);
-    // Once the service has run, losing it brings Onboarding back even for a user who skipped it before.
-    if (status.accessibility === 'running' && config.settings.accessibilitySkipped) {
-      updateSettings({ accessibilitySkipped: false });
-    }
-    for (const buttonId of status.seenButtonIds.filter((id) => getKeyDetection(config, id) !== 'detected')) {
-      updateConfig((latestConfig) => setKeyDetection(latestConfig, buttonId, 'detected'));
-    }
+    storeStatusFacts(stores.config, status);
   }
 
   function applyConfig({ config }, { config: previousConfig }) {

@@ -43,3 +43,8 @@ export function findAppBinding(button, packageName) {
 export function getKeyDetection(config, buttonId) {
   return config.keyDetection[buttonId] ?? 'detected';
 }
+
+/** Returns true if the user named `buttonId` as broken in the guide. */
+export function isButtonBroken(config, buttonId) {
+  return config.settings.brokenButtonIds.includes(buttonId);
+}

@@ -88,6 +88,7 @@ export const configSchema = z.object({
     telemetryOptIn: z.boolean(),
     onboardingDone: z.boolean(),
     accessibilitySkipped: z.boolean().default(false),
+    brokenButtonIds: z.array(z.enum(BUTTON_IDS)).default([]),
   }),
   buttons: buttonsSchema,
   keyDetection: z

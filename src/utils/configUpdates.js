@@ -16,7 +16,8 @@ export function setButtonFields(config, buttonId, fields) {
 }
 
 export function resetButton(config, buttonId) {
-  return setButtonFields(config, buttonId, createDefaultButton(buttonId));
+  const brokenButtonIds = config.settings.brokenButtonIds.filter((brokenButtonId) => brokenButtonId !== buttonId);
+  return setButtonFields(setSettings(config, { brokenButtonIds }), buttonId, createDefaultButton(buttonId));
 }
 
 export function removeAppBinding(config, buttonId, packageName) {

@@ -1,4 +1,7 @@
-import { getBindingLabel, getLaunchedPackage } from './bindings';
+import isEqual from 'fast-deep-equal';
+
+import { getLaunchedPackage } from './bindings';
+import { getBindingLabel } from './bindingTexts';
 import { BUTTON_ICONS, GESTURES, listGestureBindings } from './buttons';
 import { formatAppCount } from './formatAppCount';
 
@@ -39,19 +42,36 @@ function describeAppBinding(t, appBinding) {
   return t('changes.appActions', { app: appBinding.label, actions });
 }
 
-// An app with a shortcut is always listed, however long the list is.
-function describeAppBindings(t, appBindings) {
-  const hasShortcut = (appBinding) => listGestureBindings(appBinding).some((binding) => binding.shortcut);
-  const describeAll = (entries) => entries.map((appBinding) => describeAppBinding(t, appBinding));
+function listMissingEntries(entries, otherEntries, getKey) {
+  const otherKeys = new Set(otherEntries.map(getKey));
+  return entries.filter((entry) => !otherKeys.has(getKey(entry)));
+}
+
+function describeExclusions(t, before, after) {
+  return truncateLines(t, [
+    ...listMissingEntries(after, before, String).map((name) => t('changes.added', { name })),
+    ...listMissingEntries(before, after, String).map((name) => t('changes.removed', { name })),
+  ]);
+}
+
+// An app that gets a shortcut is always listed, however long the list is.
+function describeAppBindings(t, before, after) {
+  const previousEntries = new Map(before.map((entry) => [entry.packageName, entry]));
+  const changedEntries = after.filter((entry) => !isEqual(entry, previousEntries.get(entry.packageName)));
+  const removedEntries = listMissingEntries(before, after, (entry) => entry.packageName);
+  const hasShortcut = (entry) => listGestureBindings(entry).some((binding) => binding.shortcut);
   return [
-    ...describeAll(appBindings.filter(hasShortcut)),
-    ...truncateLines(t, describeAll(appBindings.filter((appBinding) => !hasShortcut(appBinding)))),
+    ...changedEntries.filter(hasShortcut).map((entry) => describeAppBinding(t, entry)),
+    ...truncateLines(t, [
+      ...changedEntries.filter((entry) => !hasShortcut(entry)).map((entry) => describeAppBinding(t, entry)),
+      ...removedEntries.map(({ label }) => t('changes.removed', { name: label })),
+    ]),
   ];
 }
 
-function listDetails(t, { field, after }) {
-  if (field === 'excludedPackages') return truncateLines(t, after);
-  if (field === 'appBindings') return describeAppBindings(t, after);
+function listDetails(t, { field, before, after }) {
+  if (field === 'excludedPackages') return describeExclusions(t, before, after);
+  if (field === 'appBindings') return describeAppBindings(t, before, after);
   const packageName = GESTURES.includes(field) ? getLaunchedPackage(after) : null;
   return packageName ? [t('changes.opensPackage', { packageName })] : [];
 }

@@ -1,17 +1,25 @@
-import { BUTTON_IDS, GESTURES, getKeyDetection } from './buttons';
+import { BUTTON_IDS, getKeyDetection, isButtonBroken, listGestureBindings } from './buttons';
 
 // The gestures on which Default performs the button's own navigation. A Default long press on Home opens the assistant.
 const NATIVE_GESTURES = { back: ['single', 'long'], home: ['single'] };
 
-function isActionReachable(config, actionType) {
+function isNativeActionAvailable(config, buttonId) {
+  if (isButtonBroken(config, buttonId)) return false;
   // The system handles an undetectable button itself, whatever its bindings.
-  if (getKeyDetection(config, actionType) === 'undetectable') return true;
-  if (NATIVE_GESTURES[actionType].some((gesture) => config.buttons[actionType][gesture].actionType === 'default')) {
-    return true;
-  }
-  return BUTTON_IDS.filter((buttonId) => buttonId !== 'headset' && getKeyDetection(config, buttonId) !== 'undetectable')
-    .flatMap((buttonId) => GESTURES.map((gesture) => config.buttons[buttonId][gesture]))
+  if (getKeyDetection(config, buttonId) === 'undetectable') return true;
+  return NATIVE_GESTURES[buttonId].some((gesture) => config.buttons[buttonId][gesture].actionType === 'default');
+}
+
+function isActionBound(config, actionType) {
+  const isUsable = (buttonId) =>
+    buttonId !== 'headset' && !isButtonBroken(config, buttonId) && getKeyDetection(config, buttonId) !== 'undetectable';
+  return BUTTON_IDS.filter(isUsable)
+    .flatMap((buttonId) => listGestureBindings(config.buttons[buttonId]))
     .some((binding) => binding.actionType === actionType);
+}
+
+function isActionReachable(config, actionType) {
+  return isNativeActionAvailable(config, actionType) || isActionBound(config, actionType);
 }
 
 /** Returns which of "back" and "home" a button on the phone performs in `config` and none does in `nextConfig`. */

@@ -21,3 +21,7 @@ export function listAccessibilityHelpTopics({ accessibility, apiLevel, isAdvance
   if (accessibility === 'stalled') topics.push('battery');
   return topics;
 }
+
+export function isPermissionGranted(status, permissionId) {
+  return permissionId === 'accessibility' ? isServiceRunning(status) : status[permissionId];
+}

@@ -1,5 +1,6 @@
 import { isActionSupported } from './actionCatalog';
 import { createBinding } from './bindings';
+import { isButtonBroken } from './buttons';
 import { listChanges } from './configChanges';
 import { getBinding, setBinding, setSettings } from './configUpdates';
 
@@ -28,6 +29,13 @@ export function findUnsupportedAction(presetId, status) {
   return PRESETS[presetId].entries.find(({ actionType }) => !isActionSupported(actionType, status))?.actionType;
 }
 
+/** Returns the entries of a preset that have a target on a working button, with only those targets. */
+export function listUsableEntries(config, presetId) {
+  return PRESETS[presetId].entries
+    .map((entry) => ({ ...entry, targets: entry.targets.filter(({ buttonId }) => !isButtonBroken(config, buttonId)) }))
+    .filter(({ targets }) => targets.length > 0);
+}
+
 function resolveEntry(config, { actionType, targets }) {
   const findTarget = (expectedType) => targets.find((target) => getBinding(config, target).actionType === expectedType);
   const target = findTarget(actionType) ?? findTarget('default');
@@ -36,7 +44,7 @@ function resolveEntry(config, { actionType, targets }) {
 
 /** Returns the changes of a preset, and its conflicts: the targets that it changes only if `shouldOverwrite` is set. */
 export function planPreset(config, presetId, shouldOverwrite) {
-  const entries = PRESETS[presetId].entries.map((entry) => resolveEntry(config, entry));
+  const entries = listUsableEntries(config, presetId).map((entry) => resolveEntry(config, entry));
   const appliedEntries = entries.filter(({ isConflict }) => shouldOverwrite || !isConflict);
   let nextConfig = appliedEntries.length > 0 ? setSettings(config, { mappingEnabled: true }) : config;
   for (const { actionType, target } of appliedEntries) {

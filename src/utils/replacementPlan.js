@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { createBinding, createVolumeBinding } from './bindings';
-import { GESTURES, getKeyDetection, NAVIGATION_BUTTON_IDS } from './buttons';
+import { GESTURES, getKeyDetection, isButtonBroken, NAVIGATION_BUTTON_IDS } from './buttons';
 import { listChanges } from './configChanges';
 import { getBinding, setBinding, setButtonFields, setSettings } from './configUpdates';
 
@@ -24,7 +24,10 @@ function listWorkingButtons(config, brokenButtonId) {
     ? [...NAVIGATION_BUTTON_IDS, ...volumeButtonIds]
     : [...volumeButtonIds, ...NAVIGATION_BUTTON_IDS];
   return buttonIds.filter(
-    (buttonId) => buttonId !== brokenButtonId && getKeyDetection(config, buttonId) === 'detected',
+    (buttonId) =>
+      buttonId !== brokenButtonId &&
+      !isButtonBroken(config, buttonId) &&
+      getKeyDetection(config, buttonId) === 'detected',
   );
 }
 
@@ -43,12 +46,9 @@ function findExistingReplacement(config, brokenButtonId) {
 
 /** Returns the free gestures that can replace `brokenButtonId`, best first. */
 function listFreeTargets(config, brokenButtonId) {
-  const freeTargets = listTargets(listWorkingButtons(config, brokenButtonId), SPARE_GESTURES).filter(
+  return listTargets(listWorkingButtons(config, brokenButtonId), SPARE_GESTURES).filter(
     (target) => getBinding(config, target).actionType === 'default',
   );
-  // A button whose job was moved to another one is probably broken too.
-  const isReplaced = ({ buttonId }) => findExistingReplacement(config, buttonId) !== undefined;
-  return [...freeTargets.filter((target) => !isReplaced(target)), ...freeTargets.filter(isReplaced)];
 }
 
 function disableButton(config, buttonId) {
@@ -58,7 +58,7 @@ function disableButton(config, buttonId) {
 
 /**
  * Plans the changes that move the job of `brokenButtonId` to a free gesture, `preferredTarget` if that is one.
- * The plan's `target` is undefined when no gesture is free.
+ * The plan's `target` is undefined when no gesture is free. Its `hiddenChanges` record which button is broken.
  */
 export function planReplacement(config, { brokenButtonId, preferredTarget, shouldDisable }) {
   const existingTarget = findExistingReplacement(config, brokenButtonId);
@@ -72,5 +72,9 @@ export function planReplacement(config, { brokenButtonId, preferredTarget, shoul
   if (target || shouldDisable) nextConfig = setSettings(nextConfig, { mappingEnabled: true });
 
   const isAlreadyReplaced = existingTarget !== undefined && config.settings.mappingEnabled;
-  return { changes: listChanges(config, nextConfig), target, freeTargets, isAlreadyReplaced };
+  const { brokenButtonIds } = config.settings;
+  const hiddenChanges = [
+    { field: 'brokenButtonIds', before: brokenButtonIds, after: [...new Set([...brokenButtonIds, brokenButtonId])] },
+  ];
+  return { changes: listChanges(config, nextConfig), hiddenChanges, target, freeTargets, isAlreadyReplaced };
 }

@@ -2,7 +2,7 @@ import { TIMING_LIMITS, TIMING_STEP_MS } from './configSchema';
 
 export const MIN_SAMPLE_COUNT = 5;
 const MARGIN_MS = 30;
-// One close pair of single taps can be a coincidence.
+// Pairs of single taps count only if this many of the latest samples are such pairs. Fewer can be a coincidence.
 const MIN_SPLIT_COUNT = 2;
 // Two single taps are a split double tap if the gaps around them are at least this many times their own interval.
 const MIN_GAP_RATIO = 1.5;
@@ -15,11 +15,15 @@ function getSingleTapGapMs(first, second) {
   return isPair ? second.timestamp - (first.timestamp + first.durationMs) : Infinity;
 }
 
-function listSplitIntervals(presses) {
+/** Returns { intervalMs, isSplit } for each double tap, and for each pair of single taps that was meant as one. */
+function listSamples(presses) {
   const gapsMs = presses.map((press, index) => getSingleTapGapMs(press, presses[index + 1]));
-  return gapsMs.filter((gapMs, index) => {
+  return presses.flatMap((press, index) => {
+    if (press.gesture === 'double') return [{ intervalMs: press.durationMs, isSplit: false }];
+    const gapMs = gapsMs[index];
     const adjacentGapMs = Math.min(gapsMs[index - 1] ?? Infinity, gapsMs[index + 1] ?? Infinity);
-    return gapMs + MARGIN_MS <= maxMs && gapMs * MIN_GAP_RATIO <= adjacentGapMs;
+    const isSplit = gapMs + MARGIN_MS <= maxMs && gapMs * MIN_GAP_RATIO <= adjacentGapMs;
+    return isSplit ? [{ intervalMs: gapMs, isSplit }] : [];
   });
 }
 
@@ -28,11 +32,11 @@ function listSplitIntervals(presses) {
  * Returns the number of samples, and `suggestedMs`, which is null below MIN_SAMPLE_COUNT samples.
  */
 export function suggestDoubleTapWindow(presses) {
-  const splitIntervalsMs = listSplitIntervals(presses);
-  const intervalsMs = [
-    ...presses.filter(({ gesture }) => gesture === 'double').map(({ durationMs }) => durationMs),
-    ...(splitIntervalsMs.length >= MIN_SPLIT_COUNT ? splitIntervalsMs : []),
-  ];
+  const samples = listSamples(presses);
+  const recentSplitCount = samples.slice(-MIN_SAMPLE_COUNT).filter(({ isSplit }) => isSplit).length;
+  const intervalsMs = samples
+    .filter(({ isSplit }) => !isSplit || recentSplitCount >= MIN_SPLIT_COUNT)
+    .map(({ intervalMs }) => intervalMs);
   const sampleCount = intervalsMs.length;
   if (sampleCount < MIN_SAMPLE_COUNT) return { sampleCount, suggestedMs: null };
 

@@ -16,9 +16,14 @@ test('the page states the privacy promise and the version', async () => {
   expect(screen.getByText('1.2.3')).toBeOnTheScreen();
 });
 
-test('a permission shows its state, and links to the permissions page', async () => {
+test('a permission shows its state', async () => {
   await openAbout({ status: { writeSettings: false } });
+
   expect(getButton('System settings')).toHaveTextContent(/Not allowed/);
+});
+
+test('a permission links to the permissions page', async () => {
+  await openAbout({ status: { writeSettings: false } });
 
   await pressButtons('System settings');
 

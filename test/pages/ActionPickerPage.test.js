@@ -23,10 +23,15 @@ async function openPicker(options) {
 
 const getStoredBinding = ({ configStore }) => configStore.getStoredConfig().buttons.volume_down.long;
 
-test('the actions are grouped, and the current one is checked', async () => {
-  await openPicker({ config: createConfig({ volume_down: { long: 'flashlight' } }) });
+test('the actions are grouped', async () => {
+  await openPicker();
 
   expect(screen.getAllByRole('heading', { name: /^(Basic|Navigation|System|Media|Launch)$/ })).toHaveLength(5);
+});
+
+test('the current action is checked', async () => {
+  await openPicker({ config: createConfig({ volume_down: { long: 'flashlight' } }) });
+
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Flashlight/);
 });
 
@@ -154,4 +159,13 @@ describe('a double press', () => {
 
     expect(getHeading('Volume Down')).toBeOnTheScreen();
   });
+});
+
+test('the permission prompt shows directly after the last-Back confirmation', async () => {
+  await openPicker({ config: LAST_BACK_CONFIG, status: { deviceAdmin: false } });
+  await press(getRadio('Turn screen off'));
+
+  await pressButtons('Remove anyway');
+
+  expect(getHeading('Allow device admin?')).toBeOnTheScreen();
 });

@@ -32,12 +32,17 @@ test('a placeholder shows until the apps arrive, sorted by label', async () => {
   expect(screen.getAllByRole('radio')).toEqual(['Café Finder', 'Maps', 'Music'].map(getRadio));
 });
 
-test('the bound app is checked, and shows its icon', async () => {
+test('the bound app is checked', async () => {
   await openChooser(
     createFakeServices({ config: createConfig({ volume_up: { long: createAppLaunchBinding(MAPS) } }) }),
   );
 
   expect(getRadio('Maps')).toBeChecked();
+});
+
+test('an app shows its icon', async () => {
+  await openChooser();
+
   expect(getRadio('Maps').findByType('Image').props.source).toEqual({ uri: MAPS.iconUri });
 });
 

@@ -29,7 +29,7 @@ test('Done stores the apps that were selected across searches', async () => {
 test('an excluded app that is no longer installed can be removed', async () => {
   const { configStore } = await openExcludedApps(['com.example.gone']);
 
-  await press(getCheckbox('No longer installed'));
+  await press(getCheckbox('No longer installed, or turned off'));
   await pressButtons('Done');
 
   expect(configStore.getStoredConfig().settings.excludedPackages).toEqual([]);

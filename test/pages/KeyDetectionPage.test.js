@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { KEY_DETECTION_TIMEOUT_MS } from '../../src/stores/useKeyDetectionCheck';
 import { advanceTime, pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
-import { getButton, getHeading, pressButtons, pressTwice } from '../support/userActions';
+import { getButton, getHeading, getSwitch, press, pressButtons, pressTwice } from '../support/userActions';
 
 async function startCheck(name, options) {
   const services = await renderApp(options);
@@ -82,4 +82,13 @@ test('there is no check while the service is not running', async () => {
   await startCheck('Home', { status: { accessibility: 'stalled' } });
 
   expect(getHeading('Long press')).toBeOnTheScreen();
+});
+
+test('turning on the worn button filter of an unknown button starts the check', async () => {
+  await renderApp();
+  await pressButtons('Recents');
+
+  await press(getSwitch('Worn button filter'));
+
+  expect(screen.getByText('Press it now')).toBeOnTheScreen();
 });

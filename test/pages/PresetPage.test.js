@@ -54,3 +54,17 @@ test('the flashlight preset is disabled without a flashlight', async () => {
 
   expect(getButton('Quick flashlight')).toBeDisabled();
 });
+
+test('a preset is disabled when both volume keys are broken', async () => {
+  await renderApp({ config: createConfig({ settings: { brokenButtonIds: ['volume_up', 'volume_down'] } }) });
+
+  expect(getButton('Music controls')).toBeDisabled();
+});
+
+test('a gesture that was kept is still named after Apply', async () => {
+  await openPreset('Music controls', FLASHLIGHT_CONFIG);
+
+  await pressButtons('Apply');
+
+  expect(screen.getByText('Kept as you set it up: Hold Volume Down')).toBeOnTheScreen();
+});

@@ -18,10 +18,15 @@ describe('after a render error', () => {
     return services;
   }
 
-  test('the page shows, and the crash is recorded', async () => {
-    const { telemetry } = await causeRenderError();
+  test('the recovery page shows', async () => {
+    await causeRenderError();
 
     expect(getHeading('Something went wrong')).toBeOnTheScreen();
+  });
+
+  test('the crash is recorded', async () => {
+    const { telemetry } = await causeRenderError();
+
     expect(telemetry.crashes).toEqual([expect.any(Error)]);
   });
 

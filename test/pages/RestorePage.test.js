@@ -7,8 +7,8 @@ import { createConfig } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';
 import { getButton, getHeading, openTab, pressButtons } from '../support/userActions';
 
-async function openFile(fileText = serializeBackup(COMPLETE_CONFIG)) {
-  const services = await renderApp();
+async function openFile(fileText = serializeBackup(COMPLETE_CONFIG), options) {
+  const services = await renderApp(options);
   services.backupService.fileText = fileText;
   await openTab('Advanced');
   await pressButtons('Restore a backup');
@@ -65,4 +65,12 @@ test('a foreign file gets a dialog instead of the page', async () => {
 
   expect(screen.getByText(/This isn’t a Rebutton backup/)).toBeOnTheScreen();
   expect(getHeading('Advanced')).toBeOnTheScreen();
+});
+
+test('restoring a launch binding asks for notifications', async () => {
+  const { permissionService } = await openFile(undefined, { status: { notifications: false } });
+
+  await pressButtons('Restore');
+
+  expect(permissionService.notificationPromptCount).toBe(1);
 });

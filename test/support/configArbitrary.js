@@ -62,6 +62,7 @@ export const configArbitrary = createRecord({
     telemetryOptIn: fc.boolean(),
     onboardingDone: fc.boolean(),
     accessibilitySkipped: fc.boolean(),
+    brokenButtonIds: fc.subarray(BUTTON_IDS),
   }),
   buttons: createRecord(Object.fromEntries(BUTTON_IDS.map((buttonId) => [buttonId, createButtonArbitrary(buttonId)]))),
   keyDetection: createRecord({ back: keyDetection, home: keyDetection, recents: keyDetection }),

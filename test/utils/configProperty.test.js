@@ -18,13 +18,13 @@ function omitUpdateTimes(config) {
 test('a backup restores the buttons and settings, and keeps the state of the installation', () => {
   assertProperty(configArbitrary, configArbitrary, (savedConfig, currentConfig) => {
     const { backup } = parseBackup(serializeBackup(savedConfig));
-    const { telemetryOptIn, onboardingDone, accessibilitySkipped } = currentConfig.settings;
+    const { telemetryOptIn, onboardingDone, accessibilitySkipped, brokenButtonIds } = currentConfig.settings;
 
     const restoredConfig = applyChanges(currentConfig, listChanges(currentConfig, backup));
 
     expect(omitUpdateTimes(restoredConfig)).toEqual({
       buttons: omitUpdateTimes(savedConfig).buttons,
-      settings: { ...savedConfig.settings, telemetryOptIn, onboardingDone, accessibilitySkipped },
+      settings: { ...savedConfig.settings, telemetryOptIn, onboardingDone, accessibilitySkipped, brokenButtonIds },
       keyDetection: currentConfig.keyDetection,
     });
   });

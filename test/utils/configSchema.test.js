@@ -24,6 +24,7 @@ describe('defaults', () => {
       telemetryOptIn: false,
       onboardingDone: false,
       accessibilitySkipped: false,
+      brokenButtonIds: [],
     });
   });
 

@@ -26,3 +26,15 @@ test('a shortcut at the end of a long list is shown with the package that it ope
 
   expect(listDetails([...APP_BINDINGS, appBinding])).toContain('Last: Flashlight (opens com.example.wallet)');
 });
+
+test('only the added and removed exclusions are listed', () => {
+  const change = { field: 'excludedPackages', before: ['com.kept', 'com.old'], after: ['com.kept', 'com.new'] };
+
+  expect(describeChange(i18n.t, change).details).toEqual(['Added: com.new', 'Removed: com.old']);
+});
+
+test('an app that loses its bindings is named', () => {
+  const change = { buttonId: 'back', field: 'appBindings', before: APP_BINDINGS, after: APP_BINDINGS.slice(1) };
+
+  expect(describeChange(i18n.t, change).details).toEqual(['Removed: App 0']);
+});

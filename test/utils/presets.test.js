@@ -48,3 +48,9 @@ test.each([
 ])('with hasFlash %p, the unsupported action of the flashlight preset is %p', (hasFlash, actionType) => {
   expect(findUnsupportedAction('flashlight', { hasFlash })).toBe(actionType);
 });
+
+test('a preset avoids a broken button', () => {
+  const plan = planPreset(createConfig({ settings: { brokenButtonIds: ['volume_down'] } }), 'flashlight', false);
+
+  expect(listActions(plan)).toEqual(['volume_up long flashlight']);
+});

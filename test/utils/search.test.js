@@ -17,7 +17,11 @@ test.each([
   expect(searchLabels([label, 'Other'], query)).toEqual([label]);
 });
 
-test('a query matches anywhere in a label, and the order is kept', () => {
+test('a query matches anywhere in a label', () => {
+  expect(searchLabels(['Webcam', 'Maps'], 'cam')).toEqual(['Webcam']);
+});
+
+test('matches keep their order', () => {
   expect(searchLabels(['Webcam', 'Maps', 'Camera'], 'cam')).toEqual(['Webcam', 'Camera']);
 });
 

@@ -63,3 +63,9 @@ test.each([
 ])('%s are no samples', (_, presses) => {
   expect(suggestDoubleTapWindow(presses)).toEqual({ sampleCount: 0, suggestedMs: null });
 });
+
+test('pairs of single taps from before five good double taps are ignored', () => {
+  const presses = [...createSingleTaps([820, 3000, 820]), ...createDoubleTaps([100, 100, 100, 100, 100])];
+
+  expect(suggestDoubleTapWindow(presses).suggestedMs).toBe(150);
+});

@@ -27,6 +27,14 @@ export const GUIDE_SCENES = {
     (session) => clickButtons(session, 'Apply'),
   ),
 
+  'guide-marked-as-broken': createReplacementScene(NOTHING_REMAPPED, (session) =>
+    clickButtons(session, 'Apply', 'Done'),
+  ),
+
+  'preset-blocked': createScene(
+    { config: { buttons: { volume_up: FULLY_BOUND, volume_down: FULLY_BOUND } } },
+    (session) => clickButtons(session, 'Music controls'),
+  ),
   'preset-music': createScene(NOTHING_REMAPPED, (session) => clickButtons(session, 'Music controls')),
   'preset-conflict': createScene({}, (session) => clickButtons(session, 'Music controls')),
   'preset-applied': createScene(NOTHING_REMAPPED, (session) => clickButtons(session, 'Quick flashlight', 'Apply')),

@@ -78,5 +78,8 @@ export const SETTINGS_SCENES = {
   'about-admin-confirmation': createTabScene('About', { device: ADMIN_ACTIVE.device }, (session) =>
     clickButtons(session, 'Deactivate device admin'),
   ),
+  'about-license-text': createTabScene('About', {}, (session) =>
+    clickButtons(session, 'Open-source licenses', 'Read the license'),
+  ),
   'about-licenses': createTabScene('About', {}, (session) => clickButtons(session, 'Open-source licenses')),
 };

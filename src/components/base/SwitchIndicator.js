@@ -18,9 +18,9 @@ const COLOR_NAMES = {
 };
 
 /** Draws a Material 3 switch. The enclosing pressable has the switch role and handles the press. */
-export function SwitchIndicator({ isOn, ground = 'surface' }) {
+export function SwitchIndicator({ isOn, backgroundName = 'surface' }) {
   const { colors } = useTheme();
-  const { track, border, thumb } = COLOR_NAMES[ground][isOn ? 'on' : 'off'];
+  const { track, border, thumb } = COLOR_NAMES[backgroundName][isOn ? 'on' : 'off'];
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
   }));

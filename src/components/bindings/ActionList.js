@@ -7,7 +7,7 @@ import {
   getMissingPermission,
   isActionSupported,
 } from '../../utils/actionCatalog';
-import { getBindingLabel } from '../../utils/bindings';
+import { getBindingLabel } from '../../utils/bindingTexts';
 import { createSearchIndex, searchItems } from '../../utils/search';
 import { EmptyState } from '../base/EmptyState';
 import { ChoiceRow } from '../rows/ChoiceRow';

@@ -1,7 +1,8 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getBindingLabel, getBindingProblem } from '../../utils/bindings';
+import { getBindingProblem } from '../../utils/bindings';
+import { getBindingLabel } from '../../utils/bindingTexts';
 import { GESTURES } from '../../utils/buttons';
 import { Text } from '../base/Text';
 

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getBindingProblem, getProblemMessage } from '../../utils/bindings';
+import { getBindingProblem } from '../../utils/bindings';
+import { getProblemMessage } from '../../utils/bindingTexts';
 import { BUTTON_ICONS, isButtonRemapped, listBindings } from '../../utils/buttons';
 import { Badge } from '../base/Badge';
 import { Icon } from '../base/Icon';
@@ -20,9 +21,10 @@ function listProblemMessages(t, button, status, missingPackages) {
   return [...new Set(messages)];
 }
 
-function listStatusLines(t, button, status, isUndetectable) {
+function listStatusLines(t, button, status, { isBroken, isUndetectable }) {
   const appCount = button.appBindings.length;
   return [
+    isBroken && { icon: 'wrench-outline', text: t('buttonCard.broken') },
     isUndetectable && { icon: 'eye-off-outline', text: t('buttonCard.undetectable') },
     button.buttonId === 'headset' &&
       !status.isHeadsetConnected && { icon: 'power-plug-outline', text: t('buttonCard.noHeadset') },
@@ -31,7 +33,14 @@ function listStatusLines(t, button, status, isUndetectable) {
   ].filter(Boolean);
 }
 
-export const ButtonCard = memo(function ButtonCard({ button, isUndetectable, status, missingPackages, onOpen }) {
+export const ButtonCard = memo(function ButtonCard({
+  button,
+  isBroken,
+  isUndetectable,
+  status,
+  missingPackages,
+  onOpen,
+}) {
   const { t } = useTranslation();
   const { buttonId } = button;
   const isRemapped = isButtonRemapped(button);
@@ -57,7 +66,7 @@ export const ButtonCard = memo(function ButtonCard({ button, isUndetectable, sta
           ))}
         </View>
       )}
-      {listStatusLines(t, button, status, isUndetectable).map(({ icon, text }) => (
+      {listStatusLines(t, button, status, { isBroken, isUndetectable }).map(({ icon, text }) => (
         <View key={icon} style={styles.statusLine}>
           <Icon name={icon} size={16} />
           <Text variant="supportingStrong" color="onSurfaceVariant" style={styles.statusText}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ACTIONS } from '../../utils/actionCatalog';
-import { getBindingLabel } from '../../utils/bindings';
+import { getBindingLabel } from '../../utils/bindingTexts';
 import { BUTTON_ICONS, GESTURES, hasCustomBinding, isButtonDisabled } from '../../utils/buttons';
 import { Hero, HeroMessage } from '../layout/Hero';
 
@@ -14,14 +14,21 @@ function describeSingleTap(t, button) {
 
 function describeButton(t, button) {
   const icon = BUTTON_ICONS[button.buttonId];
+  const appCount = button.appBindings.length;
+  const describeUniformButton = (messageKey) =>
+    appCount > 0 ? t('buttonDetail.hero.exceptInApps', { count: appCount }) : t(messageKey);
   if (!hasCustomBinding(button)) {
-    return { icon, title: t('buttonDetail.hero.defaultTitle'), message: t('buttonDetail.hero.defaultMessage') };
+    return {
+      icon,
+      title: t('buttonDetail.hero.defaultTitle'),
+      message: describeUniformButton('buttonDetail.hero.defaultMessage'),
+    };
   }
   if (isButtonDisabled(button)) {
     return {
       icon: 'cancel',
       title: t('buttonDetail.hero.disabledTitle'),
-      message: t('buttonDetail.hero.disabledMessage'),
+      message: describeUniformButton('buttonDetail.hero.disabledMessage'),
     };
   }
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getBindingLabel, getBindingProblem, getProblemMessage } from '../../utils/bindings';
+import { getBindingProblem } from '../../utils/bindings';
+import { getBindingLabel, getProblemMessage } from '../../utils/bindingTexts';
 import { Chevron } from '../base/Chevron';
 import { Text } from '../base/Text';
 import { Row } from '../rows/Row';

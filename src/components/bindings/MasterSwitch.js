@@ -30,7 +30,7 @@ export function MasterSwitch({ isOn, remappedButtonIds, onChange }) {
           style={styles.switch}
           onPress={() => onChange(!isOn)}
         >
-          <SwitchIndicator isOn={isOn} ground="hero" />
+          <SwitchIndicator isOn={isOn} backgroundName="hero" />
         </TouchableRipple>
       </View>
     </Hero>

@@ -1,19 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
-import { findUnsupportedAction, PRESETS } from '../../utils/presets';
+import { findUnsupportedAction, listUsableEntries, PRESETS } from '../../utils/presets';
 import { LinkRow } from '../rows/LinkRow';
 
-export function PresetRows({ status, onOpen }) {
+function getUnavailableReason(t, presetId, config, status) {
+  const unsupportedType = findUnsupportedAction(presetId, status);
+  if (unsupportedType) return t(`actions.${unsupportedType}.unsupported`);
+  return listUsableEntries(config, presetId).length === 0 ? t('presets.noWorkingButton') : null;
+}
+
+export function PresetRows({ config, status, onOpen }) {
   const { t } = useTranslation();
   return Object.entries(PRESETS).map(([presetId, { icon }]) => {
-    const unsupportedType = findUnsupportedAction(presetId, status);
+    const unavailableReason = getUnavailableReason(t, presetId, config, status);
     return (
       <LinkRow
         key={presetId}
         icon={icon}
         title={t(`presets.${presetId}.name`)}
-        description={t(unsupportedType ? `actions.${unsupportedType}.unsupported` : `presets.${presetId}.description`)}
-        isDisabled={Boolean(unsupportedType)}
+        description={unavailableReason ?? t(`presets.${presetId}.description`)}
+        isDisabled={unavailableReason !== null}
         onPress={() => onOpen(presetId)}
       />
     );

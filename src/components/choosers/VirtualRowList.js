@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../utils/theme';
 
 // A filtered list must start at its first match instead of following the row that was visible before.
-const KEEP_SCROLL_OFFSET = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** A virtualized RowGroup. `renderRow(item)` returns a Row. */
 export function VirtualRowList({ ref, items, header, getKey, renderRow }) {
@@ -14,7 +14,7 @@ export function VirtualRowList({ ref, items, header, getKey, renderRow }) {
       data={items}
       keyExtractor={getKey}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -33,7 +33,7 @@ export function Hero({ buttonIds, phoneHeight = 164, children }) {
 
 export function HeroMessage({ icon, title, message }) {
   return (
-    <View aria-live="polite" style={styles.message}>
+    <View accessible aria-live="polite" style={styles.message}>
       {icon && <Icon name={icon} size={32} color="highlight" />}
       <Text variant="heading" color="onHero" numberOfLines={4} maxFontSizeMultiplier={1.5}>
         {title}

@@ -13,7 +13,7 @@ export function TabBar({ tabs, selectedIndex, onSelect }) {
 
   return (
     <View style={{ backgroundColor: colors.surface, paddingLeft: left, paddingRight: right, paddingBottom: bottom }}>
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" collapsable={false} style={styles.tabs}>
         {tabs.map(({ name, label, icon }, index) => {
           const isSelected = index === selectedIndex;
           return (

@@ -10,11 +10,12 @@ import { HeroCard } from '../layout/Hero';
 const THRESHOLD_PERCENT = 50;
 
 /** Shows the latest `press`, or a prompt before the first, against the threshold that classified it. */
-export function PressMeter({ press, longPressMs, doubleTapMs }) {
+export function PressMeter({ press, longPressMs, doubleTapMs, debounceMs }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isDoubleTap = press?.gesture === 'double';
-  const thresholdMs = isDoubleTap ? doubleTapMs : longPressMs;
+  // The double-tap window opens after the debounce.
+  const thresholdMs = isDoubleTap ? debounceMs + doubleTapMs : longPressMs;
   const fillPercent = Math.min(((press?.durationMs ?? 0) / thresholdMs) * THRESHOLD_PERCENT, 100);
   const caption = press
     ? t('testPad.caption', {

@@ -3,8 +3,8 @@ import { getLaunchedPackage } from '../utils/bindings';
 import { i18n } from '../utils/i18n';
 import { PERMISSION_ICONS } from '../utils/permissions';
 
-/** Returns a function that asks for the permissions that a newly saved binding needs. */
-export function createPermissionPrompt(stores) {
+/** Asks for the permissions that newly saved bindings need. */
+export function createPermissionCommands(stores) {
   const { t } = i18n;
   const { showDialog } = stores.feedback.getState();
   const { requestPermission, refreshStatus, promptForNotifications } = stores.device.getState();
@@ -36,14 +36,19 @@ export function createPermissionPrompt(stores) {
     if (isConfirmed) await requestAndWaitForReturn(permissionId);
   }
 
-  return async function promptForPermissions(binding) {
-    const permissionId = findMissingPermission(binding);
-    if (permissionId) await offerPermission(permissionId);
-
-    // Without the notification permission, Android hides the notification or toast that explains a failed action.
-    const canFail = findMissingPermission(binding) || getLaunchedPackage(binding);
+  // Without the notification permission, Android hides the notification or toast that explains a failed action.
+  async function offerNotifications(bindings) {
+    const canFail = bindings.some((binding) => findMissingPermission(binding) || getLaunchedPackage(binding));
     if (!canFail || hasPromptedForNotifications) return;
     hasPromptedForNotifications = true;
     await promptForNotifications();
-  };
+  }
+
+  async function offerBindingPermissions(binding) {
+    const permissionId = findMissingPermission(binding);
+    if (permissionId) await offerPermission(permissionId);
+    await offerNotifications([binding]);
+  }
+
+  return { offerBindingPermissions, offerNotifications };
 }

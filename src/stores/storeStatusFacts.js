@@ -1,0 +1,15 @@
+import { getKeyDetection } from '../utils/buttons';
+import { setKeyDetection } from '../utils/configUpdates';
+import { isServiceRunning } from '../utils/permissions';
+
+/** Stores what the live `status` shows and the configuration must remember across restarts. */
+export function storeStatusFacts(configStore, status) {
+  const { config, updateConfig, updateSettings } = configStore.getState();
+
+  // Once the service has run, losing it brings Onboarding back even for a user who skipped it before.
+  if (isServiceRunning(status) && config.settings.accessibilitySkipped) updateSettings({ accessibilitySkipped: false });
+
+  for (const buttonId of status.seenButtonIds.filter((id) => getKeyDetection(config, id) !== 'detected')) {
+    updateConfig((latestConfig) => setKeyDetection(latestConfig, buttonId, 'detected'));
+  }
+}
