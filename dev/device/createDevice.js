@@ -1,10 +1,9 @@
+import { NAVIGATION_BUTTON_IDS } from '../../src/utils/buttons';
 import { applySystemKey } from './actionEffects';
 import { connectEngine } from './connectEngine';
 import { createEventEmitter } from './createEventEmitter';
 import { appendLog, createDeviceStore, isAppActive } from './deviceStore';
 import { cancelNotification, postNotification } from './notifications';
-
-const NAVIGATION_BUTTON_IDS = ['back', 'home', 'recents'];
 
 function doesKeyReachEngine(state, buttonId) {
   const isDelivered = state.doNavigationKeysReachService || !NAVIGATION_BUTTON_IDS.includes(buttonId);

@@ -6,6 +6,7 @@ import { AppRow } from '../components/choosers/AppRow';
 import { Chooser } from '../components/choosers/Chooser';
 import { useConfigStore, useFeedbackStore } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
+import { hasSameMembers } from '../utils/hasSameMembers';
 
 /** Lists the excluded apps first, including those that are no longer installed. */
 function listExcludedFirst(apps, excludedPackages) {
@@ -31,9 +32,7 @@ export function ExcludedAppsPage({ navigation }) {
   const [initialPackages] = useState(() => new Set(storedPackages));
   const [selectedPackages, setSelectedPackages] = useState(initialPackages);
   const apps = useMemo(() => listExcludedFirst(items, initialPackages), [items, initialPackages]);
-  const hasUnsavedChanges =
-    selectedPackages.size !== storedPackages.length ||
-    storedPackages.some((packageName) => !selectedPackages.has(packageName));
+  const hasUnsavedChanges = !hasSameMembers(selectedPackages, storedPackages);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const isConfirmed = await showDialog({

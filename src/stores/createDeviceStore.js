@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 export function createDeviceStore(permissionService, { onSettingsUnavailable, onDeactivationFailed }) {
   let latestRequestId = 0;
 
-  async function openScreen(request) {
+  async function awaitScreenRequest(request) {
     const { ok } = await request;
     if (!ok) onSettingsUnavailable();
     return ok;
@@ -26,7 +26,7 @@ export function createDeviceStore(permissionService, { onSettingsUnavailable, on
 
     /** Resolves to whether the system screen opened. */
     async requestPermission(permissionId) {
-      const isOpened = await openScreen(permissionService.request(permissionId));
+      const isOpened = await awaitScreenRequest(permissionService.request(permissionId));
       await get().refreshStatus();
       return isOpened;
     },
@@ -37,7 +37,7 @@ export function createDeviceStore(permissionService, { onSettingsUnavailable, on
       await get().refreshStatus();
     },
 
-    openSettings: (screenId) => openScreen(permissionService.openSettings(screenId)),
+    openSettings: (screenId) => awaitScreenRequest(permissionService.openSettings(screenId)),
 
     async deactivateDeviceAdmin() {
       const { ok } = await permissionService.deactivateDeviceAdmin();

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import { hasSameMembers } from '../utils/hasSameMembers';
 import { sortByLabel } from '../utils/sortByLabel';
 
 const LOADING = { loadState: 'loading', items: [] };
@@ -33,11 +34,8 @@ export function createPackageStore(packageService) {
         const requestId = ++latestRequestId;
         const result = await packageService.findMissingPackages(packageNames);
         if (requestId !== latestRequestId || !result.ok) return;
-        const { missingPackages } = get();
-        const isUnchanged =
-          result.packageNames.length === missingPackages.size &&
-          result.packageNames.every((packageName) => missingPackages.has(packageName));
-        if (!isUnchanged) set({ missingPackages: new Set(result.packageNames) });
+        if (hasSameMembers(get().missingPackages, result.packageNames)) return;
+        set({ missingPackages: new Set(result.packageNames) });
       },
     };
   });

@@ -1,5 +1,5 @@
 // Pure updates. Each keeps the identity of the buttons that it does not change, so that their cards do not re-render.
-import { findAppBinding, GESTURES } from './buttons';
+import { findAppBinding, listGestureBindings } from './buttons';
 import { createDefaultButton } from './configSchema';
 
 export function setSettings(config, settings) {
@@ -42,7 +42,7 @@ export function setBinding(config, { buttonId, gesture, app }, binding) {
   // An undefined property would make the entry differ from its stored copy.
   if (!binding) delete appBinding[gesture];
   const configWithoutApp = removeAppBinding(config, buttonId, packageName);
-  if (GESTURES.every((name) => !appBinding[name])) return configWithoutApp;
+  if (listGestureBindings(appBinding).length === 0) return configWithoutApp;
   const appBindings = [...configWithoutApp.buttons[buttonId].appBindings, appBinding];
   return setButtonFields(config, buttonId, { appBindings });
 }

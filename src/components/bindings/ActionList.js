@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -15,6 +16,10 @@ import { RowGroup } from '../rows/RowGroup';
 
 const PARAMETERIZED_ACTION_TYPES = ['volume', 'launch_app', 'launch_shortcut'];
 
+function getSearchText(t, actionType) {
+  return `${t(`actions.${actionType}.name`)}\n${t(`actions.${actionType}.keywords`, '')}`;
+}
+
 function describeAction(t, actionType, status, currentBinding) {
   if (!isActionSupported(actionType, status)) {
     return { description: t(`actions.${actionType}.unsupported`), isDisabled: true };
@@ -31,9 +36,8 @@ function describeAction(t, actionType, status, currentBinding) {
 /** The grouped actions that match `query`. */
 export function ActionList({ query, currentBinding, status, onSelect, onClearQuery }) {
   const { t } = useTranslation();
-  const getSearchText = (actionType) =>
-    `${t(`actions.${actionType}.name`)}\n${t(`actions.${actionType}.keywords`, '')}`;
-  const actionTypes = searchItems(createSearchIndex(ACTION_TYPES, getSearchText), query);
+  const searchIndex = useMemo(() => createSearchIndex(ACTION_TYPES, (actionType) => getSearchText(t, actionType)), [t]);
+  const actionTypes = searchItems(searchIndex, query);
 
   if (actionTypes.length === 0) {
     return (

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { isServiceRunning } from '../../utils/permissions';
 import { Badge } from '../base/Badge';
 
 export function PermissionBadge({ permissionId, status }) {
   const { t } = useTranslation();
   if (permissionId === 'accessibility') {
     const label = t(`permissions.accessibility.states.${status.accessibility}`);
-    return status.accessibility === 'running' ? (
+    return isServiceRunning(status) ? (
       <Badge tone="success" icon="check" label={label} />
     ) : (
       <Badge tone="error" label={label} />

@@ -2,11 +2,11 @@ import { Row } from './Row';
 import { RowIcon } from './RowIcon';
 import { RowText } from './RowText';
 
-export function InfoRow({ icon, title, description, accessory }) {
+export function InfoRow({ icon, title, description }) {
   return (
     <Row>
       {icon && <RowIcon icon={icon} />}
-      <RowText title={title} description={description} accessory={accessory} />
+      <RowText title={title} description={description} />
     </Row>
   );
 }

@@ -3,10 +3,10 @@ import { Row } from './Row';
 import { RowIcon } from './RowIcon';
 import { RowText } from './RowText';
 
-export function LinkRow({ icon, tone, title, description, accessory, isDisabled, onPress }) {
+export function LinkRow({ icon, title, description, accessory, isDisabled, onPress }) {
   return (
     <Row disabled={isDisabled} onPress={onPress}>
-      <RowIcon icon={icon} tone={tone} />
+      <RowIcon icon={icon} />
       <RowText
         title={title}
         titleColor={isDisabled ? 'onSurfaceVariant' : 'onSurface'}
