@@ -2,6 +2,8 @@ import { clickButtons, clickChoice, findControl, waitForText } from '../../brows
 import { createBinding } from '../../browser/configText.mjs';
 import { createScene, LAUNCH_MAPS, REMAPPED_CONFIG, SKIPPED_ACCESSIBILITY } from './createScene.mjs';
 
+const SHEET_ANIMATION_TIMEOUT_MS = 1000;
+
 const PROBLEMS = {
   config: {
     buttons: {
@@ -41,6 +43,8 @@ const startKeyDetection = clickThrough('Home', 'Long press');
 function createPickerScene(options, prepare) {
   return createScene(options, async (session) => {
     await openPicker(session);
+    // Focusing a control of a sheet that is still off screen makes the browser scroll the sheet's container.
+    await session.page.waitForTimeout(SHEET_ANIMATION_TIMEOUT_MS);
     await prepare(session);
   });
 }
