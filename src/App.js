@@ -12,7 +12,7 @@ import { StartupGate } from './router/StartupGate';
 import { createStores } from './stores/createStores';
 import { startStoreSync } from './stores/startStoreSync';
 import { StoresContext } from './stores/storeHooks';
-import { i18n } from './utils/i18n';
+import { i18n } from './utils/text/i18n';
 import { DARK_THEME, LIGHT_THEME } from './utils/theme';
 
 /**

@@ -1,4 +1,4 @@
-import { NAVIGATION_BUTTON_IDS } from '../../src/utils/buttons';
+import { NAVIGATION_BUTTON_IDS } from '../../src/utils/configuration/buttons';
 import { applySystemKey } from './actionEffects';
 import { connectEngine } from './connectEngine';
 import { createEventEmitter } from './createEventEmitter';

@@ -1,4 +1,4 @@
-import { ACTIONS } from '../../src/utils/actionCatalog';
+import { ACTIONS } from '../../src/utils/configuration/actionCatalog';
 import { appendLog, isAppActive } from './deviceStore';
 
 const TOAST_DURATION_MS = 3500;

@@ -4,7 +4,7 @@ const FAILURE_RESULTS = {
   'configStore.save': { ok: false },
   'configStore.reset': { ok: false },
   'permissionService.getStatus': null,
-  'permissionService.request': { ok: false },
+  'permissionService.requestPermission': { ok: false },
   'permissionService.openSettings': { ok: false },
   'permissionService.deactivateDeviceAdmin': { ok: false },
   'packageService.listApps': { ok: false },

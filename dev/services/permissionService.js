@@ -28,7 +28,7 @@ export function createPermissionService({ store }) {
     // As on the phone, a newly seen button raises no event.
     getStatus: async () => ({ ...selectStatus(store.getState()), seenButtonIds: store.getState().seenButtonIds }),
     subscribe: (listener) => store.subscribe(selectStatus, () => listener(), { equalityFn: shallow }),
-    request: openSystemScreen,
+    requestPermission: openSystemScreen,
     openSettings: openSystemScreen,
     async promptForNotifications() {
       const { apiLevel, notifications } = store.getState();

@@ -1,6 +1,6 @@
 /** The preview records nothing. */
 export const telemetry = {
   setEnabled() {},
-  record() {},
+  recordEvent() {},
   recordCrash() {},
 };

@@ -1,6 +1,6 @@
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
-import { i18n } from '../utils/i18n';
 import { isPermissionGranted } from '../utils/permissions';
+import { i18n } from '../utils/text/i18n';
 import { toResult } from './toResult';
 
 /** The key of the Headless JS task that PermissionNotificationService.kt starts. */

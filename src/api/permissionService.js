@@ -34,7 +34,7 @@ export function createPermissionService() {
     return toResult(RebuttonPermissions.openSettings(screenId));
   }
 
-  async function request(permissionId) {
+  async function requestPermission(permissionId) {
     if (permissionId === 'notifications') {
       const { notifications: isGranted } = await RebuttonPermissions.getStatus();
       // A granted permission shows no prompt, so the user manages it in settings.
@@ -45,7 +45,7 @@ export function createPermissionService() {
 
   return {
     getStatus,
-    request,
+    requestPermission,
     openSettings,
     promptForNotifications: async () => {
       await showNotificationPrompt();

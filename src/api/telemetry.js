@@ -1,6 +1,6 @@
 import { NativeModules } from 'react-native';
-import { ACTION_TYPES } from '../utils/actionCatalog';
-import { BUTTON_IDS, GESTURES } from '../utils/buttons';
+import { ACTION_TYPES } from '../utils/configuration/actionCatalog';
+import { BUTTON_IDS, GESTURES } from '../utils/configuration/buttons';
 import { toResult } from './toResult';
 
 export const MAX_QUEUED_EVENTS = 200;
@@ -41,7 +41,7 @@ export function createTelemetry() {
     await RebuttonTelemetry.writeQueue(lines.slice(-MAX_QUEUED_EVENTS).join('\n'));
   }
 
-  function record(name, properties = {}) {
+  function recordEvent(name, properties = {}) {
     const allowedValuesByKey = ALLOWED_VALUES_BY_EVENT.get(name);
     if (!isEnabled || !allowedValuesByKey) return;
     const event = { name, properties: selectAllowedProperties(properties, allowedValuesByKey), timestamp: Date.now() };
@@ -53,5 +53,5 @@ export function createTelemetry() {
     if (!shouldEnable) enqueueWrite(() => RebuttonTelemetry.writeQueue(null));
   }
 
-  return { setEnabled, record, recordCrash: (error) => record('crash', { errorName: error?.name }) };
+  return { setEnabled, recordEvent, recordCrash: (error) => recordEvent('crash', { errorName: error?.name }) };
 }

@@ -14,12 +14,12 @@ import { Sheet } from '../components/layout/Sheet';
 import { ChoiceRow } from '../components/rows/ChoiceRow';
 import { RowGroup } from '../components/rows/RowGroup';
 import { useCommands, useConfig, useStatus } from '../stores/storeHooks';
-import { createBinding, createVolumeBinding } from '../utils/bindings';
-import { getBindingLabel } from '../utils/bindingTexts';
-import { getBinding } from '../utils/configUpdates';
+import { createBinding, createVolumeBinding } from '../utils/configuration/bindings';
+import { getBinding } from '../utils/configuration/configUpdates';
+import { useBackHandler } from '../utils/hooks/useBackHandler';
+import { useIsShortWindow } from '../utils/hooks/windowSize';
+import { getBindingLabel } from '../utils/text/bindingTexts';
 import { SPACING } from '../utils/theme';
-import { useBackHandler } from '../utils/useBackHandler';
-import { useIsShortWindow } from '../utils/useIsShortWindow';
 
 const CHOOSER_ROUTES = { launch_app: 'AppChooser', launch_shortcut: 'ShortcutChooser' };
 

@@ -8,8 +8,8 @@ import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { TimingRow } from '../components/rows/TimingRow';
 import { useCommands, useConfigStore, useStatus } from '../stores/storeHooks';
-import { TIMING_LIMITS } from '../utils/configSchema';
-import { formatAppCount } from '../utils/formatAppCount';
+import { TIMING_LIMITS } from '../utils/configuration/configSchema';
+import { formatAppCount } from '../utils/text/bindingTexts';
 
 export function AdvancedPage({ navigation }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { Hero, HeroMessage } from '../components/layout/Hero';
 import { StackPage } from '../components/layout/StackPage';
 import { RowGroup } from '../components/rows/RowGroup';
 import { useCommands, useConfig, useMissingPackages, useStatus } from '../stores/storeHooks';
-import { findAppBinding, GESTURES } from '../utils/buttons';
+import { findAppBinding, GESTURES } from '../utils/configuration/buttons';
 
 /** Edits the bindings of one button in one app. The app is stored once it has a binding of its own. */
 export function AppBindingDetailPage({ navigation, route }) {

@@ -12,7 +12,7 @@ import { PageFooter } from '../components/layout/PageFooter';
 import { TopBar } from '../components/layout/TopBar';
 import { useConfigStore, useMissingPackages, useStatus } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
-import { sortByLabel } from '../utils/sortByLabel';
+import { sortByLabel } from '../utils/text/sortByLabel';
 
 /** Lists the apps in which one button has bindings of its own. */
 export function AppBindingsPage({ navigation, route }) {

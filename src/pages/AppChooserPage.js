@@ -4,8 +4,8 @@ import { AppRow } from '../components/choosers/AppRow';
 import { Chooser } from '../components/choosers/Chooser';
 import { useCommands, useConfig } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
-import { createAppLaunchBinding } from '../utils/bindings';
-import { getBinding } from '../utils/configUpdates';
+import { createAppLaunchBinding } from '../utils/configuration/bindings';
+import { getBinding } from '../utils/configuration/configUpdates';
 
 /** Chooses one app: the one that `target` launches or, given a `buttonId` instead, one to get per-app bindings. */
 export function AppChooserPage({ navigation, route }) {

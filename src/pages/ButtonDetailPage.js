@@ -12,11 +12,11 @@ import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useCommands, useConfig, useConfigStore, useMissingPackages } from '../stores/storeHooks';
 import { useFreshStatus } from '../stores/useFreshStatus';
-import { GESTURES, getKeyDetection } from '../utils/buttons';
-import { WORN_BUTTON_DEBOUNCE_MS } from '../utils/configSchema';
-import { setButtonFields } from '../utils/configUpdates';
-import { formatAppCount } from '../utils/formatAppCount';
+import { GESTURES, getKeyDetection } from '../utils/configuration/buttons';
+import { WORN_BUTTON_DEBOUNCE_MS } from '../utils/configuration/configSchema';
+import { setButtonFields } from '../utils/configuration/configUpdates';
 import { isServiceRunning } from '../utils/permissions';
+import { formatAppCount } from '../utils/text/bindingTexts';
 
 export function ButtonDetailPage({ navigation, route }) {
   const { t } = useTranslation();

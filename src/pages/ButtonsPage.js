@@ -11,7 +11,13 @@ import { LinkRow } from '../components/rows/LinkRow';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useConfig, useConfigStore, useMissingPackages, useStatus } from '../stores/storeHooks';
-import { BUTTON_GROUPS, BUTTON_IDS, getKeyDetection, isButtonBroken, isButtonRemapped } from '../utils/buttons';
+import {
+  BUTTON_GROUPS,
+  BUTTON_IDS,
+  getKeyDetection,
+  isButtonBroken,
+  isButtonRemapped,
+} from '../utils/configuration/buttons';
 import { isServiceRunning } from '../utils/permissions';
 
 export function ButtonsPage({ navigation }) {

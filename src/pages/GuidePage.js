@@ -4,7 +4,7 @@ import { Note } from '../components/base/Note';
 import { ButtonGrid } from '../components/changes/ButtonGrid';
 import { Hero, HeroMessage } from '../components/layout/Hero';
 import { StackPage } from '../components/layout/StackPage';
-import { BUTTON_IDS } from '../utils/buttons';
+import { BUTTON_IDS } from '../utils/configuration/buttons';
 
 export function GuidePage({ navigation }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { StackPage } from '../components/layout/StackPage';
 import { ExpandableRow } from '../components/rows/ExpandableRow';
 import { InfoRow } from '../components/rows/InfoRow';
 import { RowGroup } from '../components/rows/RowGroup';
-import { LICENSES } from '../utils/licenses';
-import LICENSE_PARAGRAPHS from '../utils/licenseTexts.json';
+import { LICENSES } from '../utils/text/licenses';
+import LICENSE_PARAGRAPHS from '../utils/text/licenseTexts.json';
 
 export function LicensesPage({ navigation }) {
   const { t } = useTranslation();

@@ -13,9 +13,9 @@ import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useStatus } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
-import { BUTTON_ICONS } from '../utils/buttons';
-import { formatTarget } from '../utils/formatTarget';
-import { planPreset, PRESETS } from '../utils/presets';
+import { BUTTON_ICONS } from '../utils/configuration/buttons';
+import { planPreset, PRESETS } from '../utils/plans/presets';
+import { formatTarget } from '../utils/text/bindingTexts';
 
 export function PresetPage({ navigation, route }) {
   const { t } = useTranslation();

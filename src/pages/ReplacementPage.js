@@ -16,10 +16,10 @@ import { SwitchRow } from '../components/rows/SwitchRow';
 import { useConfig } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
 import { useFreshStatus } from '../stores/useFreshStatus';
-import { BUTTON_ICONS, getKeyDetection, VOLUME_BUTTON_IDS } from '../utils/buttons';
-import { formatTarget } from '../utils/formatTarget';
-import { planReplacement } from '../utils/replacementPlan';
-import { useBackHandler } from '../utils/useBackHandler';
+import { BUTTON_ICONS, getKeyDetection, VOLUME_BUTTON_IDS } from '../utils/configuration/buttons';
+import { useBackHandler } from '../utils/hooks/useBackHandler';
+import { planReplacement } from '../utils/plans/replacementPlan';
+import { formatTarget } from '../utils/text/bindingTexts';
 
 /** Proposes a gesture to do the job of a broken button. */
 export function ReplacementPage({ navigation, route }) {

@@ -8,8 +8,8 @@ import { ReviewFooter } from '../components/changes/ReviewFooter';
 import { StackPage } from '../components/layout/StackPage';
 import { useCommands, useServices } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
-import { listBindings } from '../utils/buttons';
-import { listChanges } from '../utils/configChanges';
+import { listBindings } from '../utils/configuration/buttons';
+import { listChanges } from '../utils/plans/configChanges';
 
 export function RestorePage({ navigation, route }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function RestorePage({ navigation, route }) {
 
   async function restoreBackup() {
     if (!(await review.applyPlan())) return;
-    telemetry.record('backup_restored');
+    telemetry.recordEvent('backup_restored');
     offerNotifications(bindings);
   }
 

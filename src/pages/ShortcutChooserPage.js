@@ -5,7 +5,7 @@ import { AppRow } from '../components/choosers/AppRow';
 import { Chooser } from '../components/choosers/Chooser';
 import { useCommands, useFeedbackStore, useServices } from '../stores/storeHooks';
 import { useShortcutProviders } from '../stores/usePackageLists';
-import { createShortcutBinding } from '../utils/bindings';
+import { createShortcutBinding } from '../utils/configuration/bindings';
 import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
 
 export function ShortcutChooserPage({ navigation, route }) {

@@ -12,7 +12,7 @@ import { PressRow } from '../components/testPad/PressRow';
 import { TimingSuggestion } from '../components/testPad/TimingSuggestion';
 import { useConfig, useConfigStore, useDeviceStore, useStatus, useTestPadStore } from '../stores/storeHooks';
 import { isServiceRunning } from '../utils/permissions';
-import { suggestDoubleTapWindow } from '../utils/timingSuggestion';
+import { suggestDoubleTapWindow } from '../utils/plans/timingSuggestion';
 
 const VISIBLE_PRESS_COUNT = 10;
 

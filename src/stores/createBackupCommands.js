@@ -1,6 +1,11 @@
-import { createBackupFileName, MAX_BACKUP_BYTES, parseBackup, serializeBackup } from '../utils/backupFile';
-import { i18n } from '../utils/i18n';
+import {
+  createBackupFileName,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+  serializeBackup,
+} from '../utils/configuration/backupFile';
 import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
+import { i18n } from '../utils/text/i18n';
 
 export function createBackupCommands(stores, backupService, telemetry) {
   const { t } = i18n;
@@ -19,7 +24,7 @@ export function createBackupCommands(stores, backupService, telemetry) {
         : await backupService.saveFile(createBackupFileName(new Date()), text);
     if (result.ok) {
       showToast(t('backup.saved'));
-      telemetry.record('backup_saved');
+      telemetry.recordEvent('backup_saved');
     } else if (result.reason !== 'canceled') {
       showFailure(t('backup.saveFailedTitle'), t(`backup.saveFailures.${result.reason}`));
     }

@@ -1,9 +1,9 @@
-import { getBindingLabel } from '../utils/bindingTexts';
-import { applyChanges } from '../utils/configChanges';
-import { removeAppBinding, resetButton, setBinding } from '../utils/configUpdates';
-import { i18n } from '../utils/i18n';
+import { removeAppBinding, resetButton, setBinding } from '../utils/configuration/configUpdates';
 import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
-import { listLostNavigation } from '../utils/navigationSafety';
+import { applyChanges } from '../utils/plans/configChanges';
+import { listLostNavigation } from '../utils/plans/navigationSafety';
+import { getBindingLabel } from '../utils/text/bindingTexts';
+import { i18n } from '../utils/text/i18n';
 
 /** The edits of bindings, each with its confirmations and feedback. Each resolves to whether it was saved. */
 export function createBindingCommands(stores, permissionCommands, telemetry) {
@@ -34,7 +34,7 @@ export function createBindingCommands(stores, permissionCommands, telemetry) {
     showToast(t('actionPicker.saved', { gesture: t(`gestures.${target.gesture}.name`), action }));
     if (binding) {
       const { buttonId, gesture } = target;
-      telemetry.record('binding_saved', { buttonId, gesture, actionType: binding.actionType });
+      telemetry.recordEvent('binding_saved', { buttonId, gesture, actionType: binding.actionType });
       // Not awaited: the picker closes while the prompt is open.
       permissionCommands.offerBindingPermissions(binding);
     }
@@ -56,7 +56,7 @@ export function createBindingCommands(stores, permissionCommands, telemetry) {
       });
       if (!isConfirmed || !(await saveUpdate((config) => resetButton(config, buttonId)))) return false;
       showToast(t('buttonDetail.resetDone', { button }));
-      telemetry.record('button_reset', { buttonId });
+      telemetry.recordEvent('button_reset', { buttonId });
       return true;
     },
 

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
 
-import { createDefaultConfig } from '../utils/configSchema';
-import { parseConfig, serializeConfig } from '../utils/configText';
-import { setSettings } from '../utils/configUpdates';
+import { createDefaultConfig } from '../utils/configuration/configSchema';
+import { parseConfig, serializeConfig } from '../utils/configuration/configText';
+import { setSettings } from '../utils/configuration/configUpdates';
 
 /**
  * `config` is the stored configuration with the unsaved updates applied, so the UI responds at once and returns to

@@ -26,7 +26,7 @@ export function createDeviceStore(permissionService, { onSettingsUnavailable, on
 
     /** Resolves to whether the system screen opened. */
     async requestPermission(permissionId) {
-      const isOpened = await awaitScreenRequest(permissionService.request(permissionId));
+      const isOpened = await awaitScreenRequest(permissionService.requestPermission(permissionId));
       await get().refreshStatus();
       return isOpened;
     },

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { hasSameMembers } from '../utils/hasSameMembers';
-import { sortByLabel } from '../utils/sortByLabel';
+import { sortByLabel } from '../utils/text/sortByLabel';
 
 const LOADING = { loadState: 'loading', items: [] };
 const FAILED = { loadState: 'failed', items: [] };

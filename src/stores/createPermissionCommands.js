@@ -1,7 +1,7 @@
-import { getMissingPermission } from '../utils/actionCatalog';
-import { getLaunchedPackage } from '../utils/bindings';
-import { i18n } from '../utils/i18n';
+import { getMissingPermission } from '../utils/configuration/actionCatalog';
+import { getLaunchedPackage } from '../utils/configuration/bindings';
 import { PERMISSION_ICONS } from '../utils/permissions';
+import { i18n } from '../utils/text/i18n';
 
 /** Asks for the permissions that newly saved bindings need. */
 export function createPermissionCommands(stores) {

@@ -1,4 +1,4 @@
-import { i18n } from '../utils/i18n';
+import { i18n } from '../utils/text/i18n';
 import { createBackupCommands } from './createBackupCommands';
 import { createBindingCommands } from './createBindingCommands';
 import { createConfigStore } from './createConfigStore';
@@ -18,7 +18,7 @@ export function createStores(services) {
       onSaveFailed: () => showError('errors.saveFailed'),
       onReset: () => {
         showError('errors.configReset');
-        services.telemetry.record('config_reset');
+        services.telemetry.recordEvent('config_reset');
       },
     }),
     device: createDeviceStore(services.permissionService, {

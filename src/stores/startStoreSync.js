@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import { getLaunchedPackage } from '../utils/bindings';
-import { listBindings } from '../utils/buttons';
+import { getLaunchedPackage } from '../utils/configuration/bindings';
+import { listBindings } from '../utils/configuration/buttons';
 import { storeStatusFacts } from './storeStatusFacts';
 
 function listReferencedPackages(buttons) {

@@ -1,5 +1,5 @@
-import { getKeyDetection } from '../utils/buttons';
-import { setKeyDetection } from '../utils/configUpdates';
+import { getKeyDetection } from '../utils/configuration/buttons';
+import { setKeyDetection } from '../utils/configuration/configUpdates';
 import { isServiceRunning } from '../utils/permissions';
 
 /** Stores what the live `status` shows and the configuration must remember across restarts. */

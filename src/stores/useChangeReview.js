@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyChanges, invertChanges } from '../utils/configChanges';
+import { applyChanges, invertChanges } from '../utils/plans/configChanges';
 import { useCommands, useConfigStore, useFeedbackStore } from './storeHooks';
 
 /**

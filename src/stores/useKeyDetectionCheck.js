@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { setKeyDetection } from '../utils/configUpdates';
-import { useBackHandler } from '../utils/useBackHandler';
+import { setKeyDetection } from '../utils/configuration/configUpdates';
+import { useBackHandler } from '../utils/hooks/useBackHandler';
 import { useConfigStore, useDeviceStore, useServices } from './storeHooks';
 
 export const KEY_DETECTION_TIMEOUT_MS = 10_000;

@@ -36,7 +36,7 @@ test.each(['accessibility', 'deviceAdmin', 'notificationPolicy', 'writeSettings'
   async (permissionId) => {
     const { service, openSettings } = setUpService();
 
-    expect(await service.request(permissionId)).toEqual({ ok: true });
+    expect(await service.requestPermission(permissionId)).toEqual({ ok: true });
     expect(openSettings).toHaveBeenCalledWith(permissionId);
   },
 );
@@ -50,7 +50,7 @@ test('a missing settings screen is a return value', async () => {
 test.each(['granted', 'denied'])('a notification prompt that ends as %s opens no settings', async (promptResult) => {
   const { service, openSettings } = setUpService({ promptResult });
 
-  expect(await service.request('notifications')).toEqual({ ok: true });
+  expect(await service.requestPermission('notifications')).toEqual({ ok: true });
   expect(openSettings).not.toHaveBeenCalled();
 });
 
@@ -61,7 +61,7 @@ test.each([
 ])('requesting notifications opens settings when %s', async (_, options) => {
   const { service, openSettings } = setUpService(options);
 
-  await service.request('notifications');
+  await service.requestPermission('notifications');
 
   expect(openSettings).toHaveBeenCalledWith('notifications');
 });

@@ -26,7 +26,7 @@ test('queues an event with its enumerated properties', async () => {
   const { telemetry, readEvents } = setUpTelemetry();
   const properties = { buttonId: 'volume_up', gesture: 'long', actionType: 'launch_app' };
 
-  telemetry.record('binding_saved', properties);
+  telemetry.recordEvent('binding_saved', properties);
 
   expect(await readEvents()).toEqual([{ name: 'binding_saved', properties, timestamp: expect.any(Number) }]);
 });
@@ -34,7 +34,7 @@ test('queues an event with its enumerated properties', async () => {
 test('queues nothing without the opt-in', async () => {
   const { telemetry, readEvents } = setUpTelemetry({ isEnabled: false });
 
-  telemetry.record('backup_saved');
+  telemetry.recordEvent('backup_saved');
   telemetry.recordCrash(new Error('failed'));
 
   expect(await readEvents()).toEqual([]);
@@ -42,10 +42,10 @@ test('queues nothing without the opt-in', async () => {
 
 test('an opt-out deletes the queue, including an event that is still being written', async () => {
   const { telemetry, readEvents } = setUpTelemetry();
-  telemetry.record('backup_saved');
+  telemetry.recordEvent('backup_saved');
   await waitForPendingPromises();
 
-  telemetry.record('backup_restored');
+  telemetry.recordEvent('backup_restored');
   telemetry.setEnabled(false);
 
   expect(await readEvents()).toEqual([]);
@@ -54,8 +54,8 @@ test('an opt-out deletes the queue, including an event that is still being writt
 test('a full queue drops its oldest event', async () => {
   const { telemetry, readEvents } = setUpTelemetry();
 
-  telemetry.record('config_reset');
-  for (let index = 0; index < MAX_QUEUED_EVENTS; index++) telemetry.record('backup_saved');
+  telemetry.recordEvent('config_reset');
+  for (let index = 0; index < MAX_QUEUED_EVENTS; index++) telemetry.recordEvent('backup_saved');
 
   expect((await readEvents()).map(({ name }) => name)).toEqual(Array(MAX_QUEUED_EVENTS).fill('backup_saved'));
 });
@@ -64,8 +64,8 @@ test('a failed write drops only its own event', async () => {
   const { telemetry, nativeModule, readEvents } = setUpTelemetry();
   nativeModule.writeQueue.mockImplementationOnce(createRejectingMethod('failed'));
 
-  telemetry.record('backup_saved');
-  telemetry.record('backup_restored');
+  telemetry.recordEvent('backup_saved');
+  telemetry.recordEvent('backup_restored');
 
   expect(await readEvents()).toMatchObject([{ name: 'backup_restored' }]);
 });
@@ -77,7 +77,7 @@ test('no package name reaches the queue as an event name, a key or a value', asy
 
   const property = fc.asyncProperty(names, fc.dictionary(keys, values), async (name, properties) => {
     const { telemetry, readEvents } = setUpTelemetry();
-    telemetry.record(name, properties);
+    telemetry.recordEvent(name, properties);
     expect(JSON.stringify(await readEvents())).not.toContain(PACKAGE_NAME);
   });
 

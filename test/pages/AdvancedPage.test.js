@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { serializeBackup } from '../../src/utils/backupFile';
+import { serializeBackup } from '../../src/utils/configuration/backupFile';
 import { createConfig } from '../support/createConfig';
 import { renderApp, runAndSettle } from '../support/renderApp';
 import { getButton, getSwitch, openTab, press, pressButtons } from '../support/userActions';

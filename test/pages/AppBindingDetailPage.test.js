@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAppLaunchBinding } from '../../src/utils/bindings';
+import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createAppBinding, createConfig } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';
 import { MUSIC, SYNTAX_LABELS } from '../support/sampleApps';

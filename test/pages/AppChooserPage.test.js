@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAppLaunchBinding } from '../../src/utils/bindings';
+import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createConfig } from '../support/createConfig';
 import { createFakeServices } from '../support/createFakeServices';
 import { renderAppWith, runAndSettle } from '../support/renderApp';

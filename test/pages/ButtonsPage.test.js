@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAppLaunchBinding } from '../../src/utils/bindings';
+import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createAppBinding, createConfig } from '../support/createConfig';
 import { pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
 import { APPS, MAPS, MUSIC } from '../support/sampleApps';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listChanges } from '../../src/utils/configChanges';
+import { listChanges } from '../../src/utils/plans/configChanges';
 import { createConfig } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';
 import { getButton, getSwitch, press, pressButtons, queryButton } from '../support/userActions';

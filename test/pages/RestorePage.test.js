@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { serializeBackup } from '../../src/utils/backupFile';
-import { listChanges } from '../../src/utils/configChanges';
+import { serializeBackup } from '../../src/utils/configuration/backupFile';
+import { listChanges } from '../../src/utils/plans/configChanges';
 import COMPLETE_CONFIG from '../fixtures/config/v1-complete.json';
 import { createConfig } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { configSchema, createDefaultConfig } from '../../src/utils/configSchema';
+import { configSchema, createDefaultConfig } from '../../src/utils/configuration/configSchema';
 import { configArbitrary } from '../support/configArbitrary';
 import { createConfigStoreOnFake } from '../support/createConfigStoreOnFake';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';

@@ -1,5 +1,5 @@
-import { MAX_BACKUP_BYTES, serializeBackup } from '../../src/utils/backupFile';
-import { createAppLaunchBinding } from '../../src/utils/bindings';
+import { MAX_BACKUP_BYTES, serializeBackup } from '../../src/utils/configuration/backupFile';
+import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createConfig } from '../support/createConfig';
 import { MAPS } from '../support/sampleApps';
 import { startStores } from '../support/startStores';

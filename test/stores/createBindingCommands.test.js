@@ -1,4 +1,4 @@
-import { createAppLaunchBinding, createBinding, createShortcutBinding } from '../../src/utils/bindings';
+import { createAppLaunchBinding, createBinding, createShortcutBinding } from '../../src/utils/configuration/bindings';
 import { MAPS, MUSIC, ROUTE_SHORTCUT } from '../support/sampleApps';
 import { emitAppState, startStores, waitForPendingPromises } from '../support/startStores';
 

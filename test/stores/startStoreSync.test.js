@@ -1,4 +1,4 @@
-import { createAppLaunchBinding } from '../../src/utils/bindings';
+import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createConfig } from '../support/createConfig';
 import { MAPS } from '../support/sampleApps';
 import { emitAppState, startStores, waitForPendingPromises } from '../support/startStores';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { ACTION_TYPES } from '../../src/utils/actionCatalog';
-import { BUTTON_IDS } from '../../src/utils/buttons';
+import { ACTION_TYPES } from '../../src/utils/configuration/actionCatalog';
+import { BUTTON_IDS } from '../../src/utils/configuration/buttons';
 import { SYNTAX_LABELS } from './sampleApps';
 
 const createRecord = (model, requiredKeys) => fc.record(model, { requiredKeys, noNullPrototype: true });

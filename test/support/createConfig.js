@@ -1,5 +1,5 @@
-import { createBinding } from '../../src/utils/bindings';
-import { createDefaultConfig } from '../../src/utils/configSchema';
+import { createBinding } from '../../src/utils/configuration/bindings';
+import { createDefaultConfig } from '../../src/utils/configuration/configSchema';
 
 /**
  * Returns the configuration of a user who finished Onboarding, with overrides. A button is overridden by its ID, and

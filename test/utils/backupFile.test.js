@@ -1,7 +1,7 @@
-import { createBackupFileName, parseBackup, serializeBackup } from '../../src/utils/backupFile';
-import { listChanges } from '../../src/utils/configChanges';
-import { describeChange } from '../../src/utils/describeChange';
-import { i18n } from '../../src/utils/i18n';
+import { createBackupFileName, parseBackup, serializeBackup } from '../../src/utils/configuration/backupFile';
+import { listChanges } from '../../src/utils/plans/configChanges';
+import { describeChange } from '../../src/utils/text/describeChange';
+import { i18n } from '../../src/utils/text/i18n';
 import COMPLETE_CONFIG from '../fixtures/config/v1-complete.json';
 import { createConfig } from '../support/createConfig';
 

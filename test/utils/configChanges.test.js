@@ -1,7 +1,7 @@
-import { createBinding } from '../../src/utils/bindings';
-import { applyChanges, invertChanges, listChanges } from '../../src/utils/configChanges';
-import { parseConfig, serializeConfig } from '../../src/utils/configText';
-import { setBinding, setSettings } from '../../src/utils/configUpdates';
+import { createBinding } from '../../src/utils/configuration/bindings';
+import { parseConfig, serializeConfig } from '../../src/utils/configuration/configText';
+import { setBinding, setSettings } from '../../src/utils/configuration/configUpdates';
+import { applyChanges, invertChanges, listChanges } from '../../src/utils/plans/configChanges';
 import { createAppBinding, createConfig } from '../support/createConfig';
 import { MAPS, MUSIC } from '../support/sampleApps';
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { parseBackup, serializeBackup } from '../../src/utils/backupFile';
-import { BUTTON_IDS } from '../../src/utils/buttons';
-import { applyChanges, invertChanges, listChanges } from '../../src/utils/configChanges';
-import { planPreset, PRESETS } from '../../src/utils/presets';
-import { planReplacement } from '../../src/utils/replacementPlan';
+import { parseBackup, serializeBackup } from '../../src/utils/configuration/backupFile';
+import { BUTTON_IDS } from '../../src/utils/configuration/buttons';
+import { applyChanges, invertChanges, listChanges } from '../../src/utils/plans/configChanges';
+import { planPreset, PRESETS } from '../../src/utils/plans/presets';
+import { planReplacement } from '../../src/utils/plans/replacementPlan';
 import { configArbitrary } from '../support/configArbitrary';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 

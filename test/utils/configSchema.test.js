@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createDefaultConfig } from '../../src/utils/configSchema';
-import { parseConfig, serializeConfig } from '../../src/utils/configText';
+import { createDefaultConfig } from '../../src/utils/configuration/configSchema';
+import { parseConfig, serializeConfig } from '../../src/utils/configuration/configText';
 import { createAppBinding, createConfig } from '../support/createConfig';
 import { MUSIC, ROUTE_SHORTCUT } from '../support/sampleApps';
 

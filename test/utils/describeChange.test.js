@@ -1,6 +1,6 @@
-import { createBinding, createShortcutBinding } from '../../src/utils/bindings';
-import { describeChange } from '../../src/utils/describeChange';
-import { i18n } from '../../src/utils/i18n';
+import { createBinding, createShortcutBinding } from '../../src/utils/configuration/bindings';
+import { describeChange } from '../../src/utils/text/describeChange';
+import { i18n } from '../../src/utils/text/i18n';
 
 const SHORTCUT = {
   packageName: 'com.example.wallet',

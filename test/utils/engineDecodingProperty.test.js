@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import isEqual from 'fast-deep-equal';
 
-import { BUTTON_IDS, GESTURES } from '../../src/utils/buttons';
-import { serializeConfig } from '../../src/utils/configText';
+import { BUTTON_IDS, GESTURES } from '../../src/utils/configuration/buttons';
+import { serializeConfig } from '../../src/utils/configuration/configText';
 import { configArbitrary } from '../support/configArbitrary';
 import { runLiveSimulator } from '../support/liveSimulator';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';

@@ -1,13 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { ACTION_GROUPS, ACTION_TYPES, ACTIONS } from '../../src/utils/actionCatalog';
-import { BUTTON_IDS, GESTURES } from '../../src/utils/buttons';
-import { portableSettingsSchema } from '../../src/utils/configSchema';
-import { i18n } from '../../src/utils/i18n';
-import en from '../../src/utils/locales/en.json';
+import { ACTION_GROUPS, ACTION_TYPES, ACTIONS } from '../../src/utils/configuration/actionCatalog';
+import { BUTTON_IDS, GESTURES } from '../../src/utils/configuration/buttons';
+import { portableSettingsSchema } from '../../src/utils/configuration/configSchema';
 import { PERMISSION_ICONS } from '../../src/utils/permissions';
-import { PRESETS } from '../../src/utils/presets';
+import { PRESETS } from '../../src/utils/plans/presets';
+import { i18n } from '../../src/utils/text/i18n';
+import en from '../../src/utils/text/locales/en.json';
 import { SYNTAX_LABELS } from '../support/sampleApps';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');

@@ -1,4 +1,4 @@
-import { listLostNavigation } from '../../src/utils/navigationSafety';
+import { listLostNavigation } from '../../src/utils/plans/navigationSafety';
 import { createConfig } from '../support/createConfig';
 
 const OFF = { single: 'none', double: 'none', long: 'none' };

@@ -1,4 +1,4 @@
-import { findUnsupportedAction, planPreset } from '../../src/utils/presets';
+import { findUnsupportedAction, planPreset } from '../../src/utils/plans/presets';
 import { createConfig } from '../support/createConfig';
 
 const listActions = ({ changes }) =>

@@ -1,6 +1,6 @@
-import { createBinding, createVolumeBinding } from '../../src/utils/bindings';
-import { applyChanges } from '../../src/utils/configChanges';
-import { planReplacement } from '../../src/utils/replacementPlan';
+import { createBinding, createVolumeBinding } from '../../src/utils/configuration/bindings';
+import { applyChanges } from '../../src/utils/plans/configChanges';
+import { planReplacement } from '../../src/utils/plans/replacementPlan';
 import { createAppBinding, createConfig } from '../support/createConfig';
 import { MUSIC } from '../support/sampleApps';
 

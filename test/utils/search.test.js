@@ -1,4 +1,4 @@
-import { createSearchIndex, searchItems } from '../../src/utils/search';
+import { createSearchIndex, searchItems } from '../../src/utils/text/search';
 
 const searchLabels = (labels, query) => searchItems(createSearchIndex(labels, String), query);
 

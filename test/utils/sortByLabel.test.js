@@ -1,4 +1,4 @@
-import { sortByLabel } from '../../src/utils/sortByLabel';
+import { sortByLabel } from '../../src/utils/text/sortByLabel';
 
 const sortLabels = (labels) => sortByLabel(labels.map((label) => ({ label }))).map(({ label }) => label);
 

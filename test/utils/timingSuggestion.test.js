@@ -1,4 +1,4 @@
-import { suggestDoubleTapWindow } from '../../src/utils/timingSuggestion';
+import { suggestDoubleTapWindow } from '../../src/utils/plans/timingSuggestion';
 
 const HOLD_MS = 60;
 

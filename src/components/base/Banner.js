@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
+import { useIsCompact } from '../../utils/hooks/windowSize';
 import { RADII, TONES } from '../../utils/theme';
-import { useIsCompact } from '../../utils/useIsCompact';
 import { Chevron } from './Chevron';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -7,9 +7,9 @@ import {
   ACTIONS,
   getMissingPermission,
   isActionSupported,
-} from '../../utils/actionCatalog';
-import { getBindingLabel } from '../../utils/bindingTexts';
-import { createSearchIndex, searchItems } from '../../utils/search';
+} from '../../utils/configuration/actionCatalog';
+import { getBindingLabel } from '../../utils/text/bindingTexts';
+import { createSearchIndex, searchItems } from '../../utils/text/search';
 import { EmptyState } from '../base/EmptyState';
 import { ChoiceRow } from '../rows/ChoiceRow';
 import { RowGroup } from '../rows/RowGroup';

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getBindingProblem } from '../../utils/bindings';
-import { getBindingLabel } from '../../utils/bindingTexts';
-import { GESTURES } from '../../utils/buttons';
+import { getBindingProblem } from '../../utils/configuration/bindings';
+import { GESTURES } from '../../utils/configuration/buttons';
+import { getBindingLabel } from '../../utils/text/bindingTexts';
 import { Text } from '../base/Text';
 
 /** The one-line summary of `bindings`, an object keyed by gesture. It skips the gestures that have no binding. */

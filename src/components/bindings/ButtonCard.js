@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getBindingProblem } from '../../utils/bindings';
-import { getProblemMessage } from '../../utils/bindingTexts';
-import { BUTTON_ICONS, isButtonRemapped, listBindings } from '../../utils/buttons';
+import { getBindingProblem } from '../../utils/configuration/bindings';
+import { BUTTON_ICONS, isButtonRemapped, listBindings } from '../../utils/configuration/buttons';
+import { getProblemMessage } from '../../utils/text/bindingTexts';
 import { Badge } from '../base/Badge';
-import { Icon } from '../base/Icon';
 import { Chevron } from '../base/Chevron';
+import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { IconTile } from '../base/Tile';
 import { StackedRow } from '../rows/Row';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ACTIONS } from '../../utils/actionCatalog';
-import { getBindingLabel } from '../../utils/bindingTexts';
-import { BUTTON_ICONS, GESTURES, hasCustomBinding, isButtonDisabled } from '../../utils/buttons';
+import { ACTIONS } from '../../utils/configuration/actionCatalog';
+import { BUTTON_ICONS, GESTURES, hasCustomBinding, isButtonDisabled } from '../../utils/configuration/buttons';
+import { getBindingLabel } from '../../utils/text/bindingTexts';
 import { Hero, HeroMessage } from '../layout/Hero';
 
 function describeSingleTap(t, button) {

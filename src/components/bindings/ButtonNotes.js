@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isButtonRemapped } from '../../utils/buttons';
+import { isButtonRemapped } from '../../utils/configuration/buttons';
 import { Note } from '../base/Note';
 
 /** The platform's limits, as far as they apply to `button` as it is set up. */

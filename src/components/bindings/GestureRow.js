@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getBindingProblem } from '../../utils/bindings';
-import { getBindingLabel, getProblemMessage } from '../../utils/bindingTexts';
+import { getBindingProblem } from '../../utils/configuration/bindings';
+import { getBindingLabel, getProblemMessage } from '../../utils/text/bindingTexts';
 import { Chevron } from '../base/Chevron';
 import { Text } from '../base/Text';
 import { Row } from '../rows/Row';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { BUTTON_IDS } from '../../utils/buttons';
+import { BUTTON_IDS } from '../../utils/configuration/buttons';
 import { MIN_TOUCH_SIZE, RADII } from '../../utils/theme';
 import { SwitchIndicator } from '../base/SwitchIndicator';
 import { Hero, HeroMessage } from '../layout/Hero';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { VOLUME_DIRECTIONS } from '../../utils/actionCatalog';
-import { BUTTON_ICONS } from '../../utils/buttons';
+import { VOLUME_DIRECTIONS } from '../../utils/configuration/actionCatalog';
+import { BUTTON_ICONS } from '../../utils/configuration/buttons';
 import { ChoiceRow } from '../rows/ChoiceRow';
 import { RowGroup } from '../rows/RowGroup';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BUTTON_GROUPS, BUTTON_ICONS } from '../../utils/buttons';
+import { BUTTON_GROUPS, BUTTON_ICONS } from '../../utils/configuration/buttons';
+import { useIsCompact } from '../../utils/hooks/windowSize';
 import { SPACING } from '../../utils/theme';
-import { useIsCompact } from '../../utils/useIsCompact';
 import { Text } from '../base/Text';
 import { IconTile } from '../base/Tile';
 import { Row } from '../rows/Row';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeChange } from '../../utils/describeChange';
+import { describeChange } from '../../utils/text/describeChange';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Row } from '../rows/Row';

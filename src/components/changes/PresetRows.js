@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { findUnsupportedAction, listUsableEntries, PRESETS } from '../../utils/presets';
+import { findUnsupportedAction, listUsableEntries, PRESETS } from '../../utils/plans/presets';
 import { LinkRow } from '../rows/LinkRow';
 
 function getUnavailableReason(t, presetId, config, status) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { BUTTON_ICONS } from '../../utils/buttons';
-import { formatTarget } from '../../utils/formatTarget';
+import { BUTTON_ICONS } from '../../utils/configuration/buttons';
+import { formatTarget } from '../../utils/text/bindingTexts';
 import { Hero, HeroMessage } from '../layout/Hero';
 import { getActiveMessage } from './getActiveMessage';
 

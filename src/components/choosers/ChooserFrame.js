@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../../utils/hooks/windowSize';
 import { SPACING } from '../../utils/theme';
-import { useIsShortWindow } from '../../utils/useIsShortWindow';
 import { Button } from '../base/Button';
 import { Page } from '../layout/Page';
 import { PageFooter } from '../layout/PageFooter';

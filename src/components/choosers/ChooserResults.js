@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createSearchIndex, searchItems } from '../../utils/search';
+import { createSearchIndex, searchItems } from '../../utils/text/search';
 import { EmptyState } from '../base/EmptyState';
 import { Note } from '../base/Note';
 import { PageContent } from '../layout/PageContent';

@@ -1,9 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { useIsCompact, useIsShortWindow } from '../../utils/hooks/windowSize';
 import { RADII } from '../../utils/theme';
-import { useIsCompact } from '../../utils/useIsCompact';
-import { useIsShortWindow } from '../../utils/useIsShortWindow';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { PhoneIllustration } from './PhoneIllustration';

@@ -1,4 +1,4 @@
-import { useIsCompact } from '../../utils/useIsCompact';
+import { useIsCompact } from '../../utils/hooks/windowSize';
 import { Icon } from '../base/Icon';
 import { IconTile } from '../base/Tile';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompact } from '../../utils/useIsCompact';
+import { useIsCompact } from '../../utils/hooks/windowSize';
 import { Text } from '../base/Text';
 
 /** The title and supporting text of a row. `accessory` stands beside them, or below them at large font scales. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { TIMING_STEP_MS } from '../../utils/configSchema';
+import { TIMING_STEP_MS } from '../../utils/configuration/configSchema';
 import { MIN_TOUCH_SIZE } from '../../utils/theme';
 import { Duration } from '../base/Duration';
 import { Text } from '../base/Text';

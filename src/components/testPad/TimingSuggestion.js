@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MIN_SAMPLE_COUNT } from '../../utils/timingSuggestion';
+import { MIN_SAMPLE_COUNT } from '../../utils/plans/timingSuggestion';
 import { Banner } from '../base/Banner';
 import { Button } from '../base/Button';
 

@@ -1,4 +1,4 @@
-import { parseJson } from '../../../src/utils/configText';
+import { parseJson } from '../../../src/utils/configuration/configText';
 import { createEmitter } from './createEmitter';
 import { createGate } from './createGate';
 

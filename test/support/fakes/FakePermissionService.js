@@ -40,7 +40,7 @@ export class FakePermissionService {
     return this.#changes.subscribe(listener);
   }
 
-  request(permissionId) {
+  requestPermission(permissionId) {
     return this.openSettings(permissionId);
   }
 

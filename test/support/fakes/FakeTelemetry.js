@@ -8,7 +8,7 @@ export class FakeTelemetry {
     this.isEnabled = isEnabled;
   }
 
-  record(name, properties) {
+  recordEvent(name, properties) {
     this.events.push({ name, properties });
   }
 

@@ -1,8 +1,8 @@
-import { isActionSupported } from './actionCatalog';
-import { createBinding } from './bindings';
-import { isButtonBroken } from './buttons';
+import { isActionSupported } from '../configuration/actionCatalog';
+import { createBinding } from '../configuration/bindings';
+import { isButtonBroken } from '../configuration/buttons';
+import { getBinding, setBinding, setSettings } from '../configuration/configUpdates';
 import { listChanges } from './configChanges';
-import { getBinding, setBinding, setSettings } from './configUpdates';
 
 const HOLD_UP = { buttonId: 'volume_up', gesture: 'long' };
 const HOLD_DOWN = { buttonId: 'volume_down', gesture: 'long' };

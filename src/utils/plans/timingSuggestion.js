@@ -1,4 +1,4 @@
-import { TIMING_LIMITS, TIMING_STEP_MS } from './configSchema';
+import { TIMING_LIMITS, TIMING_STEP_MS } from '../configuration/configSchema';
 
 export const MIN_SAMPLE_COUNT = 5;
 const MARGIN_MS = 30;

@@ -2,9 +2,9 @@
 // The guide, the presets and restore all preview, apply and undo lists of changes.
 import isEqual from 'fast-deep-equal';
 
-import { BUTTON_IDS, GESTURES } from './buttons';
-import { portableSettingsSchema } from './configSchema';
-import { setButtonFields, setSettings } from './configUpdates';
+import { BUTTON_IDS, GESTURES } from '../configuration/buttons';
+import { portableSettingsSchema } from '../configuration/configSchema';
+import { setButtonFields, setSettings } from '../configuration/configUpdates';
 
 const BUTTON_FIELDS = [...GESTURES, 'debounceMs', 'appBindings'];
 const SETTING_FIELDS = Object.keys(portableSettingsSchema.shape);

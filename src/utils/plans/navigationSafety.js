@@ -1,4 +1,4 @@
-import { BUTTON_IDS, getKeyDetection, isButtonBroken, listGestureBindings } from './buttons';
+import { BUTTON_IDS, getKeyDetection, isButtonBroken, listGestureBindings } from '../configuration/buttons';
 
 // The gestures on which Default performs the button's own navigation. A Default long press on Home opens the assistant.
 const NATIVE_GESTURES = { back: ['single', 'long'], home: ['single'] };

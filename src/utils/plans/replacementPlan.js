@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
-import { createBinding, createVolumeBinding } from './bindings';
-import { GESTURES, getKeyDetection, isButtonBroken, NAVIGATION_BUTTON_IDS } from './buttons';
+import { createBinding, createVolumeBinding } from '../configuration/bindings';
+import { GESTURES, getKeyDetection, isButtonBroken, NAVIGATION_BUTTON_IDS } from '../configuration/buttons';
+import { getBinding, setBinding, setButtonFields, setSettings } from '../configuration/configUpdates';
 import { listChanges } from './configChanges';
-import { getBinding, setBinding, setButtonFields, setSettings } from './configUpdates';
 
 /** The binding that does the job of each button. */
 const REPLACEMENT_BINDINGS = {

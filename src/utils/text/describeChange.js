@@ -1,9 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
-import { getLaunchedPackage } from './bindings';
-import { getBindingLabel } from './bindingTexts';
-import { BUTTON_ICONS, GESTURES, listGestureBindings } from './buttons';
-import { formatAppCount } from './formatAppCount';
+import { getLaunchedPackage } from '../configuration/bindings';
+import { BUTTON_ICONS, GESTURES, listGestureBindings } from '../configuration/buttons';
+import { formatAppCount, getBindingLabel } from './bindingTexts';
 
 const MAX_DETAIL_COUNT = 5;
 const SETTING_ICONS = {

@@ -1,9 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 300;
+const MIN_REGULAR_HEIGHT = 480;
+const MIN_ASPECT_RATIO = 1.5;
 
 /** Returns true when the font is so large for the window that side-by-side content must stack. */
 export function useIsCompact() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
+}
+
+/** Returns true when height is scarce and width is not, as on a phone in landscape. */
+export function useIsShortWindow() {
+  const { width, height } = useWindowDimensions();
+  return height < MIN_REGULAR_HEIGHT && width > MIN_ASPECT_RATIO * height;
 }

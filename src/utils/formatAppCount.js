@@ -1,3 +1,0 @@
-export function formatAppCount(t, appCount) {
-  return appCount > 0 ? t('common.appCount', { count: appCount }) : t('common.none');
-}
