@@ -7,6 +7,7 @@ const NATIVE_IMPORTS = [
   { name: '@notifee/react-native' },
   { name: 'react-native-device-info' },
   { name: 'react-native-dialog' },
+  { name: 'react-native-localize' },
 ].map((entry) => ({ ...entry, message: 'Only src/api and index.js may import platform-bound modules.' }));
 
 function restrictImports(files, directories, paths = NATIVE_IMPORTS) {

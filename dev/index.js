@@ -1,6 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { AppRegistry } from 'react-native';
 import App from '../src/App';
+import { BackAwareNavigationContainer } from './phone/BackAwareNavigationContainer';
 import { DialogContainer } from './phone/DialogContainer';
 import { installAppState } from './phone/installAppState';
 import { installBackHandler } from './phone/installBackHandler';
@@ -20,5 +21,10 @@ installTextInputState();
 AppRegistry.registerComponent('Rebutton', () => App);
 AppRegistry.runApplication('Rebutton', {
   rootTag: document.getElementById('root'),
-  initialProps: { services: createServices(device), DialogContainer, navigationRef },
+  initialProps: {
+    services: createServices(device),
+    DialogContainer,
+    NavigationContainer: BackAwareNavigationContainer,
+    navigationRef,
+  },
 });

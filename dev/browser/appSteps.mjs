@@ -90,7 +90,8 @@ export async function longPressButton(session, buttonId) {
 export const switchToApp = (session, foregroundPackage) => session.setDeviceState({ foregroundPackage });
 
 /** Waits for the app or system surface, such as "Maps" or "Quick Settings", that hides Rebutton. */
-export const waitForCover = ({ phone }, name) => phone.getByRole('heading', { name, exact: true }).waitFor();
+export const waitForForegroundSurface = ({ phone }, name) =>
+  phone.getByRole('heading', { name, exact: true }).waitFor();
 
 /** Resolves to the texts of the panel's results, keyed by label. */
 export async function getResults(session, ...labels) {

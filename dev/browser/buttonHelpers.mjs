@@ -1,6 +1,15 @@
 /* global window */
 
 const TAP_DURATION_MS = 30;
+const TAP_INTERVAL_MS = 70;
+
+/** Lists the key events of one press, for `sendKeySequence`. */
+export function listPressSteps(buttonId, { delayMs = 0, durationMs = TAP_DURATION_MS } = {}) {
+  return [
+    { delayMs, keyEvent: 'key_down', buttonId },
+    { delayMs: durationMs, keyEvent: 'key_up', buttonId },
+  ];
+}
 
 export function createButtonHelpers(page) {
   const waitUntilIdle = () => page.evaluate(() => window.device.waitUntilIdle());
@@ -8,6 +17,7 @@ export function createButtonHelpers(page) {
   /** Runs in the page, so that round trips between Playwright and Chromium do not lengthen the intervals. */
   function sendKeySequence(steps) {
     return page.evaluate(async (keySteps) => {
+      await window.device.startEngine();
       for (const { delayMs, keyEvent, buttonId } of keySteps) {
         if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
         window.device.sendKey(keyEvent, buttonId);
@@ -15,23 +25,28 @@ export function createButtonHelpers(page) {
     }, steps);
   }
 
-  async function pressButton(buttonId, presses) {
+  async function runKeySequence(steps) {
     await waitUntilIdle();
-    await sendKeySequence(
-      presses.flatMap(({ delayMs, durationMs }) => [
-        { delayMs, keyEvent: 'key_down', buttonId },
-        { delayMs: durationMs, keyEvent: 'key_up', buttonId },
-      ]),
-    );
+    await sendKeySequence(steps);
     await waitUntilIdle();
+  }
+
+  function tapRepeatedly(buttonId, tapCount, intervalMs) {
+    const delaysMs = Array.from({ length: tapCount }, (_, index) => (index === 0 ? 0 : intervalMs));
+    return runKeySequence(delaysMs.flatMap((delayMs) => listPressSteps(buttonId, { delayMs })));
   }
 
   return {
     waitUntilIdle,
     sendKeySequence,
-    tapButton: (buttonId) => pressButton(buttonId, [{ durationMs: TAP_DURATION_MS }]),
-    holdButton: (buttonId, durationMs = 1000) => pressButton(buttonId, [{ durationMs }]),
-    doubleTapButton: (buttonId, intervalMs = 70) =>
-      pressButton(buttonId, [{ durationMs: TAP_DURATION_MS }, { delayMs: intervalMs, durationMs: TAP_DURATION_MS }]),
+    tapButton: (buttonId) => runKeySequence(listPressSteps(buttonId)),
+    holdButton: (buttonId, durationMs = 1000) => runKeySequence(listPressSteps(buttonId, { durationMs })),
+    doubleTapButton: (buttonId, intervalMs = TAP_INTERVAL_MS) => tapRepeatedly(buttonId, 2, intervalMs),
+    tripleTapButton: (buttonId, intervalMs = TAP_INTERVAL_MS) => tapRepeatedly(buttonId, 3, intervalMs),
+    pressButtonsTogether: (...buttonIds) =>
+      runKeySequence([
+        ...buttonIds.map((buttonId) => ({ keyEvent: 'key_down', buttonId })),
+        ...buttonIds.map((buttonId) => ({ delayMs: TAP_DURATION_MS, keyEvent: 'key_up', buttonId })),
+      ]),
   };
 }

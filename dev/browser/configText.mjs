@@ -1,23 +1,26 @@
 const BUTTON_IDS = ['volume_up', 'volume_down', 'headset', 'back', 'home', 'recents'];
+const GESTURES_BY_VERSION = { 1: ['single', 'double', 'long'], 2: ['single', 'double', 'triple', 'long'] };
 
 export const createBinding = (actionType, fields) => ({ actionType, label: '', ...fields });
 
-/** Returns the stored text of a user who has finished Onboarding. The arguments override its defaults. */
-export function createConfigText({ settings, buttons = {}, keyDetection } = {}) {
-  const binding = createBinding('default');
-  const createButton = (buttonId) => ({
-    buttonId,
-    single: binding,
-    double: binding,
-    long: binding,
-    updatedAt: 0,
-    ...buttons[buttonId],
-  });
+function createButton(buttonId, schemaVersion, fields) {
+  const bindings = GESTURES_BY_VERSION[schemaVersion].map((gesture) => [gesture, createBinding('default')]);
+  const format2Fields = schemaVersion === 2 && { debounceMs: 0, isBroken: false, overrides: [] };
+  return { buttonId, ...Object.fromEntries(bindings), updatedAt: 0, ...format2Fields, ...fields };
+}
+
+/**
+ * Returns the stored text of a user who has finished Onboarding. The arguments override its defaults, and
+ * `settings.schemaVersion` selects the format. An entry of `buttons` whose ID starts with "key_" is a learned key.
+ */
+export function createConfigText({ settings, buttons = {}, chords = [], keyDetection } = {}) {
+  const schemaVersion = settings?.schemaVersion ?? 1;
+  const buttonIds = [...new Set([...BUTTON_IDS, ...Object.keys(buttons)])];
 
   return JSON.stringify({
     settings: {
-      schemaVersion: 1,
-      mappingEnabled: true,
+      schemaVersion,
+      ...(schemaVersion === 1 && { mappingEnabled: true }),
       longPressMs: 500,
       doubleTapMs: 300,
       pauseInCamera: true,
@@ -27,12 +30,14 @@ export function createConfigText({ settings, buttons = {}, keyDetection } = {}) 
       onboardingDone: true,
       ...settings,
     },
-    buttons: Object.fromEntries(BUTTON_IDS.map((buttonId) => [buttonId, createButton(buttonId)])),
+    buttons: Object.fromEntries(buttonIds.map((id) => [id, createButton(id, schemaVersion, buttons[id])])),
+    ...(schemaVersion === 2 && { chords }),
     keyDetection,
   });
 }
 
 export function createBackupText(overrides) {
-  const { settings, buttons } = JSON.parse(createConfigText(overrides));
-  return JSON.stringify({ format: 'rebutton-backup', schemaVersion: 1, settings, buttons }, null, 2);
+  const { settings, buttons, chords } = JSON.parse(createConfigText(overrides));
+  const { schemaVersion } = settings;
+  return JSON.stringify({ format: 'rebutton-backup', schemaVersion, settings, buttons, chords }, null, 2);
 }

@@ -14,6 +14,7 @@ export function createPagePool(browser, { shouldReusePages }) {
       if (!shouldReusePages) return page.close();
       // Leaving the preview closes its WebSocket, which stops its simulator.
       await page.goto('about:blank');
+      await page.emulateMedia({ colorScheme: contextOptions.colorScheme ?? 'light' });
       idleEntries.push({ key, page });
     }
 

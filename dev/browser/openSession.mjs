@@ -11,10 +11,17 @@ const MIN_PAGE_HEIGHT = 900;
 const PAGE_PADDING = 48;
 const PHONE_ONLY_STYLE = 'body { background: none !important } .phone { box-shadow: none !important }';
 
-function splitOptions({ configText = null, deviceState, width = 390, height = 844, ...contextOptions }) {
+function splitOptions({
+  configText = null,
+  deviceState,
+  shouldStartEngine = true,
+  width = 390,
+  height = 844,
+  ...contextOptions
+}) {
   const viewport = { width: width + PANEL_WIDTH, height: Math.max(height + PAGE_PADDING, MIN_PAGE_HEIGHT) };
   return {
-    initialState: { configText, phoneWidth: width, phoneHeight: height, ...deviceState },
+    initialState: { configText, shouldStartEngine, phoneWidth: width, phoneHeight: height, ...deviceState },
     contextOptions: { viewport, locale: 'en-US', ...contextOptions },
   };
 }
@@ -91,6 +98,7 @@ export async function openSession(acquirePage, url, { shouldRequireEngine = true
     ...createButtonHelpers(page),
     getDeviceState,
     setDeviceState: (change) => page.evaluate((fields) => window.device.store.setState(fields), change),
+    emitEvent: (...args) => page.evaluate((eventArgs) => window.device.events.emit(...eventArgs), args),
     getResult: (label) => panel.getByRole('status', { name: label, exact: true }).textContent(),
     answerSystemScreen: (label) => panel.getByRole('dialog').getByRole('button', { name: label }).click(),
     capturePhone: (path) => phone.screenshot({ path, omitBackground: true, style: PHONE_ONLY_STYLE }),

@@ -9,7 +9,7 @@ const FIRST_PORT = 5273;
 /** Starts the preview and Chromium. See docs/preview.md. */
 export async function startHarness({ shouldReusePages = false, isProduction = false } = {}) {
   const browser = await launchChromium();
-  const server = await startPreviewServer({ port: FIRST_PORT, shouldWatchFiles: false, isProduction });
+  const server = await startPreviewServer({ port: FIRST_PORT, isProduction });
   const acquirePage = createPagePool(browser, { shouldReusePages });
   return {
     openSession: (options) => openSession(acquirePage, server.url, options),

@@ -55,6 +55,9 @@ const SYSTEM_KEY_ACTIONS = {
 
 export function applyAction({ store, events }, actionType, param) {
   const state = store.getState();
+  if (state.keyDetectionButtonId && ['home', 'recents'].includes(actionType)) {
+    events.emit('systemNavigation', actionType);
+  }
   if (actionType === 'back' && isAppActive(state) && !state.systemOverlay) {
     events.emit('backPress');
   } else {

@@ -17,7 +17,7 @@ export function createDevice() {
   const engine = connectEngine({ store, events });
 
   store.subscribe(isAppActive, (isActive) => {
-    if (!isActive) store.setState({ isTestPadOpen: false, keyDetectionButtonId: null });
+    if (!isActive) store.setState({ isTestPadOpen: false, keyDetectionButtonId: null, isKeyLearning: false });
   });
   store.subscribe(
     (state) => state.accessibility !== 'off',
@@ -36,5 +36,6 @@ export function createDevice() {
     if (!state.seenButtonIds.includes(buttonId)) store.setState({ seenButtonIds: [...state.seenButtonIds, buttonId] });
   }
 
-  return { store, events, sendKey, waitUntilIdle: engine.waitUntilIdle };
+  if (store.getState().shouldStartEngine) engine.startEngine();
+  return { store, events, sendKey, startEngine: engine.startEngine, waitUntilIdle: engine.waitUntilIdle };
 }

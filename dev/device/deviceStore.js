@@ -10,6 +10,7 @@ const MAX_LOG_ENTRIES = 100;
 /** A fresh install. These fields survive a reload. */
 const PERSISTENT_STATE = {
   configText: null,
+  mappingEnabled: null,
   rejectedConfigText: null,
   accessibility: 'off',
   deviceAdmin: false,
@@ -19,6 +20,7 @@ const PERSISTENT_STATE = {
   apiLevel: 35,
   hasFlash: true,
   hasTelephony: true,
+  hasAllAppsAction: true,
   isHeadsetConnected: false,
   isAdvancedProtectionOn: false,
   doNavigationKeysReachService: true,
@@ -38,10 +40,14 @@ const PERSISTENT_STATE = {
 
 /** These fields start again with each page, as its engine does. */
 const TRANSIENT_STATE = {
-  engineStatus: 'starting',
+  shouldStartEngine: true,
+  engineStatus: 'stopped',
   engineFailure: null,
   isTestPadOpen: false,
   keyDetectionButtonId: null,
+  isKeyLearning: false,
+  screenOffCheck: { isArmed: false, hasScreenTurnedOff: false, hasMediaPlayed: false, buttonIds: [] },
+  recentActivity: [],
   seenButtonIds: [],
   foregroundPackage: APP_PACKAGE,
   systemScreen: null,

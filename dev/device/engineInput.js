@@ -12,6 +12,7 @@ const DEVICE_FLAGS = [
 /** What a simulator that has just started knows about the device. */
 export const INITIAL_ENGINE_STATE = {
   configText: null,
+  mappingEnabled: null,
   uninstalledPackages: [],
   isScreenOn: true,
   isTestPadOpen: false,
@@ -32,6 +33,9 @@ export function listChangeLines(state, previous) {
   ];
   // The protocol is line-based, and JSON allows a line break only where it also allows a space.
   if (hasChanged('configText')) lines.push(`set_config ${String(state.configText).replace(/[\r\n]/g, ' ')}`);
+  if ((hasChanged('configText') || hasChanged('mappingEnabled')) && state.mappingEnabled !== null) {
+    lines.push(`set_setting mappingEnabled ${state.mappingEnabled}`);
+  }
   if (hasChanged('foregroundPackage')) lines.push(`change_window ${state.foregroundPackage} activity`);
   if (hasChanged('isScreenOn') && !state.isScreenOn) lines.push('turn_screen_off');
   if (hasChanged('isTestPadOpen')) lines.push(state.isTestPadOpen ? 'open_test_pad' : 'close_test_pad');

@@ -1,8 +1,8 @@
 import { APP_PACKAGE, getAppLabel } from '../device/deviceStore';
 import { Icon } from './controls';
 
-/** Describes what hides Rebutton, with the state change that removes it. */
-function getCover(state) {
+/** Describes the surface in front of Rebutton, with the state change that removes it. */
+function getForegroundSurface(state) {
   if (!state.isScreenOn) return { title: 'Screen off', actionLabel: 'Turn screen on', change: { isScreenOn: true } };
   if (state.systemOverlay) return { title: state.systemOverlay, actionLabel: 'Close', change: { systemOverlay: null } };
   if (state.keyguardLocked) return { title: 'Lock screen', actionLabel: 'Unlock', change: { keyguardLocked: false } };
@@ -12,14 +12,14 @@ function getCover(state) {
 }
 
 export function PhoneFrame({ state, setState }) {
-  const cover = getCover(state);
+  const surface = getForegroundSurface(state);
   return (
     <div className="phone" data-testid="phone" style={{ width: state.phoneWidth, height: state.phoneHeight }}>
       <iframe title="Rebutton" src="./phone.html" />
-      {cover && (
-        <div className="cover">
-          <h2>{cover.title}</h2>
-          <button onClick={() => setState(cover.change)}>{cover.actionLabel}</button>
+      {surface && (
+        <div className="foreground-surface">
+          <h2>{surface.title}</h2>
+          <button onClick={() => setState(surface.change)}>{surface.actionLabel}</button>
         </div>
       )}
       {state.toast && <div className="toast">{state.toast}</div>}

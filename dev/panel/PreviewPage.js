@@ -6,7 +6,12 @@ import { PhoneFrame } from './PhoneFrame';
 import { Results } from './Results';
 import { SystemScreen } from './SystemScreen';
 
-const ENGINE_STATUS_LABELS = { starting: 'Engine starting…', ready: 'Engine ready', failed: 'Engine not available' };
+const ENGINE_STATUS_LABELS = {
+  stopped: 'Engine not started',
+  starting: 'Engine starting…',
+  ready: 'Engine ready',
+  failed: 'Engine not available',
+};
 
 export function PreviewPage({ device }) {
   const state = useStore(device.store);

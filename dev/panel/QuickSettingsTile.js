@@ -1,27 +1,19 @@
 import { Switch } from './controls';
 
-function parseConfig(configText) {
-  try {
-    return JSON.parse(configText);
-  } catch {
-    return null;
-  }
-}
+/** Format 1 stored the master switch in the configuration text. */
+const isEnabledInText = (configText) => !/"mappingEnabled":\s*false/.test(configText);
 
-/** Changes the stored text behind the app's back, as the tile does on the phone. */
+/** Writes the master switch's storage key without the app, as the tile does on the phone. */
 export function QuickSettingsTile({ device, state, setState }) {
-  const config = parseConfig(state.configText);
-
   function saveMappingEnabled(mappingEnabled) {
-    setState({ configText: JSON.stringify({ ...config, settings: { ...config.settings, mappingEnabled } }) });
+    setState({ mappingEnabled });
     device.events.emit('configChange');
   }
 
   return (
     <Switch
       label="Quick Settings tile"
-      isOn={config?.settings?.mappingEnabled === true}
-      isDisabled={!config?.settings}
+      isOn={state.mappingEnabled ?? isEnabledInText(state.configText)}
       onChange={saveMappingEnabled}
     />
   );

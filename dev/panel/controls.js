@@ -13,17 +13,11 @@ export function Section({ title, children }) {
   );
 }
 
-export function Switch({ label, isOn, isDisabled, onChange }) {
+export function Switch({ label, isOn, onChange }) {
   return (
     <label className="row">
       {label}
-      <input
-        type="checkbox"
-        role="switch"
-        checked={isOn}
-        disabled={isDisabled}
-        onChange={(event) => onChange(event.target.checked)}
-      />
+      <input type="checkbox" role="switch" checked={isOn} onChange={(event) => onChange(event.target.checked)} />
     </label>
   );
 }

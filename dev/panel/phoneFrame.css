@@ -14,7 +14,7 @@
   border: 0;
 }
 
-.cover {
+.foreground-surface {
   position: absolute;
   inset: 0;
   display: grid;
@@ -26,7 +26,7 @@
   text-align: center;
 }
 
-.cover h2 {
+.foreground-surface h2 {
   margin: 0;
   font: 28px/34px Figtree-ExtraBold;
 }

@@ -3,11 +3,17 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
+}
+
+/* React Navigation lets the document scroll a card that has exactly the body's size. On a phone, a card has a fixed size. */
+body {
+  width: calc(100vw + 1px);
 }
 
 #root {
   display: flex;
+  width: 100vw;
 }
 
 /* Android draws no persistent scroll bar, and no focus ring around a text field. */

@@ -23,7 +23,7 @@ function cancelTimeouts() {
 
 /** A scene holds the options of a session, and `prepare(session)`, which drives the app to the state. */
 async function captureScene(harness, name, { prepare, ...options }) {
-  const session = await harness.openSession({ deviceScaleFactor: 2, ...options });
+  const session = await harness.openSession({ deviceScaleFactor: 2, shouldStartEngine: false, ...options });
   try {
     await prepare?.(session);
     await session.page.mouse.move(0, 0);
@@ -44,7 +44,7 @@ await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 
 const scenes = Object.entries({ ...STATE_SCENES, ...listLayoutScenes(STATE_SCENES) });
 const remainingScenes = scenes.filter(([name]) => new RegExp(namePattern ?? '').test(name));
-const harness = await startHarness();
+const harness = await startHarness({ shouldReusePages: true });
 
 async function captureRemainingScenes() {
   while (remainingScenes.length > 0) {

@@ -1,19 +1,23 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { readdir, readFile, rename } from 'node:fs/promises';
+import { constants } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify, stripVTControlCharacters } from 'node:util';
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const POM_FILE = path.join(REPOSITORY_DIRECTORY, 'android/engine/pom.xml');
-const CACHE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'android/engine/target/builds');
+const CACHE_DIRECTORY =
+  process.env.ENGINE_BUILD_DIRECTORY || path.join(REPOSITORY_DIRECTORY, 'android/engine/target/builds');
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+const TERMINATION_SIGNALS = ['SIGHUP', 'SIGINT', 'SIGTERM'];
+const SIGNAL_EXIT_STATUS_BASE = 128;
 
-async function runTool(toolName, command, args) {
+async function runTool(toolName, command, args, signal) {
   try {
-    await promisify(execFile)(command, args, { maxBuffer: MAX_OUTPUT_BYTES });
+    await promisify(execFile)(command, args, { maxBuffer: MAX_OUTPUT_BYTES, signal, killSignal: 'SIGKILL' });
   } catch (error) {
     const message =
       error.code === 'ENOENT'
@@ -21,6 +25,18 @@ async function runTool(toolName, command, args) {
         : `${toolName} failed:\n${stripVTControlCharacters(`${error.stdout}${error.stderr}`)}`;
     throw new Error(message, { cause: error });
   }
+}
+
+/** Calls the synchronous `cleanUp` when the process exits, also on a signal, until the returned function is called. */
+function addExitHandler(cleanUp) {
+  // Without a listener, a signal ends the process with no exit event.
+  const exitOnSignal = (signal) => process.exit(SIGNAL_EXIT_STATUS_BASE + constants.signals[signal]);
+  process.on('exit', cleanUp);
+  TERMINATION_SIGNALS.forEach((signal) => process.on(signal, exitOnSignal));
+  return () => {
+    process.off('exit', cleanUp);
+    TERMINATION_SIGNALS.forEach((signal) => process.off(signal, exitOnSignal));
+  };
 }
 
 async function listKotlinFiles(directory) {
@@ -40,17 +56,27 @@ async function hashSources(sourceDirectories) {
 
 // The rename publishes a complete build atomically, so concurrent callers need no lock.
 async function compileInto(outputDirectory, mavenArgs) {
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
-  const temporaryDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, 'incomplete-'));
+  const abortController = new AbortController();
+  const removeExitHandler = addExitHandler(discardBuild);
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
+  const temporaryDirectory = mkdtempSync(path.join(CACHE_DIRECTORY, 'incomplete-'));
+
+  function discardBuild() {
+    abortController.abort();
+    rmSync(temporaryDirectory, { recursive: true, force: true, maxRetries: 3 });
+  }
+
   try {
     const commonArgs = ['-B', '-q', '-f', POM_FILE, `-Doutput.directory=${temporaryDirectory}`];
-    await runTool('Maven', 'mvn', [...commonArgs, ...mavenArgs, 'dependency:copy-dependencies']);
+    const args = [...commonArgs, ...mavenArgs, 'dependency:copy-dependencies'];
+    await runTool('Maven', 'mvn', args, abortController.signal);
     await rename(temporaryDirectory, outputDirectory);
   } catch (error) {
     const hasConcurrentBuildFinished = existsSync(outputDirectory);
     if (!hasConcurrentBuildFinished) throw error;
   } finally {
-    await rm(temporaryDirectory, { recursive: true, force: true });
+    discardBuild();
+    removeExitHandler();
   }
 }
 

@@ -19,7 +19,7 @@ function startSimulator(classpath, client) {
 }
 
 /** Runs one JVM simulator for each connected page, and carries its lines over Vite's WebSocket. */
-export function createSimulatorPlugin() {
+export function createSimulatorPlugin({ shouldBuildAtStart }) {
   const simulatorsByClient = new Map();
 
   function stopSimulator(client) {
@@ -31,16 +31,21 @@ export function createSimulatorPlugin() {
   return {
     name: 'rebutton:simulator',
     configureServer({ ws, config }) {
-      const buildResult = buildSimulator().then(
-        (classpath) => ({ classpath }),
-        (error) => {
-          config.logger.error(`The engine is not available, so buttons are not remapped. ${error.message}`);
-          return { error };
-        },
-      );
+      let buildResult;
+      function buildOnce() {
+        buildResult ??= buildSimulator().then(
+          (classpath) => ({ classpath }),
+          (error) => {
+            config.logger.error(`The engine is not available, so buttons are not remapped. ${error.message}`);
+            return { error };
+          },
+        );
+        return buildResult;
+      }
+      if (shouldBuildAtStart) buildOnce();
 
       ws.on('simulator:start', async (_payload, client) => {
-        const { classpath, error } = await buildResult;
+        const { classpath, error } = await buildOnce();
         if (error) {
           client.send('simulator:failure', { message: error.message });
         } else if (ws.clients.has(client)) {

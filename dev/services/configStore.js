@@ -1,12 +1,16 @@
+/** The field of the device state that holds each storage key. */
+const STATE_FIELDS = { text: 'configText', mappingEnabled: 'mappingEnabled', rejectedText: 'rejectedConfigText' };
+
 export function createConfigStore({ store, events }) {
   return {
-    load: async () => ({ ok: true, text: store.getState().configText }),
-    async save(configText) {
-      store.setState({ configText });
-      return { ok: true };
+    async load() {
+      const { configText, mappingEnabled, rejectedConfigText } = store.getState();
+      return { ok: true, text: configText, mappingEnabled, rejectedText: rejectedConfigText };
     },
-    async reset(rejectedConfigText) {
-      store.setState({ configText: null, rejectedConfigText });
+    async save(changes) {
+      const entries = Object.entries(typeof changes === 'string' ? { text: changes } : changes);
+      const definedEntries = entries.filter(([, value]) => value !== undefined);
+      store.setState(Object.fromEntries(definedEntries.map(([key, value]) => [STATE_FIELDS[key], value])));
       return { ok: true };
     },
     subscribe: (listener) => events.subscribe('configChange', () => listener()),

@@ -2,6 +2,7 @@ import { version } from '../../package.json';
 import { backupService } from './backupService';
 import { createConfigStore } from './configStore';
 import { injectFaults } from './injectFaults';
+import { localeService } from './localeService';
 import { createNotificationService } from './notificationService';
 import { createPackageService } from './packageService';
 import { createPermissionService } from './permissionService';
@@ -16,6 +17,7 @@ export function createServices(device) {
     packageService: createPackageService(device),
     notificationService: createNotificationService(device),
     backupService: { ...backupService },
+    localeService,
     telemetry,
     appInfo: { version },
   };

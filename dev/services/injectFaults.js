@@ -2,7 +2,8 @@
 const FAILURE_RESULTS = {
   'configStore.load': { ok: false },
   'configStore.save': { ok: false },
-  'configStore.reset': { ok: false },
+  'remapService.getScreenOffCheck': { ok: false },
+  'remapService.listRecentActivity': { ok: false },
   'permissionService.getStatus': null,
   'permissionService.requestPermission': { ok: false },
   'permissionService.openSettings': { ok: false },

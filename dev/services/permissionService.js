@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 const NOTIFICATION_PROMPT_API_LEVEL = 33;
+const ALL_APPS_API_LEVEL = 31;
 const STATUS_FIELDS = [
   'accessibility',
   'deviceAdmin',
@@ -15,7 +16,10 @@ const STATUS_FIELDS = [
 ];
 
 function selectStatus(state) {
-  return Object.fromEntries(STATUS_FIELDS.map((field) => [field, state[field]]));
+  return {
+    ...Object.fromEntries(STATUS_FIELDS.map((field) => [field, state[field]])),
+    hasAllAppsAction: state.hasAllAppsAction && state.apiLevel >= ALL_APPS_API_LEVEL,
+  };
 }
 
 export function createPermissionService({ store }) {

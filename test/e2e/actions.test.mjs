@@ -7,7 +7,7 @@ import {
   clickChoice,
   findPickerCloseButton,
   switchToApp,
-  waitForCover,
+  waitForForegroundSurface,
   waitUntilPickerClosed,
 } from '../../dev/browser/appSteps.mjs';
 import { setUpHarness } from '../../dev/browser/setUpHarness.mjs';
@@ -33,24 +33,24 @@ const INITIAL_RESULTS = {
 };
 
 const expectResult = (label, expected) => async (session) => assert.equal(await session.getResult(label), expected);
-const expectCover = (name) => (session) => waitForCover(session, name);
+const expectForegroundSurface = (name) => (session) => waitForForegroundSurface(session, name);
 const expectLogEntry = (entry) => (session) => session.panel.getByRole('log').getByText(entry).waitFor();
 
 /** Each action is bound to a tap of Volume Down, which is pressed in Music after a visit to Reader. */
 const ACTION_CASES = [
   { label: 'No action', verifyResult: expectResult('Media volume', '7 / 15') },
   { label: 'Default', verifyResult: expectResult('Media volume', '6 / 15') },
-  { label: 'Back', verifyResult: expectCover('Home screen') },
-  { label: 'Home', verifyResult: expectCover('Home screen') },
-  { label: 'Recents', verifyResult: expectCover('Recents') },
-  { label: 'Previous app', verifyResult: expectCover('Reader') },
-  { label: 'Notifications', verifyResult: expectCover('Notification shade') },
-  { label: 'Quick Settings', verifyResult: expectCover('Quick Settings') },
+  { label: 'Back', verifyResult: expectForegroundSurface('Home screen') },
+  { label: 'Home', verifyResult: expectForegroundSurface('Home screen') },
+  { label: 'Recents', verifyResult: expectForegroundSurface('Recents') },
+  { label: 'Previous app', verifyResult: expectForegroundSurface('Reader') },
+  { label: 'Notifications', verifyResult: expectForegroundSurface('Notification shade') },
+  { label: 'Quick Settings', verifyResult: expectForegroundSurface('Quick Settings') },
   { label: 'Flashlight', verifyResult: expectResult('Torch', 'on') },
   { label: 'Screenshot', verifyResult: expectResult('Screenshots', '1') },
   { label: 'Turn screen off', verifyResult: expectResult('Screen', 'off') },
   { label: 'Close current app', verifyResult: expectLogEntry(`run kill_foreground ${MUSIC_PACKAGE}`) },
-  { label: 'Power menu', verifyResult: expectCover('Power menu') },
+  { label: 'Power menu', verifyResult: expectForegroundSurface('Power menu') },
   { label: 'Mute microphone', verifyResult: expectResult('Microphone', 'muted') },
   { label: 'Silent or vibrate', verifyResult: expectResult('Ringer', 'vibrate') },
   { label: 'Turn on Do Not Disturb', verifyResult: expectResult('Do Not Disturb', 'on') },
@@ -66,16 +66,16 @@ const ACTION_CASES = [
   {
     label: 'Launch app',
     chooseParameter: (session) => chooseApp(session, 'Calendar'),
-    verifyResult: expectCover('Calendar'),
+    verifyResult: expectForegroundSurface('Calendar'),
   },
   {
     label: 'Launch shortcut',
     chooseParameter: (session) => clickButtons(session, 'Directions'),
-    verifyResult: expectCover('Maps'),
+    verifyResult: expectForegroundSurface('Maps'),
   },
-  { label: 'Open camera', verifyResult: expectCover('Camera') },
-  { label: 'Assistant', verifyResult: expectCover('Assistant') },
-  { label: 'Search', verifyResult: expectCover('Search') },
+  { label: 'Open camera', verifyResult: expectForegroundSurface('Camera') },
+  { label: 'Assistant', verifyResult: expectForegroundSurface('Assistant') },
+  { label: 'Search', verifyResult: expectForegroundSurface('Search') },
 ];
 
 // The cases share one session, because opening it takes longer than a case does.

@@ -7,7 +7,7 @@ import {
   longPressButton,
   switchToApp,
   waitForButton,
-  waitForCover,
+  waitForForegroundSurface,
   waitForText,
 } from '../../dev/browser/appSteps.mjs';
 import { createBinding } from '../../dev/browser/configText.mjs';
@@ -26,7 +26,7 @@ test('three taps from the Buttons tab give a broken Back button a working replac
   await waitForText(session, 'Hold Volume Down to go back');
   await switchToApp(session, MAPS_PACKAGE);
   await longPressButton(session, 'volume_down');
-  await waitForCover(session, 'Home screen');
+  await waitForForegroundSurface(session, 'Home screen');
   assert.equal(await session.getResult('Media volume'), '7 / 15');
 });
 

@@ -11,7 +11,7 @@ import {
   openTab,
   switchToApp,
   waitForButton,
-  waitForCover,
+  waitForForegroundSurface,
   waitForHeading,
   waitForText,
   waitUntilPickerClosed,
@@ -71,7 +71,7 @@ test('a Home press that the system handles makes the button undetectable and not
 
   await session.tapButton('home');
 
-  await waitForCover(session, 'Home screen');
+  await waitForForegroundSurface(session, 'Home screen');
   await switchToApp(session, REBUTTON_PACKAGE);
   await waitForText(session, 'No press of Home reached Rebutton.');
   await clickButtons(session, 'Close');

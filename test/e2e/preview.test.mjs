@@ -97,7 +97,7 @@ test('each page has its own engine', async (t) => {
 });
 
 test('the server listens on loopback only', async (t) => {
-  const server = await startPreviewServer({ port: 5373, shouldWatchFiles: false });
+  const server = await startPreviewServer({ port: 5373 });
   t.after(() => server.close());
 
   assert.equal(server.address, '127.0.0.1');

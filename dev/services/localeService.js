@@ -1,0 +1,3 @@
+export const localeService = {
+  getLanguageTags: () => [...navigator.languages],
+};
