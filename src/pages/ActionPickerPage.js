@@ -38,7 +38,7 @@ export function ActionPickerPage({ navigation, route }) {
   const currentBinding = getBinding(config, target);
   const button = t(`buttons.${target.buttonId}.name`);
   const subtitle = t('actionPicker.subtitle', {
-    button: target.app ? t('appBindings.buttonInApp', { button, app: target.app.label }) : button,
+    button: target.condition ? t('appBindings.buttonInApp', { button, app: target.condition.label }) : button,
     action: currentBinding ? getBindingLabel(t, currentBinding) : t('appBindings.inherited'),
   });
 
@@ -64,7 +64,7 @@ export function ActionPickerPage({ navigation, route }) {
     return (
       <>
         {!isShortWindow && searchField}
-        {target.app && query === '' && (
+        {target.condition && query === '' && (
           <RowGroup role="radiogroup">
             <ChoiceRow
               icon="equal"

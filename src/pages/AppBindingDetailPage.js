@@ -9,22 +9,23 @@ import { Hero, HeroMessage } from '../components/layout/Hero';
 import { StackPage } from '../components/layout/StackPage';
 import { RowGroup } from '../components/rows/RowGroup';
 import { useCommands, useConfig, useMissingPackages, useStatus } from '../stores/storeHooks';
-import { findAppBinding, GESTURES } from '../utils/configuration/buttons';
+import { PRIMARY_GESTURES } from '../utils/configuration/buttons';
+import { findOverride } from '../utils/configuration/conditions';
 
 /** Edits the bindings of one button in one app. The app is stored once it has a binding of its own. */
 export function AppBindingDetailPage({ navigation, route }) {
   const { t } = useTranslation();
-  const { buttonId, app } = route.params;
+  const { buttonId, condition } = route.params;
   const config = useConfig();
   const status = useStatus();
   const missingPackages = useMissingPackages();
   const { confirmAndRemoveAppBinding } = useCommands();
   const button = config.buttons[buttonId];
-  const appBinding = findAppBinding(button, app.packageName);
+  const appBinding = findOverride(button, condition);
   const buttonName = t(`buttons.${buttonId}.name`);
 
   async function removeAndClose() {
-    if (await confirmAndRemoveAppBinding(buttonId, app)) navigation.goBack();
+    if (await confirmAndRemoveAppBinding(buttonId, condition)) navigation.goBack();
   }
 
   return (
@@ -32,11 +33,11 @@ export function AppBindingDetailPage({ navigation, route }) {
       <Hero buttonIds={[buttonId]}>
         <HeroMessage
           icon="apps"
-          title={t('appBindings.inApp', { app: app.label })}
+          title={t('appBindings.inApp', { app: condition.label })}
           message={t('appBindings.detailMessage')}
         />
       </Hero>
-      {config.settings.excludedPackages.includes(app.packageName) && (
+      {config.settings.excludedPackages.includes(condition.packageName) && (
         <Banner
           tone="error"
           icon="pause-circle"
@@ -46,7 +47,7 @@ export function AppBindingDetailPage({ navigation, route }) {
         />
       )}
       <RowGroup>
-        {GESTURES.map((gesture) => (
+        {PRIMARY_GESTURES.map((gesture) => (
           <GestureRow
             key={gesture}
             gesture={gesture}
@@ -55,7 +56,7 @@ export function AppBindingDetailPage({ navigation, route }) {
             isChanged={Boolean(appBinding?.[gesture])}
             status={status}
             missingPackages={missingPackages}
-            onPress={() => navigation.navigate('ActionPicker', { target: { buttonId, gesture, app } })}
+            onPress={() => navigation.navigate('ActionPicker', { target: { buttonId, gesture, condition } })}
           />
         ))}
       </RowGroup>

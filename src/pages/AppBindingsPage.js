@@ -12,13 +12,18 @@ import { PageFooter } from '../components/layout/PageFooter';
 import { TopBar } from '../components/layout/TopBar';
 import { useConfigStore, useMissingPackages, useStatus } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
+import { listAppOverrides } from '../utils/configuration/conditions';
 import { sortByLabel } from '../utils/text/sortByLabel';
 
 /** Lists the apps in which one button has bindings of its own. */
 export function AppBindingsPage({ navigation, route }) {
   const { t } = useTranslation();
   const { buttonId } = route.params;
-  const appBindings = useConfigStore((state) => state.config.buttons[buttonId].appBindings);
+  const overrides = useConfigStore((state) => state.config.buttons[buttonId].overrides);
+  const appBindings = useMemo(
+    () => listAppOverrides({ overrides }).map((override) => ({ ...override, ...override.condition })),
+    [overrides],
+  );
   const status = useStatus();
   const missingPackages = useMissingPackages();
   const { items: apps } = useInstalledApps();
@@ -34,7 +39,7 @@ export function AppBindingsPage({ navigation, route }) {
         description={missingPackages.has(packageName) ? t('problems.notInstalled') : null}
         descriptionColor="error"
         trailingIcon="chevron-right"
-        onPress={() => navigation.navigate('AppBindingDetail', { buttonId, app: { packageName, label } })}
+        onPress={() => navigation.navigate('Override', { buttonId, condition: appBinding.condition })}
       >
         <BindingSummary bindings={appBinding} status={status} missingPackages={missingPackages} />
       </AppRow>

@@ -5,6 +5,7 @@ import { Chooser } from '../components/choosers/Chooser';
 import { useCommands, useConfig } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
 import { createAppLaunchBinding } from '../utils/configuration/bindings';
+import { createAppCondition } from '../utils/configuration/conditions';
 import { getBinding } from '../utils/configuration/configUpdates';
 
 /** Chooses one app: the one that `target` launches or, given a `buttonId` instead, one to get per-app bindings. */
@@ -18,7 +19,7 @@ export function AppChooserPage({ navigation, route }) {
 
   async function selectApp({ packageName, label }) {
     const app = { packageName, label };
-    if (!target) navigation.replace('AppBindingDetail', { buttonId, app });
+    if (!target) navigation.replace('Override', { buttonId, condition: createAppCondition(app) });
     else if ((await saveBinding(target, createAppLaunchBinding(app))) && navigation.isFocused()) navigation.goBack();
   }
 

@@ -12,8 +12,9 @@ import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useCommands, useConfig, useConfigStore, useMissingPackages } from '../stores/storeHooks';
 import { useFreshStatus } from '../stores/useFreshStatus';
-import { GESTURES, getKeyDetection } from '../utils/configuration/buttons';
-import { WORN_BUTTON_DEBOUNCE_MS } from '../utils/configuration/configSchema';
+import { PRIMARY_GESTURES, getKeyDetection } from '../utils/configuration/buttons';
+import { listAppOverrides } from '../utils/configuration/conditions';
+import { INITIAL_DEBOUNCE_MS } from '../utils/configuration/configSchema';
 import { setButtonFields } from '../utils/configuration/configUpdates';
 import { isServiceRunning } from '../utils/permissions';
 import { formatAppCount } from '../utils/text/bindingTexts';
@@ -41,7 +42,7 @@ export function ButtonDetailPage({ navigation, route }) {
   }
 
   function setDebounceEnabled(isEnabled) {
-    const debounceMs = isEnabled ? WORN_BUTTON_DEBOUNCE_MS : 0;
+    const debounceMs = isEnabled ? INITIAL_DEBOUNCE_MS : 0;
     updateConfig((latestConfig) => setButtonFields(latestConfig, buttonId, { debounceMs }));
     if (isEnabled && needsKeyDetection) navigation.navigate('KeyDetection', { buttonId });
   }
@@ -54,7 +55,7 @@ export function ButtonDetailPage({ navigation, route }) {
         <ButtonHero button={button} />
       )}
       <RowGroup>
-        {GESTURES.map((gesture) => (
+        {PRIMARY_GESTURES.map((gesture) => (
           <GestureRow
             key={gesture}
             gesture={gesture}
@@ -79,7 +80,7 @@ export function ButtonDetailPage({ navigation, route }) {
         <LinkRow
           icon="apps"
           title={t('fields.appBindings')}
-          description={formatAppCount(t, button.appBindings.length)}
+          description={formatAppCount(t, listAppOverrides(button).length)}
           isDisabled={isUndetectable}
           onPress={() => openEditor('AppBindings', { buttonId })}
         />

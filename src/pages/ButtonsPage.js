@@ -11,13 +11,7 @@ import { LinkRow } from '../components/rows/LinkRow';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useConfig, useConfigStore, useMissingPackages, useStatus } from '../stores/storeHooks';
-import {
-  BUTTON_GROUPS,
-  BUTTON_IDS,
-  getKeyDetection,
-  isButtonBroken,
-  isButtonRemapped,
-} from '../utils/configuration/buttons';
+import { BUTTON_GROUPS, getKeyDetection, listRemappedButtonIds } from '../utils/configuration/buttons';
 import { isServiceRunning } from '../utils/permissions';
 
 export function ButtonsPage({ navigation }) {
@@ -27,7 +21,7 @@ export function ButtonsPage({ navigation }) {
   const missingPackages = useMissingPackages();
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const { mappingEnabled } = config.settings;
-  const remappedButtonIds = BUTTON_IDS.filter((buttonId) => isButtonRemapped(config.buttons[buttonId]));
+  const remappedButtonIds = listRemappedButtonIds(config);
   const isAnyButtonRemapped = remappedButtonIds.length > 0;
 
   const openButton = useCallback((buttonId) => navigation.navigate('ButtonDetail', { buttonId }), [navigation]);
@@ -60,7 +54,7 @@ export function ButtonsPage({ navigation }) {
             <ButtonCard
               key={buttonId}
               button={config.buttons[buttonId]}
-              isBroken={isButtonBroken(config, buttonId)}
+              isRemapped={remappedButtonIds.includes(buttonId)}
               isUndetectable={getKeyDetection(config, buttonId) === 'undetectable'}
               status={status}
               missingPackages={missingPackages}

@@ -11,15 +11,16 @@ import { ServiceBanner } from '../components/permissions/ServiceBanner';
 import { InfoRow } from '../components/rows/InfoRow';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
-import { useStatus } from '../stores/storeHooks';
+import { useConfig, useStatus } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
-import { BUTTON_ICONS } from '../utils/configuration/buttons';
+import { getButtonIcon } from '../utils/configuration/buttons';
 import { planPreset, PRESETS } from '../utils/plans/presets';
 import { formatTarget } from '../utils/text/bindingTexts';
 
 export function PresetPage({ navigation, route }) {
   const { t } = useTranslation();
   const { presetId } = route.params;
+  const { buttons } = useConfig();
   const status = useStatus();
   const [shouldOverwrite, setShouldOverwrite] = useState(false);
   const review = useChangeReview((config) => planPreset(config, presetId, shouldOverwrite));
@@ -27,7 +28,7 @@ export function PresetPage({ navigation, route }) {
   const isAlreadySetUp = changes.length === 0 && conflicts.length === 0;
   const isActive = review.isApplied || isAlreadySetUp;
   const pendingMessage = t(changes.length > 0 ? 'presets.proposalMessage' : 'presets.blockedMessage');
-  const conflictingGestures = conflicts.map((target) => formatTarget(t, target)).join(', ');
+  const conflictingGestures = conflicts.map((target) => formatTarget(t, buttons, target)).join(', ');
 
   return (
     <StackPage
@@ -39,7 +40,7 @@ export function PresetPage({ navigation, route }) {
       <Hero buttonIds={entries.map(({ target }) => target.buttonId)}>
         <HeroMessage
           icon={isActive ? 'check-circle' : PRESETS[presetId].icon}
-          title={t(`presets.${presetId}.headline`, { instruction: formatTarget(t, entries[0].target) })}
+          title={t(`presets.${presetId}.headline`, { instruction: formatTarget(t, buttons, entries[0].target) })}
           message={isActive ? getActiveMessage(t, status) : pendingMessage}
         />
       </Hero>
@@ -48,8 +49,8 @@ export function PresetPage({ navigation, route }) {
           {entries.map(({ actionType, target }) => (
             <InfoRow
               key={actionType}
-              icon={BUTTON_ICONS[target.buttonId]}
-              title={formatTarget(t, target)}
+              icon={getButtonIcon(target.buttonId)}
+              title={formatTarget(t, buttons, target)}
               description={t(`actions.${actionType}.name`)}
             />
           ))}

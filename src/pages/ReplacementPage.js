@@ -16,7 +16,7 @@ import { SwitchRow } from '../components/rows/SwitchRow';
 import { useConfig } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
 import { useFreshStatus } from '../stores/useFreshStatus';
-import { BUTTON_ICONS, getKeyDetection, VOLUME_BUTTON_IDS } from '../utils/configuration/buttons';
+import { getButtonIcon, getKeyDetection, VOLUME_BUTTON_IDS } from '../utils/configuration/buttons';
 import { useBackHandler } from '../utils/hooks/useBackHandler';
 import { planReplacement } from '../utils/plans/replacementPlan';
 import { formatTarget } from '../utils/text/bindingTexts';
@@ -26,7 +26,8 @@ export function ReplacementPage({ navigation, route }) {
   const { t } = useTranslation();
   const { brokenButtonId } = route.params;
   const status = useFreshStatus();
-  const keyDetection = getKeyDetection(useConfig(), brokenButtonId);
+  const config = useConfig();
+  const keyDetection = getKeyDetection(config, brokenButtonId);
   const isUndetectable = keyDetection === 'undetectable';
   const [preferredTarget, setPreferredTarget] = useState(null);
   const [shouldDisable, setShouldDisable] = useState(false);
@@ -48,6 +49,7 @@ export function ReplacementPage({ navigation, route }) {
     >
       <ServiceBanner status={status} onPress={() => navigation.navigate('Permissions')} />
       <ReplacementHero
+        buttons={config.buttons}
         brokenButtonId={brokenButtonId}
         target={target}
         status={status}
@@ -59,7 +61,7 @@ export function ReplacementPage({ navigation, route }) {
             VOLUME_BUTTON_IDS.filter((buttonId) => buttonId !== brokenButtonId).map((buttonId) => (
               <LinkRow
                 key={buttonId}
-                icon={BUTTON_ICONS[buttonId]}
+                icon={getButtonIcon(buttonId)}
                 title={t('guide.editButton', { button: t(`buttons.${buttonId}.name`) })}
                 onPress={() => navigation.navigate('ButtonDetail', { buttonId })}
               />
@@ -83,8 +85,8 @@ export function ReplacementPage({ navigation, route }) {
           {freeTargets.map((freeTarget) => (
             <ChoiceRow
               key={`${freeTarget.buttonId}.${freeTarget.gesture}`}
-              icon={BUTTON_ICONS[freeTarget.buttonId]}
-              title={formatTarget(t, freeTarget)}
+              icon={getButtonIcon(freeTarget.buttonId)}
+              title={formatTarget(t, config.buttons, freeTarget)}
               isSelected={isEqual(freeTarget, target)}
               onPress={() => setPreferredTarget(freeTarget)}
             />

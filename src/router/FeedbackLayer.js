@@ -2,7 +2,7 @@ import { Dialog } from '../components/base/Dialog';
 import { Toast } from '../components/base/Toast';
 import { useFeedbackStore } from '../stores/storeHooks';
 
-const ROUTES_WITHOUT_BOTTOM_BAR = ['ButtonDetail', 'ActionPicker', 'AppChooser', 'ShortcutChooser', 'AppBindingDetail'];
+const ROUTES_WITHOUT_BOTTOM_BAR = ['ButtonDetail', 'ActionPicker', 'AppChooser', 'ShortcutChooser', 'Override'];
 
 /** Shows the current toast and dialog above every route. */
 export function FeedbackLayer({ routeName, DialogContainer }) {

@@ -2,10 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ActionPickerPage } from '../pages/ActionPickerPage';
-import { AppBindingDetailPage } from '../pages/AppBindingDetailPage';
-import { AppBindingsPage } from '../pages/AppBindingsPage';
 import { AppChooserPage } from '../pages/AppChooserPage';
-import { ButtonDetailPage } from '../pages/ButtonDetailPage';
 import { ExcludedAppsPage } from '../pages/ExcludedAppsPage';
 import { GuidePage } from '../pages/GuidePage';
 import { KeyDetectionPage } from '../pages/KeyDetectionPage';
@@ -17,6 +14,7 @@ import { RestorePage } from '../pages/RestorePage';
 import { ShortcutChooserPage } from '../pages/ShortcutChooserPage';
 import { TestPadPage } from '../pages/TestPadPage';
 import { useConfigStore } from '../stores/storeHooks';
+import { BUTTON_ROUTES } from './buttonRoutes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -40,13 +38,13 @@ export function StackNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Permissions" component={OnboardingPage} />
-          <Stack.Screen name="ButtonDetail" component={ButtonDetailPage} />
+          {Object.entries(BUTTON_ROUTES).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
           <Stack.Screen name="KeyDetection" component={KeyDetectionPage} />
           <Stack.Screen name="ActionPicker" component={ActionPickerPage} options={SHEET_OPTIONS} />
           <Stack.Screen name="AppChooser" component={AppChooserPage} />
           <Stack.Screen name="ShortcutChooser" component={ShortcutChooserPage} />
-          <Stack.Screen name="AppBindings" component={AppBindingsPage} />
-          <Stack.Screen name="AppBindingDetail" component={AppBindingDetailPage} />
           <Stack.Screen name="Guide" component={GuidePage} />
           <Stack.Screen name="Replacement" component={ReplacementPage} />
           <Stack.Screen name="Preset" component={PresetPage} />

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { createDefaultConfig } from '../utils/configuration/configSchema';
+import { createDefaultConfig } from '../utils/configuration/configDefaults';
 import { parseConfig, serializeConfig } from '../utils/configuration/configText';
 import { setSettings } from '../utils/configuration/configUpdates';
 
@@ -9,7 +9,7 @@ import { setSettings } from '../utils/configuration/configUpdates';
  * the stored values when a save fails. It is null until the first successful load.
  */
 export function createConfigStore(storage, { onReset, onSaveFailed }) {
-  let stored = { text: null, config: createDefaultConfig() };
+  let stored = { text: null, mappingEnabled: null, rejectedText: null, config: createDefaultConfig() };
   const pendingUpdates = [];
   let lastTask = Promise.resolve();
 
@@ -18,46 +18,49 @@ export function createConfigStore(storage, { onReset, onSaveFailed }) {
     return lastTask;
   }
 
+  // The Quick Settings tile writes mappingEnabled too, so that key is written only if it is absent or changes.
+  async function writeStorage(config, otherValues) {
+    const text = serializeConfig(config);
+    if (text === null) return false;
+    const { mappingEnabled } = config.settings;
+    const values = { text, ...(mappingEnabled !== stored.mappingEnabled && { mappingEnabled }), ...otherValues };
+    if (!(await storage.save(values)).ok) return false;
+    stored = { ...stored, ...values, config };
+    return true;
+  }
+
   /** Brings `stored` up to date. Returns false if the storage failed, which says nothing about the stored text. */
   async function readStorage() {
-    const { ok, text } = await storage.load();
+    const { ok, ...values } = await storage.load();
     if (!ok) return false;
-    if (text === stored.text) return true;
+    const { text, mappingEnabled } = values;
+    const parsed =
+      text === stored.text || text === null ? { config: stored.config, invalidPaths: [] } : parseConfig(text);
 
-    const config = text === null ? createDefaultConfig() : parseConfig(text);
-    if (config) {
-      stored = { text, config };
+    let config = parsed?.config ?? createDefaultConfig();
+    if (mappingEnabled !== null && mappingEnabled !== config.settings.mappingEnabled) {
+      config = setSettings(config, { mappingEnabled });
+    }
+    if (parsed?.invalidPaths.length === 0) {
+      stored = { ...values, config };
       return true;
     }
-    if (!(await storage.reset(text)).ok) return false;
-    stored = { text: null, config: createDefaultConfig() };
+    stored = { ...stored, mappingEnabled };
+    if (!(await writeStorage(config, { rejectedText: text }))) return false;
     onReset();
     return true;
   }
 
-  // The Quick Settings tile writes the same text. So an update is applied to a fresh read, and the storage refuses
-  // the save if the tile changed mappingEnabled after that read.
-  async function writeStorage(update) {
-    if (!(await readStorage())) return false;
-    const { mappingEnabled } = stored.config.settings;
-    const config = update(stored.config);
-    const text = serializeConfig(config);
-    if (text === null) return false;
-    if ((await storage.save(text, mappingEnabled)).ok) {
-      stored = { text, config };
-      return true;
-    }
-    const hasTileWritten = (await readStorage()) && stored.config.settings.mappingEnabled !== mappingEnabled;
-    return hasTileWritten && writeStorage(update);
-  }
-
   return createStore((set, get) => {
     function publishConfig() {
-      set({ config: pendingUpdates.reduce((config, update) => update(config), stored.config), hasLoadFailed: false });
+      const config = pendingUpdates.reduce((pendingConfig, update) => update(pendingConfig), stored.config);
+      set({ config, rejectedText: stored.rejectedText, hasLoadFailed: false });
     }
 
     return {
       config: null,
+      /** The latest stored text that had an invalid part, or null. */
+      rejectedText: null,
       hasLoadFailed: false,
 
       loadConfig: () =>
@@ -71,7 +74,7 @@ export function createConfigStore(storage, { onReset, onSaveFailed }) {
         pendingUpdates.push(update);
         set({ config: update(get().config) });
         return enqueueTask(async () => {
-          const isSaved = await writeStorage(update);
+          const isSaved = await writeStorage(update(stored.config));
           pendingUpdates.shift();
           publishConfig();
           if (!isSaved) onSaveFailed();

@@ -7,6 +7,7 @@ import { createFeedbackStore } from './createFeedbackStore';
 import { createPackageStore } from './createPackageStore';
 import { createPermissionCommands } from './createPermissionCommands';
 import { createTestPadStore } from './createTestPadStore';
+import { createUpdateCommands } from './createUpdateCommands';
 
 export function createStores(services) {
   const feedback = createFeedbackStore();
@@ -29,14 +30,14 @@ export function createStores(services) {
     testPad: createTestPadStore(services.remapService),
   };
 
-  const permissionCommands = createPermissionCommands(stores);
+  const baseCommands = { ...createUpdateCommands(stores), ...createPermissionCommands(stores) };
 
   return {
     ...stores,
     services,
     commands: {
-      ...permissionCommands,
-      ...createBindingCommands(stores, permissionCommands, services.telemetry),
+      ...baseCommands,
+      ...createBindingCommands(stores, baseCommands, services.telemetry),
       ...createBackupCommands(stores, services.backupService, services.telemetry),
     },
   };

@@ -1,13 +1,13 @@
 import { AppState } from 'react-native';
 
 import { getLaunchedPackage } from '../utils/configuration/bindings';
-import { listBindings } from '../utils/configuration/buttons';
+import { listTargetBindings } from '../utils/configuration/configUpdates';
 import { storeStatusFacts } from './storeStatusFacts';
 
-function listReferencedPackages(buttons) {
-  const packageNames = Object.values(buttons).flatMap((button) => [
-    ...listBindings(button).map(getLaunchedPackage),
-    ...button.appBindings.map(({ packageName }) => packageName),
+function listReferencedPackages(config) {
+  const packageNames = listTargetBindings(config).flatMap(({ target, binding }) => [
+    getLaunchedPackage(binding),
+    target.condition?.packageName,
   ]);
   return [...new Set(packageNames.filter(Boolean))];
 }
@@ -21,7 +21,7 @@ export function startStoreSync(stores) {
 
   function refreshMissingPackages() {
     const { config } = stores.config.getState();
-    if (config) checkPackages(listReferencedPackages(config.buttons));
+    if (config) checkPackages(listReferencedPackages(config));
   }
 
   function applyStatus() {
@@ -37,7 +37,9 @@ export function startStoreSync(stores) {
     if (!config) return;
     const { telemetryOptIn } = config.settings;
     if (telemetryOptIn !== previousConfig?.settings.telemetryOptIn) telemetry.setEnabled(telemetryOptIn);
-    if (config.buttons !== previousConfig?.buttons) refreshMissingPackages();
+    if (config.buttons !== previousConfig?.buttons || config.chords !== previousConfig?.chords) {
+      refreshMissingPackages();
+    }
     if (!previousConfig) applyStatus();
   }
 

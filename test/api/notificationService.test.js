@@ -1,6 +1,6 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { createNotificationService } from '../../src/api/notificationService';
-import en from '../../src/utils/text/locales/en.json';
+import en from '../../src/utils/text/locales/en';
 import { waitForPendingPromises } from './nativeFakes';
 
 // notifee's own mock has the library's constants and spies in place of its methods.

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
-import { createAppBinding, createConfig } from '../support/createConfig';
+import { createAppOverride, createConfig } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';
 import { MUSIC, SYNTAX_LABELS } from '../support/sampleApps';
 import { getButton, getHeading, getRadio, press, pressButtons } from '../support/userActions';
 
-async function openAppBinding(appBinding = createAppBinding(MUSIC), settings) {
-  const config = createConfig({ settings, volume_up: { long: 'flashlight', appBindings: [appBinding] } });
+async function openAppBinding(appBinding = createAppOverride(MUSIC), settings) {
+  const config = createConfig({ settings, volume_up: { long: 'flashlight', overrides: [appBinding] } });
   const services = await renderApp({ config });
   await pressButtons('Volume Up', 'Different in some apps', appBinding.label);
   return services;
@@ -29,7 +29,7 @@ test('an action is stored for this app only', async () => {
 
   expect(getStoredButton(services)).toMatchObject({
     long: { actionType: 'flashlight' },
-    appBindings: [{ packageName: MUSIC.packageName, long: { actionType: 'play_pause' } }],
+    overrides: [{ condition: { packageName: MUSIC.packageName }, long: { actionType: 'play_pause' } }],
   });
 });
 
@@ -39,7 +39,7 @@ test('clearing the last gesture removes the app', async () => {
 
   await press(getRadio('Same as other apps'));
 
-  expect(getStoredButton(services).appBindings).toEqual([]);
+  expect(getStoredButton(services).overrides).toEqual([]);
 });
 
 test('a confirmed removal returns to the list', async () => {
@@ -51,14 +51,14 @@ test('a confirmed removal returns to the list', async () => {
 });
 
 test('an excluded app gets a warning', async () => {
-  await openAppBinding(createAppBinding(MUSIC), { excludedPackages: [MUSIC.packageName] });
+  await openAppBinding(createAppOverride(MUSIC), { excludedPackages: [MUSIC.packageName] });
 
   expect(getButton('This app is excluded')).toBeOnTheScreen();
 });
 
 test('a label with template syntax appears verbatim in nested sentences', async () => {
   const app = { ...MUSIC, label: SYNTAX_LABELS.join(' ') };
-  await openAppBinding(createAppBinding(app, { single: createAppLaunchBinding(app) }));
+  await openAppBinding(createAppOverride(app, { single: createAppLaunchBinding(app) }));
 
   await pressButtons('Single tap');
 

@@ -1,9 +1,9 @@
-import { createAppBinding, createConfig } from '../support/createConfig';
+import { createAppOverride, createConfig } from '../support/createConfig';
 import { pressSystemBack, renderApp } from '../support/renderApp';
 import { MUSIC } from '../support/sampleApps';
 import { getButton, getHeading, getRadio, pressButtons, pressTwice } from '../support/userActions';
 
-const CONFIG = createConfig({ volume_up: { appBindings: [createAppBinding(MUSIC)] } });
+const CONFIG = createConfig({ volume_up: { overrides: [createAppOverride(MUSIC)] } });
 
 async function openAppBindings(options) {
   await renderApp(options);

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
-import { createAppBinding, createConfig } from '../support/createConfig';
+import { createAppOverride, createConfig } from '../support/createConfig';
 import { pressSystemBack, renderApp } from '../support/renderApp';
 import { MAPS, MUSIC } from '../support/sampleApps';
 import { getButton, getHeading, getSwitch, press, pressButtons, queryHeading } from '../support/userActions';
 
 const CUSTOM_CONFIG = createConfig({
-  volume_up: { double: 'next_track', debounceMs: 40, appBindings: [createAppBinding(MUSIC)] },
+  volume_up: { double: 'next_track', debounceMs: 40, overrides: [createAppOverride(MUSIC)] },
 });
 
 async function openVolumeUp(options) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
-import { createAppBinding, createConfig } from '../support/createConfig';
+import { createAppOverride, createConfig } from '../support/createConfig';
 import { pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
 import { APPS, MAPS, MUSIC } from '../support/sampleApps';
 import { getButton, getHeading, getRadio, getSwitch, press, pressButtons, pressTwice } from '../support/userActions';
@@ -29,7 +29,7 @@ test.each([
   ['No flashlight', 'Back', { config: createConfig({ back: { long: 'flashlight' } }), status: { hasFlash: false } }],
   ['Not detectable on this device', 'Home', { config: createConfig({ keyDetection: { home: 'undetectable' } }) }],
   ['Connect a headset to test', 'Headset', { status: { isHeadsetConnected: false } }],
-  ['Different in 1 app', 'Back', { config: createConfig({ back: { appBindings: [createAppBinding(MUSIC)] } }) }],
+  ['Different in 1 app', 'Back', { config: createConfig({ back: { overrides: [createAppOverride(MUSIC)] } }) }],
 ])('"%s" shows on the %s card', async (text, name, options) => {
   await renderApp(options);
 

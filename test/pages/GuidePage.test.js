@@ -50,6 +50,6 @@ describe('after Back is replaced', () => {
 
     await pressButtons(/Marked as broken/, 'Reset to default', 'Reset');
 
-    expect(configStore.getStoredConfig().settings.brokenButtonIds).toEqual([]);
+    expect(configStore.getStoredConfig().buttons.back.isBroken).toBe(false);
   });
 });

@@ -56,7 +56,7 @@ test('the flashlight preset is disabled without a flashlight', async () => {
 });
 
 test('a preset is disabled when both volume keys are broken', async () => {
-  await renderApp({ config: createConfig({ settings: { brokenButtonIds: ['volume_up', 'volume_down'] } }) });
+  await renderApp({ config: createConfig({ volume_up: { isBroken: true }, volume_down: { isBroken: true } }) });
 
   expect(getButton('Music controls')).toBeDisabled();
 });

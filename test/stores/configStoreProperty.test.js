@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { configSchema, createDefaultConfig } from '../../src/utils/configuration/configSchema';
+import { createDefaultConfig } from '../../src/utils/configuration/configDefaults';
+import { configSchema } from '../../src/utils/configuration/configSchema';
 import { configArbitrary } from '../support/configArbitrary';
 import { createConfigStoreOnFake } from '../support/createConfigStoreOnFake';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';

@@ -1,4 +1,4 @@
-import { createDefaultConfig } from '../../src/utils/configuration/configSchema';
+import { createDefaultConfig } from '../../src/utils/configuration/configDefaults';
 import { createConfig } from '../support/createConfig';
 import { createConfigStoreOnFake } from '../support/createConfigStoreOnFake';
 import { waitForPendingPromises } from '../support/startStores';

@@ -1,6 +1,7 @@
 import { createConfig } from './createConfig';
 import { FakeBackupService } from './fakes/FakeBackupService';
 import { FakeConfigStore } from './fakes/FakeConfigStore';
+import { FakeLocaleService } from './fakes/FakeLocaleService';
 import { FakeNotificationService } from './fakes/FakeNotificationService';
 import { FakePackageService } from './fakes/FakePackageService';
 import { FakePermissionService } from './fakes/FakePermissionService';
@@ -13,6 +14,7 @@ export function createFakeServices({
   config = createConfig(),
   storedText = JSON.stringify(config),
   status = {},
+  languageTags = ['en-US'],
   apps = APPS,
   providers = [ROUTE_PROVIDER],
 } = {}) {
@@ -20,6 +22,7 @@ export function createFakeServices({
     appInfo: { version: '1.2.3' },
     backupService: new FakeBackupService(),
     configStore: new FakeConfigStore(storedText),
+    localeService: new FakeLocaleService(languageTags),
     notificationService: new FakeNotificationService(),
     packageService: new FakePackageService(apps, providers),
     permissionService: new FakePermissionService(status),

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createDefaultConfig } from '../../src/utils/configuration/configSchema';
+import { createDefaultConfig } from '../../src/utils/configuration/configDefaults';
 import { parseConfig, serializeConfig } from '../../src/utils/configuration/configText';
 import { createAppBinding, createConfig } from '../support/createConfig';
 import { MUSIC, ROUTE_SHORTCUT } from '../support/sampleApps';

@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import { ACTION_GROUPS, ACTION_TYPES, ACTIONS } from '../../src/utils/configuration/actionCatalog';
 import { BUTTON_IDS, GESTURES } from '../../src/utils/configuration/buttons';
-import { portableSettingsSchema } from '../../src/utils/configuration/configSchema';
+import { PORTABLE_SETTING_NAMES } from '../../src/utils/configuration/configSchema';
 import { PERMISSION_ICONS } from '../../src/utils/permissions';
 import { PRESETS } from '../../src/utils/plans/presets';
 import { i18n } from '../../src/utils/text/i18n';
-import en from '../../src/utils/text/locales/en.json';
+import en from '../../src/utils/text/locales/en';
 import { SYNTAX_LABELS } from '../support/sampleApps';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
@@ -67,7 +67,7 @@ describe('keys', () => {
   });
 
   test('every setting that a restore can change has a name', () => {
-    expect(Object.keys(en.fields)).toEqual(expect.arrayContaining(Object.keys(portableSettingsSchema.shape)));
+    expect(Object.keys(en.fields)).toEqual(expect.arrayContaining(PORTABLE_SETTING_NAMES));
   });
 
   test.each([

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBindingProblem } from '../../utils/configuration/bindings';
-import { GESTURES } from '../../utils/configuration/buttons';
+import { PRIMARY_GESTURES } from '../../utils/configuration/buttons';
 import { getBindingLabel } from '../../utils/text/bindingTexts';
 import { Text } from '../base/Text';
 
@@ -24,7 +24,7 @@ export function BindingSummary({ bindings, status, missingPackages }) {
 
   return (
     <Text variant="supporting" color="onSurfaceVariant" numberOfLines={5}>
-      {GESTURES.filter((gesture) => bindings[gesture]).map((gesture, index) => (
+      {PRIMARY_GESTURES.filter((gesture) => bindings[gesture]).map((gesture, index) => (
         <Fragment key={gesture}>
           {index > 0 && ' · '}
           {t(`gestures.${gesture}.summaryPrefix`)} {renderAction(bindings[gesture])}

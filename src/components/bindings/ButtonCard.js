@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getBindingProblem } from '../../utils/configuration/bindings';
-import { BUTTON_ICONS, isButtonRemapped, listBindings } from '../../utils/configuration/buttons';
+import { getButtonIcon, listBindings } from '../../utils/configuration/buttons';
+import { listAppOverrides } from '../../utils/configuration/conditions';
 import { getProblemMessage } from '../../utils/text/bindingTexts';
 import { Badge } from '../base/Badge';
 import { Chevron } from '../base/Chevron';
@@ -21,10 +22,10 @@ function listProblemMessages(t, button, status, missingPackages) {
   return [...new Set(messages)];
 }
 
-function listStatusLines(t, button, status, { isBroken, isUndetectable }) {
-  const appCount = button.appBindings.length;
+function listStatusLines(t, button, status, isUndetectable) {
+  const appCount = listAppOverrides(button).length;
   return [
-    isBroken && { icon: 'wrench-outline', text: t('buttonCard.broken') },
+    button.isBroken && { icon: 'wrench-outline', text: t('buttonCard.broken') },
     isUndetectable && { icon: 'eye-off-outline', text: t('buttonCard.undetectable') },
     button.buttonId === 'headset' &&
       !status.isHeadsetConnected && { icon: 'power-plug-outline', text: t('buttonCard.noHeadset') },
@@ -35,7 +36,7 @@ function listStatusLines(t, button, status, { isBroken, isUndetectable }) {
 
 export const ButtonCard = memo(function ButtonCard({
   button,
-  isBroken,
+  isRemapped,
   isUndetectable,
   status,
   missingPackages,
@@ -43,13 +44,12 @@ export const ButtonCard = memo(function ButtonCard({
 }) {
   const { t } = useTranslation();
   const { buttonId } = button;
-  const isRemapped = isButtonRemapped(button);
   const problemMessages = listProblemMessages(t, button, status, missingPackages);
 
   return (
     <StackedRow onPress={() => onOpen(buttonId)}>
       <View style={styles.header}>
-        <IconTile icon={BUTTON_ICONS[buttonId]} tone={isRemapped ? 'primary' : 'neutral'} size={32} />
+        <IconTile icon={getButtonIcon(buttonId)} tone={isRemapped ? 'primary' : 'neutral'} size={32} />
         <View style={styles.heading}>
           <Text variant="rowTitle" style={styles.name}>
             {t(`buttons.${buttonId}.name`)}
@@ -66,7 +66,7 @@ export const ButtonCard = memo(function ButtonCard({
           ))}
         </View>
       )}
-      {listStatusLines(t, button, status, { isBroken, isUndetectable }).map(({ icon, text }) => (
+      {listStatusLines(t, button, status, isUndetectable).map(({ icon, text }) => (
         <View key={icon} style={styles.statusLine}>
           <Icon name={icon} size={16} />
           <Text variant="supportingStrong" color="onSurfaceVariant" style={styles.statusText}>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ACTIONS } from '../../utils/configuration/actionCatalog';
-import { BUTTON_ICONS, GESTURES, hasCustomBinding, isButtonDisabled } from '../../utils/configuration/buttons';
+import { getButtonIcon, GESTURES, hasCustomBinding, isButtonDisabled } from '../../utils/configuration/buttons';
+import { listAppOverrides } from '../../utils/configuration/conditions';
 import { getBindingLabel } from '../../utils/text/bindingTexts';
 import { Hero, HeroMessage } from '../layout/Hero';
 
@@ -13,8 +14,8 @@ function describeSingleTap(t, button) {
 }
 
 function describeButton(t, button) {
-  const icon = BUTTON_ICONS[button.buttonId];
-  const appCount = button.appBindings.length;
+  const icon = getButtonIcon(button.buttonId);
+  const appCount = listAppOverrides(button).length;
   const describeUniformButton = (messageKey) =>
     appCount > 0 ? t('buttonDetail.hero.exceptInApps', { count: appCount }) : t(messageKey);
   if (!hasCustomBinding(button)) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isButtonRemapped } from '../../utils/configuration/buttons';
+import { hasCustomBinding } from '../../utils/configuration/buttons';
 import { Note } from '../base/Note';
 
 /** The platform's limits, as far as they apply to `button` as it is set up. */
@@ -17,7 +17,7 @@ export function ButtonNotes({ button, settings, status }) {
       {button.double.actionType !== 'default' && button.single.actionType !== 'none' && (
         <Note icon="timer-sand">{t('notes.singleTapWait', { doubleTapMs: settings.doubleTapMs })}</Note>
       )}
-      {(isButtonRemapped(button) || button.debounceMs > 0) && <Note icon="apps">{t('notes.inAppUse')}</Note>}
+      {(hasCustomBinding(button) || button.debounceMs > 0) && <Note icon="apps">{t('notes.inAppUse')}</Note>}
       <Note icon="cellphone">{t('notes.screenOn')}</Note>
     </>
   );

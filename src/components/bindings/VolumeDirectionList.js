@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { VOLUME_DIRECTIONS } from '../../utils/configuration/actionCatalog';
-import { BUTTON_ICONS } from '../../utils/configuration/buttons';
+import { getButtonIcon } from '../../utils/configuration/buttons';
 import { ChoiceRow } from '../rows/ChoiceRow';
 import { RowGroup } from '../rows/RowGroup';
 
@@ -12,7 +12,7 @@ export function VolumeDirectionList({ currentBinding, onSelect }) {
       {VOLUME_DIRECTIONS.map((direction) => (
         <ChoiceRow
           key={direction}
-          icon={BUTTON_ICONS[`volume_${direction}`]}
+          icon={getButtonIcon(`volume_${direction}`)}
           title={t(`actionPicker.directions.${direction}.name`)}
           description={t(`actionPicker.directions.${direction}.hint`)}
           isSelected={currentBinding?.actionType === 'volume' && currentBinding.param === direction}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BUTTON_GROUPS, BUTTON_ICONS } from '../../utils/configuration/buttons';
+import { BUTTON_GROUPS, getButtonIcon } from '../../utils/configuration/buttons';
 import { useIsCompact } from '../../utils/hooks/windowSize';
 import { SPACING } from '../../utils/theme';
 import { Text } from '../base/Text';
@@ -25,7 +25,7 @@ export function ButtonGrid({ onSelect }) {
               contentStyle={!isCompact && styles.cellContent}
               onPress={() => onSelect(buttonId)}
             >
-              <IconTile icon={BUTTON_ICONS[buttonId]} size={52} />
+              <IconTile icon={getButtonIcon(buttonId)} size={52} />
               <Text variant="label" style={isCompact ? styles.columnLabel : styles.cellLabel}>
                 {t(`buttons.${buttonId}.name`)}
               </Text>

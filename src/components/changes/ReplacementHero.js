@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { BUTTON_ICONS } from '../../utils/configuration/buttons';
+import { getButtonIcon } from '../../utils/configuration/buttons';
 import { formatTarget } from '../../utils/text/bindingTexts';
 import { Hero, HeroMessage } from '../layout/Hero';
 import { getActiveMessage } from './getActiveMessage';
 
 /** `target` is the gesture that does the broken button's job, already if `isActive`. It is undefined if none is free. */
-export function ReplacementHero({ brokenButtonId, target, status, isActive }) {
+export function ReplacementHero({ buttons, brokenButtonId, target, status, isActive }) {
   const { t } = useTranslation();
 
   if (!target) {
@@ -19,8 +19,8 @@ export function ReplacementHero({ brokenButtonId, target, status, isActive }) {
   return (
     <Hero buttonIds={[target.buttonId]}>
       <HeroMessage
-        icon={isActive ? 'check-circle' : BUTTON_ICONS[brokenButtonId]}
-        title={t(`buttons.${brokenButtonId}.replacement`, { instruction: formatTarget(t, target) })}
+        icon={isActive ? 'check-circle' : getButtonIcon(brokenButtonId)}
+        title={t(`buttons.${brokenButtonId}.replacement`, { instruction: formatTarget(t, buttons, target) })}
         message={isActive ? getActiveMessage(t, status) : t('guide.proposalMessage')}
       />
     </Hero>

@@ -1,7 +1,10 @@
-/** Every action that a binding can hold, in the order of the Action Picker. */
+/**
+ * Every action that a binding can hold, in the order of the Action Picker.
+ * `isAllowedScreenOff` admits an action under the screen_off condition, and `conditionType` limits it to that one.
+ */
 export const ACTIONS = {
-  default: { group: 'basic', icon: 'restore' },
-  none: { group: 'basic', icon: 'cancel' },
+  default: { group: 'basic', icon: 'restore', isAllowedScreenOff: true },
+  none: { group: 'basic', icon: 'cancel', isAllowedScreenOff: true },
 
   back: { group: 'navigation', icon: 'arrow-left' },
   home: { group: 'navigation', icon: 'circle-outline' },
@@ -9,33 +12,74 @@ export const ACTIONS = {
   previous_app: { group: 'navigation', icon: 'swap-horizontal' },
   notifications: { group: 'navigation', icon: 'message-badge-outline' },
   quick_settings: { group: 'navigation', icon: 'tune-variant' },
+  all_apps: { group: 'navigation', icon: 'dots-grid', isSupported: (status) => status.hasAllAppsAction },
+  scroll_up: { group: 'navigation', icon: 'gesture-swipe-down' },
+  scroll_down: { group: 'navigation', icon: 'gesture-swipe-up' },
+  next_page: { group: 'navigation', icon: 'book-arrow-right-outline' },
+  previous_page: { group: 'navigation', icon: 'book-arrow-left-outline' },
 
-  flashlight: { group: 'system', icon: 'flashlight', isSupported: (status) => status.hasFlash },
+  flashlight: {
+    group: 'system',
+    icon: 'flashlight',
+    isAllowedScreenOff: true,
+    isSupported: (status) => status.hasFlash,
+  },
   screenshot: { group: 'system', icon: 'cellphone-screenshot', isSupported: (status) => status.apiLevel >= 28 },
   screen_off: { group: 'system', icon: 'cellphone-off', permissionId: 'deviceAdmin' },
   // From API 34, killBackgroundProcesses affects only the caller's own processes.
   kill_foreground: { group: 'system', icon: 'close-box-outline', isSupported: (status) => status.apiLevel < 34 },
   power_dialog: { group: 'system', icon: 'power' },
   mic_mute: { group: 'system', icon: 'microphone-off' },
-  ringer_toggle: { group: 'system', icon: 'vibrate', permissionId: 'notificationPolicy' },
-  dnd_on: { group: 'system', icon: 'minus-circle-outline', permissionId: 'notificationPolicy' },
+  answer_or_end_call: {
+    group: 'system',
+    icon: 'phone-hangup-outline',
+    conditionType: 'call',
+    isSupported: (status) => status.apiLevel >= 31,
+  },
+  ringer_toggle: { group: 'system', icon: 'vibrate', isAllowedScreenOff: true, permissionId: 'notificationPolicy' },
+  dnd_on: {
+    group: 'system',
+    icon: 'minus-circle-outline',
+    isAllowedScreenOff: true,
+    permissionId: 'notificationPolicy',
+  },
+  dnd_toggle: {
+    group: 'system',
+    icon: 'minus-circle-off-outline',
+    isAllowedScreenOff: true,
+    permissionId: 'notificationPolicy',
+  },
   rotation_toggle: { group: 'system', icon: 'screen-rotation', permissionId: 'writeSettings' },
+  auto_rotate_toggle: { group: 'system', icon: 'screen-rotation-lock', permissionId: 'writeSettings' },
 
-  play_pause: { group: 'media', icon: 'play-pause' },
-  next_track: { group: 'media', icon: 'skip-next' },
-  prev_track: { group: 'media', icon: 'skip-previous' },
-  volume: { group: 'media', icon: 'volume-high' },
+  play_pause: { group: 'media', icon: 'play-pause', isAllowedScreenOff: true },
+  next_track: { group: 'media', icon: 'skip-next', isAllowedScreenOff: true },
+  prev_track: { group: 'media', icon: 'skip-previous', isAllowedScreenOff: true },
+  fast_forward: { group: 'media', icon: 'fast-forward', isAllowedScreenOff: true },
+  rewind: { group: 'media', icon: 'rewind', isAllowedScreenOff: true },
+  volume: { group: 'media', icon: 'volume-high', isAllowedScreenOff: true },
+  volume_panel: { group: 'media', icon: 'tune-vertical-variant' },
+  media_mute: { group: 'media', icon: 'volume-off', isAllowedScreenOff: true },
 
   launch_app: { group: 'launch', icon: 'apps' },
   launch_shortcut: { group: 'launch', icon: 'arrow-top-right-bold-box-outline' },
   open_camera: { group: 'launch', icon: 'camera-outline' },
   assistant: { group: 'launch', icon: 'assistant' },
   search: { group: 'launch', icon: 'magnify' },
+  open_link: { group: 'launch', icon: 'link-variant' },
+  send_broadcast: { group: 'launch', icon: 'broadcast' },
 };
 
 export const ACTION_TYPES = Object.keys(ACTIONS);
 export const ACTION_GROUPS = ['basic', 'navigation', 'system', 'media', 'launch'];
 export const VOLUME_DIRECTIONS = ['up', 'down'];
+
+/** `conditionType` is undefined for a general binding and for a chord. */
+export function isActionAllowed(actionType, conditionType) {
+  const action = ACTIONS[actionType];
+  if (conditionType === 'screen_off') return action.isAllowedScreenOff === true;
+  return action.conditionType === undefined || action.conditionType === conditionType;
+}
 
 export function isActionSupported(actionType, status) {
   return ACTIONS[actionType].isSupported?.(status) ?? true;

@@ -1,26 +1,28 @@
-import { z } from 'zod/v3';
-
-import { buttonsSchema, portableSettingsSchema, SCHEMA_VERSION } from './configSchema';
-import { parseJson } from './configText';
+import { DEFAULT_SETTINGS } from './configDefaults';
+import { PORTABLE_SETTING_NAMES, SCHEMA_VERSION } from './configSchema';
+import { parseJson } from './json';
+import { readConfig } from './readConfig';
 
 export const MAX_BACKUP_BYTES = 1024 * 1024;
 const FORMAT = 'rebutton-backup';
 
-const backupSchema = z.object({
-  format: z.literal(FORMAT),
-  schemaVersion: z.literal(SCHEMA_VERSION),
-  settings: portableSettingsSchema,
-  buttons: buttonsSchema,
-});
+function selectPortableSettings(settings) {
+  return Object.fromEntries(PORTABLE_SETTING_NAMES.map((name) => [name, settings?.[name]]));
+}
 
 export function createBackupFileName(date) {
   const dateParts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
   return `rebutton-backup-${dateParts.map((part) => String(part).padStart(2, '0')).join('-')}.json`;
 }
 
-/** Returns the text of a backup file. The schema drops the settings that are not portable. */
-export function serializeBackup({ settings, buttons }) {
-  const backup = backupSchema.parse({ format: FORMAT, schemaVersion: SCHEMA_VERSION, settings, buttons });
+export function serializeBackup({ settings, buttons, chords }) {
+  const backup = {
+    format: FORMAT,
+    schemaVersion: SCHEMA_VERSION,
+    settings: selectPortableSettings(settings),
+    buttons,
+    chords,
+  };
   return `${JSON.stringify(backup, null, 2)}\n`;
 }
 
@@ -46,7 +48,12 @@ export function parseBackup(fileText) {
     return { ok: false, reason: 'newer' };
   }
 
-  const result = backupSchema.safeParse(value);
-  if (!result.success) return { ok: false, reason: 'invalid', path: result.error.issues[0].path.join('.') };
-  return { ok: true, backup: result.data };
+  const { schemaVersion, buttons, chords } = value;
+  const settings = { ...DEFAULT_SETTINGS, ...selectPortableSettings(value.settings), schemaVersion };
+  const { config, invalidPaths } = readConfig({ settings, buttons, chords });
+  if (invalidPaths.length > 0) return { ok: false, reason: 'invalid', path: invalidPaths[0].join('.') };
+  return {
+    ok: true,
+    backup: { settings: selectPortableSettings(config.settings), buttons: config.buttons, chords: config.chords },
+  };
 }

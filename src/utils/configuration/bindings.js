@@ -8,6 +8,11 @@ export function createVolumeBinding(direction) {
   return { actionType: 'volume', label: '', param: direction };
 }
 
+/** Returns the binding of "open_link" or "send_broadcast". */
+export function createTextBinding(actionType, param) {
+  return { actionType, label: '', param };
+}
+
 export function createAppLaunchBinding({ packageName, label }) {
   return { actionType: 'launch_app', label, param: packageName };
 }

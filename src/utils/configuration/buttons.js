@@ -1,10 +1,13 @@
 export const VOLUME_BUTTON_IDS = ['volume_up', 'volume_down'];
 export const NAVIGATION_BUTTON_IDS = ['back', 'home', 'recents'];
 export const BUTTON_GROUPS = [[...VOLUME_BUTTON_IDS, 'headset'], NAVIGATION_BUTTON_IDS];
+/** The built-in buttons. `config.buttons` has these and the learned keys. */
 export const BUTTON_IDS = BUTTON_GROUPS.flat();
-export const GESTURES = ['single', 'double', 'long'];
+export const GESTURES = ['single', 'double', 'triple', 'long'];
+/** The gestures that a card and the first group of Button Detail show. */
+export const PRIMARY_GESTURES = ['single', 'double', 'long'];
 
-export const BUTTON_ICONS = {
+const BUTTON_ICONS = {
   volume_up: 'volume-plus',
   volume_down: 'volume-minus',
   headset: 'headset',
@@ -13,30 +16,36 @@ export const BUTTON_ICONS = {
   recents: 'square-rounded-outline',
 };
 
-export function hasCustomBinding(button) {
-  return GESTURES.some((gesture) => button[gesture].actionType !== 'default');
+export function getButtonIcon(buttonId) {
+  return BUTTON_ICONS[buttonId] ?? 'radiobox-marked';
 }
 
-export function isButtonRemapped(button) {
-  return hasCustomBinding(button) || button.appBindings.length > 0;
-}
-
-export function isButtonDisabled(button) {
-  return GESTURES.every((gesture) => button[gesture].actionType === 'none');
-}
-
-/** Returns the bindings that a button, or one entry of its appBindings, holds for the three gestures. */
+/** Returns the bindings that a button, or one of its overrides, holds. */
 export function listGestureBindings(source) {
   return GESTURES.map((gesture) => source[gesture]).filter(Boolean);
 }
 
-/** Returns the general bindings of `button`, followed by its per-app bindings. */
+/** Returns the general bindings of `button`, followed by those of its overrides. */
 export function listBindings(button) {
-  return [button, ...button.appBindings].flatMap(listGestureBindings);
+  return [button, ...button.overrides].flatMap(listGestureBindings);
 }
 
-export function findAppBinding(button, packageName) {
-  return button.appBindings.find((appBinding) => appBinding.packageName === packageName);
+/** Returns true if a button, or one of its overrides, holds a binding other than Default. */
+export function hasCustomBinding(source) {
+  return listGestureBindings(source).some(({ actionType }) => actionType !== 'default');
+}
+
+/** Returns true if no gesture runs anything. A Default double or triple tap repeats the single tap. */
+export function isButtonDisabled({ single, double, triple, long }) {
+  return (
+    [single, long].every(({ actionType }) => actionType === 'none') &&
+    [double, triple].every(({ actionType }) => actionType === 'none' || actionType === 'default')
+  );
+}
+
+/** Returns true if the engine ignores every press of `button`, whatever its overrides and chords. */
+export function isButtonSuppressed(button) {
+  return button.isBroken && isButtonDisabled(button);
 }
 
 /** Returns "unknown", "detected" or "undetectable". Only navigation buttons can be withheld by the system. */
@@ -44,7 +53,18 @@ export function getKeyDetection(config, buttonId) {
   return config.keyDetection[buttonId] ?? 'detected';
 }
 
-/** Returns true if the user named `buttonId` as broken in the guide. */
-export function isButtonBroken(config, buttonId) {
-  return config.settings.brokenButtonIds.includes(buttonId);
+/** Returns true if the configuration changes what `buttonId` does, and a press of it can reach the service. */
+export function isButtonRemapped(config, buttonId) {
+  if (getKeyDetection(config, buttonId) === 'undetectable') return false;
+  const button = config.buttons[buttonId];
+  return (
+    button.debounceMs > 0 ||
+    hasCustomBinding(button) ||
+    button.overrides.some(hasCustomBinding) ||
+    config.chords.some(({ buttonIds }) => buttonIds.includes(buttonId))
+  );
+}
+
+export function listRemappedButtonIds(config) {
+  return Object.keys(config.buttons).filter((buttonId) => isButtonRemapped(config, buttonId));
 }

@@ -1,121 +1,116 @@
+// The valid values of format 2. readConfig.js applies them part by part, and the engine's decoder has the same limits.
 import { z } from 'zod/v3';
 
 import { ACTION_TYPES, VOLUME_DIRECTIONS } from './actionCatalog';
-import { createBinding } from './bindings';
-import { BUTTON_IDS, NAVIGATION_BUTTON_IDS } from './buttons';
+import { VOLUME_BUTTON_IDS } from './buttons';
+import { STATE_CONDITION_TYPES } from './conditions';
+import { sanitizeLabel } from './labels';
+import { canLearnKey } from './learnedKeys';
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 export const TIMING_STEP_MS = 50;
 export const TIMING_LIMITS = {
   longPressMs: { minMs: 200, maxMs: 2000 },
   doubleTapMs: { minMs: 100, maxMs: 1000 },
 };
-export const WORN_BUTTON_DEBOUNCE_MS = 40;
-const MAX_DEBOUNCE_MS = 200;
 
-const createEntries = (keys, getValue) => Object.fromEntries(keys.map((key) => [key, getValue(key)]));
+export const INITIAL_DEBOUNCE_MS = 40;
+export const DEBOUNCE_STEP_MS = 10;
+const DEBOUNCE_LIMITS = { minMs: 20, maxMs: 500 };
+// A stronger filter would merge the quick taps that change the volume by several steps.
+const VOLUME_DEBOUNCE_LIMITS = { minMs: 20, maxMs: 100 };
+// Format 1 allowed this on every button.
+const MAX_STORED_VOLUME_DEBOUNCE_MS = 200;
 
-const packageNameSchema = z.string().regex(/^[A-Za-z]\w*(\.\w+)*$/);
+/** Returns the filter strengths that the user can choose for `buttonId`. */
+export function getDebounceLimits(buttonId) {
+  return VOLUME_BUTTON_IDS.includes(buttonId) ? VOLUME_DEBOUNCE_LIMITS : DEBOUNCE_LIMITS;
+}
 
-const shortcutSchema = z.object({
-  packageName: packageNameSchema,
-  shortcutId: z.string(),
-  label: z.string(),
-  intentUri: z.string().startsWith('intent:'),
-});
+const createDebounceSchema = (maxMs) => z.number().int().min(0).max(maxMs);
+const debounceSchema = createDebounceSchema(DEBOUNCE_LIMITS.maxMs);
+const volumeDebounceSchema = createDebounceSchema(MAX_STORED_VOLUME_DEBOUNCE_MS);
+
+export function getDebounceSchema(buttonId) {
+  return VOLUME_BUTTON_IDS.includes(buttonId) ? volumeDebounceSchema : debounceSchema;
+}
+
+export const booleanSchema = z.boolean();
+export const textSchema = z.string();
+export const labelSchema = z.string().transform(sanitizeLabel);
+export const timestampSchema = z.number().int().nonnegative().safe();
+export const packageNameSchema = z.string().regex(/^[A-Za-z]\w*(\.\w+)*$/);
+export const keyDetectionSchema = z.enum(['unknown', 'detected', 'undetectable']);
+
+// ASCII only and without user information, so that the host that the user reads is the host that opens.
+export const linkSchema = z
+  .string()
+  .max(2000)
+  .regex(/^https?:\/\/[\w.-]+(:\d{1,5})?([/?#][!-~]*)?$/);
+
+export const broadcastActionSchema = z
+  .string()
+  .max(200)
+  .regex(/^(?!(android|com\.android|app\.rebutton)\.)[A-Za-z][\w.-]*$/);
 
 const BINDING_PARAMETERS = {
   volume: { param: z.enum(VOLUME_DIRECTIONS) },
   launch_app: { param: packageNameSchema },
-  launch_shortcut: { shortcut: shortcutSchema },
+  launch_shortcut: {
+    shortcut: z.object({ packageName: packageNameSchema, intentUri: z.string().startsWith('intent:') }),
+  },
+  open_link: { param: linkSchema },
+  send_broadcast: { param: broadcastActionSchema },
 };
 
-const bindingSchema = z.discriminatedUnion(
+/** The fields that decide what a binding does. Its labels are read separately. */
+export const actionSchema = z.discriminatedUnion(
   'actionType',
-  ACTION_TYPES.map((actionType) =>
-    z.object({ actionType: z.literal(actionType), label: z.string(), ...BINDING_PARAMETERS[actionType] }),
-  ),
+  ACTION_TYPES.map((actionType) => z.object({ actionType: z.literal(actionType), ...BINDING_PARAMETERS[actionType] })),
 );
 
-const appBindingsSchema = z
-  .array(
-    z.object({
-      packageName: packageNameSchema,
-      label: z.string(),
-      single: bindingSchema.optional(),
-      double: bindingSchema.optional(),
-      long: bindingSchema.optional(),
-    }),
-  )
-  .refine(
-    (appBindings) => new Set(appBindings.map(({ packageName }) => packageName)).size === appBindings.length,
-    'appBindings contains a packageName more than once',
-  );
+export const conditionSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('app'), packageName: packageNameSchema }),
+  z.object({ type: z.enum(STATE_CONDITION_TYPES) }),
+]);
 
-function createButtonSchema(buttonId) {
-  return z.object({
-    buttonId: z.literal(buttonId),
-    single: bindingSchema,
-    double: bindingSchema,
-    long: bindingSchema,
-    updatedAt: z.number().int().nonnegative().safe(),
-    debounceMs: z.number().int().min(0).max(MAX_DEBOUNCE_MS).default(0),
-    appBindings: appBindingsSchema.default([]),
-  });
-}
+const keyNumberSchema = z.number().int().min(0).max(65535);
+
+export const keySchema = z
+  .object({
+    keyCode: keyNumberSchema,
+    scanCode: keyNumberSchema.optional(),
+    deviceDescriptor: z.string().min(1).max(200).optional(),
+  })
+  .refine(({ keyCode, scanCode }) => keyCode !== 0 || scanCode !== undefined, 'keyCode 0 needs a scanCode')
+  .refine(canLearnKey, 'keyCode is reserved on a built-in device');
 
 function createTimingSchema({ minMs, maxMs }) {
   return z.number().int().min(minMs).max(maxMs).multipleOf(TIMING_STEP_MS);
 }
 
-export const buttonsSchema = z.object(createEntries(BUTTON_IDS, createButtonSchema));
-
-/** The settings that a backup carries. The others describe one installation. */
-export const portableSettingsSchema = z.object({
-  mappingEnabled: z.boolean(),
+/** The settings that hold one value. `excludedPackages` is read entry by entry. */
+export const SETTING_SCHEMAS = {
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  mappingEnabled: booleanSchema,
   longPressMs: createTimingSchema(TIMING_LIMITS.longPressMs),
   doubleTapMs: createTimingSchema(TIMING_LIMITS.doubleTapMs),
-  pauseInCamera: z.boolean(),
-  pauseOnCall: z.boolean(),
-  excludedPackages: z.array(packageNameSchema).transform((packageNames) => [...new Set(packageNames)]),
-  vibrationEnabled: z.boolean().default(true),
-});
+  pauseInCamera: booleanSchema,
+  pauseOnCall: booleanSchema,
+  vibrationEnabled: booleanSchema,
+  telemetryOptIn: booleanSchema,
+  onboardingDone: booleanSchema,
+  accessibilitySkipped: booleanSchema,
+  notificationsOffered: booleanSchema,
+};
 
-// The service decodes the stored text without JavaScript after an update, so every new field needs a default.
-export const configSchema = z.object({
-  settings: portableSettingsSchema.extend({
-    schemaVersion: z.literal(SCHEMA_VERSION),
-    telemetryOptIn: z.boolean(),
-    onboardingDone: z.boolean(),
-    accessibilitySkipped: z.boolean().default(false),
-    brokenButtonIds: z.array(z.enum(BUTTON_IDS)).default([]),
-  }),
-  buttons: buttonsSchema,
-  keyDetection: z
-    .object(
-      createEntries(NAVIGATION_BUTTON_IDS, () => z.enum(['unknown', 'detected', 'undetectable']).default('unknown')),
-    )
-    .default({}),
-});
-
-export function createDefaultButton(buttonId) {
-  const binding = createBinding('default');
-  return { buttonId, single: binding, double: binding, long: binding, updatedAt: 0, debounceMs: 0, appBindings: [] };
-}
-
-export function createDefaultConfig() {
-  return configSchema.parse({
-    settings: {
-      schemaVersion: SCHEMA_VERSION,
-      mappingEnabled: true,
-      longPressMs: 500,
-      doubleTapMs: 300,
-      pauseInCamera: true,
-      pauseOnCall: true,
-      excludedPackages: [],
-      telemetryOptIn: false,
-      onboardingDone: false,
-    },
-    buttons: createEntries(BUTTON_IDS, createDefaultButton),
-  });
-}
+/** The settings that a backup carries. The others describe one installation. */
+export const PORTABLE_SETTING_NAMES = [
+  'mappingEnabled',
+  'longPressMs',
+  'doubleTapMs',
+  'pauseInCamera',
+  'pauseOnCall',
+  'excludedPackages',
+  'vibrationEnabled',
+];

@@ -1,21 +1,15 @@
-import { configSchema } from './configSchema';
+import { isPlainObject, parseJson } from './json';
+import { readConfig } from './readConfig';
 
-/** Returns the value of the JSON `text`, or undefined if it is malformed. */
-export function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
-/** Returns the configuration in `text`, or null if it violates the schema. */
+/** Returns { config, invalidPaths } for the stored `text`, or null if it is not a configuration. */
 export function parseConfig(text) {
-  return configSchema.safeParse(parseJson(text)).data ?? null;
+  const value = parseJson(text);
+  return isPlainObject(value?.settings) || isPlainObject(value?.buttons) ? readConfig(value) : null;
 }
 
-/** Returns the text to store for `config`, or null if it violates the schema. */
-export function serializeConfig(config) {
-  const result = configSchema.safeParse(config);
-  return result.success ? JSON.stringify(result.data) : null;
+/** Returns the text to store, or null if a part of `unvalidatedConfig` is invalid. mappingEnabled has its own key. */
+export function serializeConfig(unvalidatedConfig) {
+  const { config, invalidPaths } = readConfig(unvalidatedConfig);
+  if (invalidPaths.length > 0) return null;
+  return JSON.stringify({ ...config, settings: { ...config.settings, mappingEnabled: undefined } });
 }

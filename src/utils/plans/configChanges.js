@@ -3,17 +3,19 @@
 import isEqual from 'fast-deep-equal';
 
 import { BUTTON_IDS, GESTURES } from '../configuration/buttons';
-import { portableSettingsSchema } from '../configuration/configSchema';
+import { getConditionKey } from '../configuration/conditions';
+import { PORTABLE_SETTING_NAMES } from '../configuration/configSchema';
 import { setButtonFields, setSettings } from '../configuration/configUpdates';
 
-const BUTTON_FIELDS = [...GESTURES, 'debounceMs', 'appBindings'];
-const SETTING_FIELDS = Object.keys(portableSettingsSchema.shape);
+const BUTTON_FIELDS = [...GESTURES, 'debounceMs', 'isBroken', 'overrides'];
 
 // The order of a list of apps has no meaning, so lists are compared by package name.
 // The prefix keeps a package named "constructor" or "valueOf" from shadowing the property that isEqual reads.
 function toComparable(value) {
   if (!Array.isArray(value)) return value;
-  return Object.fromEntries(value.map((entry) => [`package:${entry.packageName ?? entry}`, entry]));
+  return Object.fromEntries(
+    value.map((entry) => [`package:${entry.condition ? getConditionKey(entry.condition) : entry}`, entry]),
+  );
 }
 
 function compareFields(fields, beforeValues, afterValues) {
@@ -29,7 +31,7 @@ export function listChanges(config, targetConfig) {
       ...change,
     })),
   );
-  return [...buttonChanges, ...compareFields(SETTING_FIELDS, config.settings, targetConfig.settings)];
+  return [...buttonChanges, ...compareFields(PORTABLE_SETTING_NAMES, config.settings, targetConfig.settings)];
 }
 
 function applyChange(config, { buttonId, field, after }) {

@@ -1,10 +1,10 @@
-import { BUTTON_IDS, getKeyDetection, isButtonBroken, listGestureBindings } from '../configuration/buttons';
+import { BUTTON_IDS, getKeyDetection, listGestureBindings } from '../configuration/buttons';
 
 // The gestures on which Default performs the button's own navigation. A Default long press on Home opens the assistant.
 const NATIVE_GESTURES = { back: ['single', 'long'], home: ['single'] };
 
 function isNativeActionAvailable(config, buttonId) {
-  if (isButtonBroken(config, buttonId)) return false;
+  if (config.buttons[buttonId].isBroken) return false;
   // The system handles an undetectable button itself, whatever its bindings.
   if (getKeyDetection(config, buttonId) === 'undetectable') return true;
   return NATIVE_GESTURES[buttonId].some((gesture) => config.buttons[buttonId][gesture].actionType === 'default');
@@ -12,7 +12,9 @@ function isNativeActionAvailable(config, buttonId) {
 
 function isActionBound(config, actionType) {
   const isUsable = (buttonId) =>
-    buttonId !== 'headset' && !isButtonBroken(config, buttonId) && getKeyDetection(config, buttonId) !== 'undetectable';
+    buttonId !== 'headset' &&
+    !config.buttons[buttonId].isBroken &&
+    getKeyDetection(config, buttonId) !== 'undetectable';
   return BUTTON_IDS.filter(isUsable)
     .flatMap((buttonId) => listGestureBindings(config.buttons[buttonId]))
     .some((binding) => binding.actionType === actionType);

@@ -1,6 +1,5 @@
 import { isActionSupported } from '../configuration/actionCatalog';
 import { createBinding } from '../configuration/bindings';
-import { isButtonBroken } from '../configuration/buttons';
 import { getBinding, setBinding, setSettings } from '../configuration/configUpdates';
 import { listChanges } from './configChanges';
 
@@ -32,7 +31,7 @@ export function findUnsupportedAction(presetId, status) {
 /** Returns the entries of a preset that have a target on a working button, with only those targets. */
 export function listUsableEntries(config, presetId) {
   return PRESETS[presetId].entries
-    .map((entry) => ({ ...entry, targets: entry.targets.filter(({ buttonId }) => !isButtonBroken(config, buttonId)) }))
+    .map((entry) => ({ ...entry, targets: entry.targets.filter(({ buttonId }) => !config.buttons[buttonId].isBroken) }))
     .filter(({ targets }) => targets.length > 0);
 }
 

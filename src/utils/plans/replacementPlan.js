@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { createBinding, createVolumeBinding } from '../configuration/bindings';
-import { GESTURES, getKeyDetection, isButtonBroken, NAVIGATION_BUTTON_IDS } from '../configuration/buttons';
+import { GESTURES, getKeyDetection, NAVIGATION_BUTTON_IDS } from '../configuration/buttons';
 import { getBinding, setBinding, setButtonFields, setSettings } from '../configuration/configUpdates';
 import { listChanges } from './configChanges';
 
@@ -26,7 +26,7 @@ function listWorkingButtons(config, brokenButtonId) {
   return buttonIds.filter(
     (buttonId) =>
       buttonId !== brokenButtonId &&
-      !isButtonBroken(config, buttonId) &&
+      !config.buttons[buttonId].isBroken &&
       getKeyDetection(config, buttonId) === 'detected',
   );
 }
@@ -53,7 +53,13 @@ function listFreeTargets(config, brokenButtonId) {
 
 function disableButton(config, buttonId) {
   const none = createBinding('none');
-  return setButtonFields(config, buttonId, { single: none, double: none, long: none, appBindings: [] });
+  return setButtonFields(config, buttonId, {
+    single: none,
+    double: none,
+    triple: createBinding('default'),
+    long: none,
+    overrides: [],
+  });
 }
 
 /**
@@ -72,9 +78,8 @@ export function planReplacement(config, { brokenButtonId, preferredTarget, shoul
   if (target || shouldDisable) nextConfig = setSettings(nextConfig, { mappingEnabled: true });
 
   const isAlreadyReplaced = existingTarget !== undefined && config.settings.mappingEnabled;
-  const { brokenButtonIds } = config.settings;
   const hiddenChanges = [
-    { field: 'brokenButtonIds', before: brokenButtonIds, after: [...new Set([...brokenButtonIds, brokenButtonId])] },
+    { buttonId: brokenButtonId, field: 'isBroken', before: config.buttons[brokenButtonId].isBroken, after: true },
   ];
   return { changes: listChanges(config, nextConfig), hiddenChanges, target, freeTargets, isAlreadyReplaced };
 }

@@ -1,5 +1,19 @@
 import { getMissingPermission } from '../configuration/actionCatalog';
 import { getLaunchedPackage } from '../configuration/bindings';
+import { isLearnedKey } from '../configuration/learnedKeys';
+
+/** `button` is an entry of `config.buttons`. */
+export function getButtonName(t, button) {
+  return isLearnedKey(button.buttonId)
+    ? button.label || t('learnedKeys.unnamed')
+    : t(`buttons.${button.buttonId}.name`);
+}
+
+export function getConditionName(t, condition) {
+  return condition.type === 'app'
+    ? t('appBindings.inApp', { app: condition.label || condition.packageName })
+    : t(`conditions.${condition.type}.name`);
+}
 
 export function getBindingLabel(t, binding) {
   if (binding.actionType === 'volume') return t(`volumeDirections.${binding.param}`);
@@ -16,9 +30,16 @@ export function getProblemMessage(t, binding, problem, status) {
   return t('problems.notInstalled');
 }
 
-/** Returns an instruction such as "Hold Volume Down". */
-export function formatTarget(t, { buttonId, gesture }) {
-  return t(`gestures.${gesture}.instruction`, { button: t(`buttons.${buttonId}.name`) });
+/** Returns an instruction such as "Hold Volume Down". It does not name the target's condition. */
+export function formatTarget(t, buttons, { buttonId, gesture, buttonIds }) {
+  if (!buttonIds) return t(`gestures.${gesture}.instruction`, { button: getButtonName(t, buttons[buttonId]) });
+  const [first, second] = buttonIds.map((id) => getButtonName(t, buttons[id]));
+  return t('chords.instruction', { first, second });
+}
+
+/** Joins `items` with the language's separator. Hermes has no Intl.ListFormat. */
+export function formatList(t, items) {
+  return items.join(t('common.listSeparator'));
 }
 
 export function formatAppCount(t, appCount) {

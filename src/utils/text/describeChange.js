@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { getLaunchedPackage } from '../configuration/bindings';
-import { BUTTON_ICONS, GESTURES, listGestureBindings } from '../configuration/buttons';
+import { getButtonIcon, GESTURES, listGestureBindings } from '../configuration/buttons';
 import { formatAppCount, getBindingLabel } from './bindingTexts';
 
 const MAX_DETAIL_COUNT = 5;
@@ -38,7 +38,7 @@ function describeAppBinding(t, appBinding) {
   const actions = listGestureBindings(appBinding)
     .map((binding) => describeBinding(t, binding))
     .join(', ');
-  return t('changes.appActions', { app: appBinding.label, actions });
+  return t('changes.appActions', { app: appBinding.condition.label, actions });
 }
 
 function listMissingEntries(entries, otherEntries, getKey) {
@@ -55,22 +55,22 @@ function describeExclusions(t, before, after) {
 
 // An app that gets a shortcut is always listed, however long the list is.
 function describeAppBindings(t, before, after) {
-  const previousEntries = new Map(before.map((entry) => [entry.packageName, entry]));
-  const changedEntries = after.filter((entry) => !isEqual(entry, previousEntries.get(entry.packageName)));
-  const removedEntries = listMissingEntries(before, after, (entry) => entry.packageName);
+  const previousEntries = new Map(before.map((entry) => [entry.condition.packageName, entry]));
+  const changedEntries = after.filter((entry) => !isEqual(entry, previousEntries.get(entry.condition.packageName)));
+  const removedEntries = listMissingEntries(before, after, (entry) => entry.condition.packageName);
   const hasShortcut = (entry) => listGestureBindings(entry).some((binding) => binding.shortcut);
   return [
     ...changedEntries.filter(hasShortcut).map((entry) => describeAppBinding(t, entry)),
     ...truncateLines(t, [
       ...changedEntries.filter((entry) => !hasShortcut(entry)).map((entry) => describeAppBinding(t, entry)),
-      ...removedEntries.map(({ label }) => t('changes.removed', { name: label })),
+      ...removedEntries.map(({ condition: { label } }) => t('changes.removed', { name: label })),
     ]),
   ];
 }
 
 function listDetails(t, { field, before, after }) {
   if (field === 'excludedPackages') return describeExclusions(t, before, after);
-  if (field === 'appBindings') return describeAppBindings(t, before, after);
+  if (field === 'overrides') return describeAppBindings(t, before, after);
   const packageName = GESTURES.includes(field) ? getLaunchedPackage(after) : null;
   return packageName ? [t('changes.opensPackage', { packageName })] : [];
 }
@@ -81,7 +81,7 @@ export function describeChange(t, change) {
   const fieldName = GESTURES.includes(field) ? t(`gestures.${field}.name`) : t(`fields.${field}`);
 
   return {
-    icon: buttonId ? BUTTON_ICONS[buttonId] : SETTING_ICONS[field],
+    icon: buttonId ? getButtonIcon(buttonId) : SETTING_ICONS[field],
     title: buttonId ? t('changes.buttonField', { button: t(`buttons.${buttonId}.name`), field: fieldName }) : fieldName,
     before: formatValue(t, field, before),
     after: formatValue(t, field, after),

@@ -9,6 +9,7 @@ const DEFAULT_STATUS = {
   writeSettings: true,
   hasFlash: true,
   hasTelephony: true,
+  hasAllAppsAction: true,
   isHeadsetConnected: true,
   isAdvancedProtectionOn: false,
   apiLevel: 33,

@@ -1,0 +1,57 @@
+import { isPlainObject } from './json';
+
+/** A position in unvalidated JSON. A failed read adds its path to `invalidPaths`, which all positions share. */
+export class ValueReader {
+  constructor(value, path = [], invalidPaths = []) {
+    this.value = value;
+    this.path = path;
+    this.invalidPaths = invalidPaths;
+  }
+
+  get isAbsent() {
+    return this.value === undefined;
+  }
+
+  getChild(key) {
+    return new ValueReader(this.value?.[key], [...this.path, key], this.invalidPaths);
+  }
+
+  /** Records this position as invalid, and returns `fallback`. */
+  reject(fallback) {
+    this.invalidPaths.push(this.path);
+    return fallback;
+  }
+
+  parse(schema, fallback) {
+    const result = schema.safeParse(this.value);
+    return result.success ? result.data : this.reject(fallback);
+  }
+
+  parseOptional(schema, fallback) {
+    return this.isAbsent ? fallback : this.parse(schema, fallback);
+  }
+
+  /** Returns false, and records this position as invalid, unless the value is an object. */
+  checkObject() {
+    return isPlainObject(this.value) || this.reject(false);
+  }
+
+  /**
+   * Returns the results of `readItem` for an optional array, without the undefined ones. Of the items that have the
+   * same `getKey`, the first is kept and the others are invalid.
+   */
+  parseList(readItem, getKey) {
+    if (this.isAbsent) return [];
+    if (!Array.isArray(this.value)) return this.reject([]);
+    const itemsByKey = new Map();
+    for (const index of this.value.keys()) {
+      const itemReader = this.getChild(index);
+      const item = readItem(itemReader);
+      if (item === undefined) continue;
+      const key = getKey(item, index);
+      if (itemsByKey.has(key)) itemReader.reject();
+      else itemsByKey.set(key, item);
+    }
+    return [...itemsByKey.values()];
+  }
+}

@@ -1,0 +1,9 @@
+export class FakeLocaleService {
+  constructor(languageTags) {
+    this.languageTags = languageTags;
+  }
+
+  getLanguageTags() {
+    return this.languageTags;
+  }
+}
