@@ -9,6 +9,9 @@ fun parseTimelineCommand(name: String, fields: FieldReader): Command {
     return when (name) {
         "set_binding" -> parseSetBinding(fields)
         "set_app_binding" -> parseSetAppBinding(fields)
+        "set_state_binding" -> parseSetStateBinding(fields)
+        "set_chord" -> parseSetChord(fields)
+        "set_broken" -> parseSetBroken(fields)
         "set_debounce" -> parseSetDebounce(fields)
         "set_setting" -> parseSetSetting(fields)
         "set_device_state" -> parseSetDeviceState(fields)

@@ -1,49 +1,51 @@
 package app.rebutton.simulator
 
-import app.rebutton.engine.AppBindings
+import app.rebutton.engine.ActionCatalog
 import app.rebutton.engine.Binding
+import app.rebutton.engine.BindingOverride
 import app.rebutton.engine.Button
 import app.rebutton.engine.ButtonConfiguration
+import app.rebutton.engine.Chord
+import app.rebutton.engine.Condition
 import app.rebutton.engine.Gesture
 import app.rebutton.engine.Settings
 import app.rebutton.engine.Shortcut
+import app.rebutton.engine.StateCondition
 
-// A timeline bypasses src/utils/configSchema.js, so the parser applies its timing limits. Any debounce is allowed.
+// A timeline bypasses the configuration reader, so the parser applies its timing limits. Any debounce is allowed.
 private val LONG_PRESS_RANGE_MS = 200L..2000L
 private val DOUBLE_TAP_RANGE_MS = 100L..1000L
 private const val DURATION_STEP_MS = 50L
 private val DEBOUNCE_RANGE_MS = 0L..Int.MAX_VALUE
 
-private val ACTION_TYPES_WITH_PARAM = setOf("volume", "launch_app", "launch_shortcut")
-
 fun parseSetBinding(fields: FieldReader): Command {
     val button = fields.readButton()
-    val gesture = readGesture(fields)
-    val binding = readBinding(fields)
-    return createButtonCommand(button) {
-        val updatedBindings = when (gesture) {
-            Gesture.SINGLE -> bindings.copy(single = binding)
-            Gesture.DOUBLE -> bindings.copy(double = binding)
-            Gesture.LONG -> bindings.copy(long = binding)
+    val override = readOverride(fields)
+    return createButtonCommand(button) { copy(bindings = override.applyTo(bindings)) }
+}
+
+fun parseSetAppBinding(fields: FieldReader): Command =
+    parseSetOverride(Condition.App(fields.readText("package name")), fields)
+
+fun parseSetStateBinding(fields: FieldReader): Command =
+    parseSetOverride(fields.readChoice("state", StateCondition.entries, StateCondition::id), fields)
+
+fun parseSetChord(fields: FieldReader): Command {
+    val chord = Chord(fields.readButton(), fields.readButton(), readBinding(fields))
+    val pair = setOf(chord.firstButton, chord.secondButton)
+    require(pair.size == 2) { "Repeated buttonId \"${chord.firstButton.id}\" (expected two different buttons)" }
+    return {
+        updateConfiguration {
+            val otherChords = chords.filter { setOf(it.firstButton, it.secondButton) != pair }
+            copy(chords = if (chord.binding == Binding.Default) otherChords else otherChords + chord)
         }
-        copy(bindings = updatedBindings)
     }
 }
 
-fun parseSetAppBinding(fields: FieldReader): Command {
-    val packageName = fields.readText("package name")
+fun parseSetBroken(fields: FieldReader): Command {
     val button = fields.readButton()
-    val gesture = readGesture(fields)
-    val binding = readBinding(fields)
-    return createButtonCommand(button) {
-        val currentBindings = appBindings[packageName] ?: AppBindings()
-        val updatedBindings = when (gesture) {
-            Gesture.SINGLE -> currentBindings.copy(single = binding)
-            Gesture.DOUBLE -> currentBindings.copy(double = binding)
-            Gesture.LONG -> currentBindings.copy(long = binding)
-        }
-        copy(appBindings = appBindings + (packageName to updatedBindings))
-    }
+    val value = fields.readBoolean("isBroken")
+    return createButtonCommand(button) { copy(isBroken = value) }
 }
 
 fun parseSetDebounce(fields: FieldReader): Command {
@@ -65,11 +67,37 @@ fun parseSetSetting(fields: FieldReader): Command = when (val name = fields.read
     else -> throw IllegalArgumentException("Unknown setting \"$name\"")
 }
 
-private fun readGesture(fields: FieldReader) = fields.readChoice("gesture", Gesture.entries, Gesture::id)
+private fun parseSetOverride(condition: Condition, fields: FieldReader): Command {
+    val button = fields.readButton()
+    val change = readOverride(fields)
+    return createButtonCommand(button) {
+        val current = overrides[condition]
+        val override = BindingOverride(
+            single = change.single ?: current?.single,
+            double = change.double ?: current?.double,
+            triple = change.triple ?: current?.triple,
+            long = change.long ?: current?.long,
+        )
+        copy(overrides = overrides + (condition to override))
+    }
+}
+
+/** Reads `GESTURE ACTION [PARAM]` as an override of that one gesture. */
+private fun readOverride(fields: FieldReader): BindingOverride {
+    val gesture = fields.readChoice("gesture", Gesture.entries, Gesture::id)
+    val binding = readBinding(fields)
+    return when (gesture) {
+        Gesture.SINGLE -> BindingOverride(single = binding)
+        Gesture.DOUBLE -> BindingOverride(double = binding)
+        Gesture.TRIPLE -> BindingOverride(triple = binding)
+        Gesture.LONG -> BindingOverride(long = binding)
+    }
+}
 
 private fun readBinding(fields: FieldReader): Binding {
     val actionType = fields.readText("actionType")
-    val param = if (actionType in ACTION_TYPES_WITH_PARAM) fields.readText("$actionType parameter") else null
+    val hasParam = actionType in ActionCatalog.PARAMETERIZED_ACTION_TYPES
+    val param = if (hasParam) fields.readText("$actionType parameter") else null
     return Binding.parse(actionType, param, param?.let { Shortcut(packageName = it, intentUri = "") })
 }
 

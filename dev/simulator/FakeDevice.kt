@@ -2,14 +2,21 @@ package app.rebutton.simulator
 
 import app.rebutton.engine.Action
 import app.rebutton.engine.ActionResult
+import app.rebutton.engine.CallState
 import app.rebutton.engine.DeviceState
+import app.rebutton.engine.ExternalDevice
 import app.rebutton.engine.Orientation
 import app.rebutton.engine.Permission
 import app.rebutton.engine.RingerMode
+import app.rebutton.engine.ScreenSize
+import app.rebutton.engine.SystemAction
 
-/** The names that `set_device_state` accepts. */
-enum class DeviceFlag(val id: String, val initialValue: Boolean = false) {
-    CALL_ACTIVE("callActive"),
+/** The names that `set_device_state` accepts. A phone announces a change of an [isAudioState] flag by a callback. */
+enum class DeviceFlag(val id: String, val initialValue: Boolean = false, val isAudioState: Boolean = false) {
+    CALL_ACTIVE("callActive", isAudioState = true),
+    CALL_RINGING("callRinging", isAudioState = true),
+    ALARM_ACTIVE("alarmActive", isAudioState = true),
+    MEDIA_PLAYING("mediaPlaying", isAudioState = true),
     CAMERA_OPEN("cameraOpen"),
     KEYGUARD_LOCKED("keyguardLocked"),
     SCREEN_PINNED("screenPinned"),
@@ -19,17 +26,23 @@ enum class DeviceFlag(val id: String, val initialValue: Boolean = false) {
     WRITE_SETTINGS("writeSettings", initialValue = true),
 }
 
-/** An in-memory phone. Actions change its torch, microphone, ringer and orientation, but not its foreground package. */
+/** An in-memory phone. Actions change the states that toggles read, but neither playback nor the foreground package. */
 class FakeDevice : DeviceState {
     private val flags = BooleanArray(DeviceFlag.entries.size) { DeviceFlag.entries[it].initialValue }
-    private var isMuted = false
+    private var hasMutedMicrophone = false
+    private var hasMutedMedia = false
+    private var hasDoNotDisturb = false
+    private var hasAutoRotate = false
     private var ringerMode = RingerMode.NORMAL
     private var orientation = Orientation.PORTRAIT
 
     val uninstalledPackages = mutableSetOf<String>()
 
-    /** The number of calls to the [DeviceState] methods, which are system calls on a phone. */
-    var readCount = 0L
+    /** Keyed by device ID. Every other ID is a built-in device. */
+    val externalDevices = mutableMapOf<Int, ExternalDevice>()
+
+    /** The number of reads that are system calls on a phone. State that a phone caches does not count. */
+    var systemCallCount = 0L
         private set
 
     operator fun get(flag: DeviceFlag): Boolean = flags[flag.ordinal]
@@ -39,63 +52,93 @@ class FakeDevice : DeviceState {
     }
 
     fun applyAction(action: Action): ActionResult {
-        findFailure(action)?.let { return it }
+        if (findLaunchedPackage(action) in uninstalledPackages) return ActionResult.NotInstalled
         when (action) {
             is Action.SetTorch -> this[DeviceFlag.TORCH_ON] = action.isOn
-            is Action.SetMicrophoneMute -> isMuted = action.isMuted
+            is Action.SetMicrophoneMute -> hasMutedMicrophone = action.isMuted
+            is Action.SetMediaMute -> hasMutedMedia = action.isMuted
+            is Action.SetDoNotDisturb -> hasDoNotDisturb = action.isOn
+            SystemAction.DND_ON -> hasDoNotDisturb = true
+            is Action.SetAutoRotate -> hasAutoRotate = action.isOn
             is Action.SetRingerMode -> ringerMode = action.ringerMode
-            is Action.SetOrientation -> orientation = action.orientation
+            is Action.SetOrientation -> lockOrientation(action.orientation)
             else -> Unit
         }
         return ActionResult.Success
     }
 
-    override fun isKeyguardLocked() = countRead(this[DeviceFlag.KEYGUARD_LOCKED])
+    override fun isKeyguardLocked() = countSystemCall(this[DeviceFlag.KEYGUARD_LOCKED])
 
-    override fun isCameraOpen() = countRead(this[DeviceFlag.CAMERA_OPEN])
+    override fun getCallState() = countSystemCall(
+        when {
+            this[DeviceFlag.CALL_RINGING] -> CallState.RINGING
+            this[DeviceFlag.CALL_ACTIVE] -> CallState.ACTIVE
+            else -> CallState.NONE
+        },
+    )
 
-    override fun isCallActive() = countRead(this[DeviceFlag.CALL_ACTIVE])
+    override fun isScreenPinned() = countSystemCall(this[DeviceFlag.SCREEN_PINNED])
 
-    override fun isScreenPinned() = countRead(this[DeviceFlag.SCREEN_PINNED])
+    override fun isMicrophoneMuted() = countSystemCall(hasMutedMicrophone)
 
-    override fun isCameraApp(packageName: String) = countRead(packageName == CAMERA_PACKAGE)
+    override fun isCameraOpen() = this[DeviceFlag.CAMERA_OPEN]
 
-    override fun isLauncher(packageName: String) = countRead(packageName == LAUNCHER_PACKAGE)
+    override fun isAlarmActive() = this[DeviceFlag.ALARM_ACTIVE]
 
-    override fun isTorchOn() = countRead(this[DeviceFlag.TORCH_ON])
+    override fun isMediaPlaying() = this[DeviceFlag.MEDIA_PLAYING]
 
-    override fun isMicrophoneMuted() = countRead(isMuted)
+    override fun findExternalDevice(deviceId: Int) = externalDevices[deviceId]
 
-    override fun getRingerMode() = countRead(ringerMode)
+    override fun isCameraApp(packageName: String) = countSystemCall(packageName == CAMERA_PACKAGE)
 
-    override fun getOrientation() = countRead(orientation)
+    override fun isLauncher(packageName: String) = countSystemCall(packageName == LAUNCHER_PACKAGE)
 
-    private fun <T> countRead(value: T): T = value.also { readCount++ }
+    override fun isPermissionGranted(permission: Permission) = countSystemCall(
+        when (permission) {
+            Permission.DEVICE_ADMIN -> this[DeviceFlag.DEVICE_ADMIN]
+            Permission.NOTIFICATION_POLICY -> this[DeviceFlag.NOTIFICATION_POLICY]
+            Permission.WRITE_SETTINGS -> this[DeviceFlag.WRITE_SETTINGS]
+        },
+    )
 
-    private fun findFailure(action: Action): ActionResult.Failure? {
-        val permission = action.requiredPermission
-        val launchedPackage = when (action) {
-            is Action.LaunchApp -> action.packageName
-            is Action.LaunchPreviousApp -> action.packageName
-            is Action.LaunchShortcut -> action.shortcut.packageName
-            else -> null
-        }
-        return when {
-            permission != null && !isGranted(permission) -> ActionResult.PermissionMissing(permission)
-            launchedPackage in uninstalledPackages -> ActionResult.NotInstalled
-            else -> null
-        }
+    override fun isTorchOn() = this[DeviceFlag.TORCH_ON]
+
+    override fun isMediaMuted() = countSystemCall(hasMutedMedia)
+
+    override fun isDoNotDisturbOn() = countSystemCall(hasDoNotDisturb)
+
+    override fun isAutoRotateOn() = countSystemCall(hasAutoRotate)
+
+    override fun getRingerMode() = countSystemCall(ringerMode)
+
+    override fun getOrientation() = countSystemCall(orientation)
+
+    override fun getScreenSize() =
+        countSystemCall(if (orientation == Orientation.PORTRAIT) PORTRAIT_SIZE else LANDSCAPE_SIZE)
+
+    override fun getEpochTimeMs() = System.currentTimeMillis()
+
+    private fun <T> countSystemCall(value: T): T = value.also { systemCallCount++ }
+
+    // As on a phone, a fixed orientation turns auto-rotate off.
+    private fun lockOrientation(newOrientation: Orientation) {
+        orientation = newOrientation
+        hasAutoRotate = false
     }
 
-    private fun isGranted(permission: Permission) = when (permission) {
-        Permission.DEVICE_ADMIN -> this[DeviceFlag.DEVICE_ADMIN]
-        Permission.NOTIFICATION_POLICY -> this[DeviceFlag.NOTIFICATION_POLICY]
-        Permission.WRITE_SETTINGS -> this[DeviceFlag.WRITE_SETTINGS]
+    private fun findLaunchedPackage(action: Action): String? = when (action) {
+        is Action.LaunchApp -> action.packageName
+        is Action.LaunchPreviousApp -> action.packageName
+        is Action.LaunchShortcut -> action.shortcut.packageName
+        else -> null
     }
 
     companion object {
         const val OWN_PACKAGE = "app.rebutton"
         const val CAMERA_PACKAGE = "com.example.camera"
         const val LAUNCHER_PACKAGE = "com.example.launcher"
+
+        private val PORTRAIT_SIZE = ScreenSize(widthPx = 1080, heightPx = 2400)
+        private val LANDSCAPE_SIZE = ScreenSize(widthPx = 2400, heightPx = 1080)
     }
 }

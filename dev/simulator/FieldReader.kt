@@ -24,7 +24,11 @@ class FieldReader(line: String) {
         }
     }
 
-    fun readButton(): Button = readChoice("buttonId", Button.entries, Button::id)
+    fun readButton(): Button = readText("buttonId").let { id ->
+        requireNotNull(Button.fromId(id)) {
+            "Unknown buttonId \"$id\" (expected ${Button.BUILT_IN.joinToString { it.id }}, or the prefix key_)"
+        }
+    }
 
     fun readBoolean(name: String): Boolean = readChoice("$name value", listOf(true, false), Boolean::toString)
 

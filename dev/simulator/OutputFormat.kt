@@ -15,16 +15,21 @@ val KeyEventType.commandName: String
 
 fun formatAction(action: Action): String {
     val param = when (action) {
-        is SystemAction -> return action.id
+        is SystemAction, is Action.Swipe -> return action.id
         is Action.ChangeVolume -> action.direction.id
         is Action.SetTorch -> formatSwitch(action.isOn)
         is Action.SetMicrophoneMute -> formatSwitch(action.isMuted)
+        is Action.SetMediaMute -> formatSwitch(action.isMuted)
+        is Action.SetDoNotDisturb -> formatSwitch(action.isOn)
+        is Action.SetAutoRotate -> formatSwitch(action.isOn)
         is Action.SetRingerMode -> action.ringerMode.name.lowercase()
         is Action.SetOrientation -> action.orientation.name.lowercase()
         is Action.KillPackage -> action.packageName
         is Action.LaunchApp -> action.packageName
         is Action.LaunchPreviousApp -> action.packageName
         is Action.LaunchShortcut -> action.shortcut.packageName
+        is Action.OpenLink -> action.url
+        is Action.SendBroadcast -> action.actionName
     }
     return "${action.id} $param"
 }
