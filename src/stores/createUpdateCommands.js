@@ -1,6 +1,7 @@
 import { applyChanges } from '../utils/plans/configChanges';
-import { listLostNavigation } from '../utils/plans/navigationSafety';
+import { listLostJobs } from '../utils/plans/safetyCheck';
 import { i18n } from '../utils/text/i18n';
+import { formatLostJobs } from '../utils/text/planTexts';
 
 /** The one path by which an edit, a reset, a preset or a restore reaches the storage. */
 export function createUpdateCommands(stores) {
@@ -8,15 +9,24 @@ export function createUpdateCommands(stores) {
   const { updateConfig } = stores.config.getState();
   const { showDialog } = stores.feedback.getState();
 
-  function createSafetyDialog(config, nextConfig) {
-    const lostActionTypes = listLostNavigation(config, nextConfig);
-    if (lostActionTypes.length === 0) return null;
+  function createSafetyDialog(config, nextConfig, lostJobs) {
+    const isTurningOff = config.settings.mappingEnabled && !nextConfig.settings.mappingEnabled;
+    const isTurningOn = !config.settings.mappingEnabled && nextConfig.settings.mappingEnabled;
+    const cause = (isTurningOff && 'turnOff') || (isTurningOn && 'turnOn') || 'edit';
+    const hasJobTitle = cause === 'edit' && lostJobs.length === 1;
     return {
       icon: 'alert-outline',
-      title: t(`lastNavigation.title.${lostActionTypes.join('_')}`),
-      message: t('lastNavigation.message'),
-      confirmLabel: t('lastNavigation.confirm'),
+      title: t(hasJobTitle ? `safety.jobs.${lostJobs[0].jobId}.title` : `safety.${cause}.title`),
+      message: t(`safety.${cause}.advice`),
+      confirmLabel: t(`safety.${cause}.confirm`),
     };
+  }
+
+  function createDialog(config, nextConfig, confirmation) {
+    const lostJobs = listLostJobs(config, nextConfig);
+    if (lostJobs.length === 0) return confirmation;
+    const dialog = confirmation ?? createSafetyDialog(config, nextConfig, lostJobs);
+    return { ...dialog, message: `${formatLostJobs(t, lostJobs)}\n\n${dialog.message}` };
   }
 
   /**
@@ -25,10 +35,7 @@ export function createUpdateCommands(stores) {
    */
   async function saveUpdate(update, confirmation) {
     const { config } = stores.config.getState();
-    const safetyDialog = createSafetyDialog(config, update(config));
-    const dialog = confirmation
-      ? { ...confirmation, message: [confirmation.message, safetyDialog?.message].filter(Boolean).join('\n\n') }
-      : safetyDialog;
+    const dialog = createDialog(config, update(config), confirmation);
     if (dialog && !(await showDialog({ ...dialog, cancelLabel: t('common.cancel'), isDestructive: true }))) {
       return false;
     }

@@ -1,0 +1,115 @@
+// Finds the essential jobs that an update leaves without a button.
+// A context is a list of conditions that hold at the same time, in the engine's order of precedence.
+import { createBinding } from '../configuration/bindings';
+import { GESTURES, getKeyDetection, listBindings, VOLUME_BUTTON_IDS } from '../configuration/buttons';
+import { getConditionKey } from '../configuration/conditions';
+import { setSettings } from '../configuration/configUpdates';
+import { ESSENTIAL_JOB_IDS, isDetachable, isJobPerformed, isSameAction, JOB_BINDINGS } from './jobs';
+
+const COMBINABLE_CONDITION_TYPES = ['call', 'app', 'lock_screen', 'media_playing'];
+const DEFAULT_BINDING = createBinding('default');
+// Ordered, so that a job which remains only on a detachable device counts as lost.
+const AVAILABILITY = { none: 0, detachable: 1, builtIn: 2 };
+
+/** Returns the contexts that the overrides of `configs` distinguish, the shortest first. */
+function listContexts(configs) {
+  const overrides = configs.flatMap(({ buttons }) => Object.values(buttons).flatMap((button) => button.overrides));
+  const conditions = [...new Map(overrides.map(({ condition }) => [getConditionKey(condition), condition])).values()];
+  const listConditions = (type) => conditions.filter((condition) => condition.type === type);
+
+  let contexts = [[]];
+  for (const addedConditions of COMBINABLE_CONDITION_TYPES.map(listConditions)) {
+    contexts = contexts.flatMap((context) => [context, ...addedConditions.map((added) => [...context, added])]);
+  }
+  const screenOffContexts = listConditions('screen_off').map((condition) => [condition]);
+  return [...contexts, ...screenOffContexts].sort((first, second) => first.length - second.length);
+}
+
+/** Returns which bindings of `jobId` the engine applies in `context`. */
+function getApplicableBindings({ settings }, excludedPackages, jobId, isJobBroken, context) {
+  if (context.some(({ packageName }) => excludedPackages.has(packageName))) {
+    return { conditions: [], hasGeneral: isJobBroken && jobId === 'volume_down', hasChords: false };
+  }
+  const [first] = context;
+  if (first?.type === 'screen_off' || (first?.type === 'call' && settings.pauseOnCall)) {
+    return { conditions: [first], hasGeneral: isJobBroken, hasChords: false };
+  }
+  return { conditions: context, hasGeneral: true, hasChords: true };
+}
+
+/** Indexes `config`, and returns a function from a context to the AVAILABILITY of `jobId` in it. */
+function createAvailabilityLookup(config, brokenButtonIds, jobId) {
+  const isJobBroken = brokenButtonIds.includes(jobId);
+  if (!isJobBroken && getKeyDetection(config, jobId) === 'undetectable') return () => AVAILABILITY.builtIn;
+  if (!config.settings.mappingEnabled) return () => (isJobBroken ? AVAILABILITY.none : AVAILABILITY.builtIn);
+
+  const isJobBinding = (binding) => isSameAction(binding, JOB_BINDINGS[jobId]);
+  const isUsable = ({ buttonId }) =>
+    !brokenButtonIds.includes(buttonId) && getKeyDetection(config, buttonId) !== 'undetectable';
+  const getAvailability = (buttons) => (buttons.some(isDetachable) ? AVAILABILITY.detachable : AVAILABILITY.builtIn);
+
+  const excludedPackages = new Set(config.settings.excludedPackages);
+  const chordAvailabilities = config.chords
+    .filter(({ binding }) => isJobBinding(binding))
+    .map(({ buttonIds }) => buttonIds.map((buttonId) => config.buttons[buttonId]))
+    .filter((buttons) => buttons.every(isUsable))
+    .map(getAvailability);
+  const chordAvailability = Math.max(AVAILABILITY.none, ...chordAvailabilities);
+  const candidates = Object.values(config.buttons)
+    .filter((button) => isUsable(button) && (button.buttonId === jobId || listBindings(button).some(isJobBinding)))
+    .map((button) => ({
+      button,
+      overridesByKey: new Map(button.overrides.map((override) => [getConditionKey(override.condition), override])),
+    }));
+
+  return (context) => {
+    const applicable = getApplicableBindings(config, excludedPackages, jobId, isJobBroken, context);
+    const isScreenOff = context[0]?.type === 'screen_off';
+
+    function canPerformJob({ button, overridesByKey }) {
+      const { buttonId } = button;
+      if (isScreenOff && !VOLUME_BUTTON_IDS.includes(buttonId)) return false;
+      const overrides = applicable.conditions.map((condition) => overridesByKey.get(getConditionKey(condition)));
+      return GESTURES.some((gesture) => {
+        const generalBinding = applicable.hasGeneral ? button[gesture] : DEFAULT_BINDING;
+        const binding = overrides.find((override) => override?.[gesture])?.[gesture] ?? generalBinding;
+        return isJobPerformed(jobId, { buttonId, gesture }, binding);
+      });
+    }
+
+    const availabilities = candidates.filter(canPerformJob).map(({ button }) => getAvailability([button]));
+    return Math.max(applicable.hasChords ? chordAvailability : AVAILABILITY.none, ...availabilities);
+  };
+}
+
+function findLostJob(configs, jobId, contexts) {
+  // A broken mark describes the hardware, which no update changes. So both configurations are compared under the
+  // same marks: first the old ones, then the new ones.
+  const lookupPairs = configs
+    .map(({ buttons }) => Object.keys(buttons).filter((buttonId) => buttons[buttonId].isBroken))
+    .map((brokenButtonIds) => configs.map((config) => createAvailabilityLookup(config, brokenButtonIds, jobId)));
+  const isLost = (context) => lookupPairs.some(([getBefore, getAfter]) => getAfter(context) < getBefore(context));
+  if (isLost([])) return { jobId, conditions: [] };
+
+  const conditions = new Set();
+  for (const context of contexts) {
+    const isRelevant = context[0]?.type !== 'screen_off' || VOLUME_BUTTON_IDS.includes(jobId);
+    const isReported = context.some((condition) => conditions.has(condition));
+    if (isRelevant && !isReported && isLost(context)) context.forEach((condition) => conditions.add(condition));
+  }
+  return conditions.size > 0 ? { jobId, conditions: [...conditions] } : undefined;
+}
+
+/**
+ * Returns { jobId, conditions } for each essential job that a button performs in `config` and none does in
+ * `nextConfig`. `conditions` is empty if the job is lost in general, and otherwise lists where it is lost.
+ */
+export function listLostJobs(config, nextConfig) {
+  let configs = [config, nextConfig];
+  // The Quick Settings tile turns remapping on without this check, so an edit made while it is off is checked now.
+  if (configs.every(({ settings }) => !settings.mappingEnabled)) {
+    configs = configs.map((disabledConfig) => setSettings(disabledConfig, { mappingEnabled: true }));
+  }
+  const contexts = listContexts(configs);
+  return ESSENTIAL_JOB_IDS.flatMap((jobId) => findLostJob(configs, jobId, contexts) ?? []);
+}
