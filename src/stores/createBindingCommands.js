@@ -1,6 +1,5 @@
 import { removeOverride, resetButton, setBinding } from '../utils/configuration/configUpdates';
-import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
-import { getBindingLabel } from '../utils/text/bindingTexts';
+import { getBindingLabel, getInheritedLabel } from '../utils/text/bindingTexts';
 import { i18n } from '../utils/text/i18n';
 
 /** The edits of bindings, each with its confirmations and feedback. Each resolves to whether it was saved. */
@@ -10,10 +9,14 @@ export function createBindingCommands(stores, { saveUpdate, offerBindingPermissi
 
   async function saveBinding(target, binding) {
     if (!(await saveUpdate((config) => setBinding(config, target, binding)))) return false;
-    const action = binding ? getBindingLabel(t, binding) : t('appBindings.inherited');
-    showToast(t('actionPicker.saved', { gesture: t(`gestures.${target.gesture}.name`), action }));
+    const action = binding ? getBindingLabel(t, binding) : getInheritedLabel(t, target.condition);
+    showToast(
+      target.buttonIds
+        ? t('bindingSaved.chord', { action })
+        : t('bindingSaved.gesture', { gesture: t(`gestures.${target.gesture}.name`), action }),
+    );
     if (binding) {
-      const { buttonId, gesture } = target;
+      const { buttonId, gesture = 'chord' } = target;
       telemetry.recordEvent('binding_saved', { buttonId, gesture, actionType: binding.actionType });
       // Not awaited: the picker closes while the prompt is open.
       offerBindingPermissions(binding);
@@ -22,7 +25,7 @@ export function createBindingCommands(stores, { saveUpdate, offerBindingPermissi
   }
 
   return {
-    saveBinding: ignoreConcurrentCalls(saveBinding),
+    saveBinding,
 
     async confirmAndResetButton(buttonId) {
       const button = t(`buttons.${buttonId}.name`);

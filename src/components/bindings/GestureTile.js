@@ -4,8 +4,10 @@ import { useTheme } from 'react-native-paper';
 import { TONES } from '../../utils/theme';
 import { Tile } from '../base/Tile';
 
-// A dot, two dots and a bar.
-const MARK_WIDTHS = { single: [10], double: [10, 10], long: [26] };
+const DOT = { width: 10, height: 10 };
+const SMALL_DOT = { width: 8, height: 8 };
+const BAR = { width: 26, height: 10 };
+const MARK_SIZES = { single: [DOT], double: [DOT, DOT], triple: [SMALL_DOT, SMALL_DOT, SMALL_DOT], long: [BAR] };
 
 export function GestureTile({ gesture, tone }) {
   const { colors } = useTheme();
@@ -13,8 +15,8 @@ export function GestureTile({ gesture, tone }) {
   return (
     <Tile tone={tone}>
       <View style={styles.marks}>
-        {MARK_WIDTHS[gesture].map((width, index) => (
-          <View key={index} style={[styles.mark, { width, backgroundColor }]} />
+        {MARK_SIZES[gesture].map((size, index) => (
+          <View key={index} style={[styles.mark, size, { backgroundColor }]} />
         ))}
       </View>
     </Tile>
@@ -22,6 +24,6 @@ export function GestureTile({ gesture, tone }) {
 }
 
 const styles = StyleSheet.create({
-  marks: { flexDirection: 'row', gap: 4 },
-  mark: { height: 10, borderRadius: 5 },
+  marks: { flexDirection: 'row', gap: 3.5 },
+  mark: { borderRadius: 5 },
 });

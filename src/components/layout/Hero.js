@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import Animated, { useAnimatedStyle, withRepeat, withSequence, withTiming } from 'react-native-reanimated';
 
 import { useIsCompact, useIsShortWindow } from '../../utils/hooks/windowSize';
 import { RADII } from '../../utils/theme';
@@ -9,23 +10,35 @@ import { PhoneIllustration } from './PhoneIllustration';
 
 const REFERENCE_WIDTH = 390;
 const SHORT_PHONE_HEIGHT = 100;
+const PULSE_SCALE = 0.94;
+const PULSE_TIMING = { duration: 800 };
 
 export function HeroCard({ style, children }) {
   const { colors } = useTheme();
   return <View style={[styles.card, { backgroundColor: colors.hero }, style]}>{children}</View>;
 }
 
+function Pulse({ children }) {
+  const pulse = useAnimatedStyle(() => ({
+    transform: [
+      { scale: withRepeat(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)), -1) },
+    ],
+  }));
+  return <Animated.View style={pulse}>{children}</Animated.View>;
+}
+
 /** A dark card with `children` beside the phone, which highlights `buttonIds`. */
-export function Hero({ buttonIds, phoneHeight = 164, children }) {
+export function Hero({ buttonIds, phoneHeight = 164, isScreenOff, isPulsing, children }) {
   const isCompact = useIsCompact();
   const isShortWindow = useIsShortWindow();
   const { width } = useWindowDimensions();
   const height = isShortWindow ? SHORT_PHONE_HEIGHT : phoneHeight * Math.min(width / REFERENCE_WIDTH, 1);
+  const phone = <PhoneIllustration buttonIds={buttonIds} height={height} isScreenOff={isScreenOff} />;
 
   return (
     <HeroCard style={styles.hero}>
       <View style={styles.text}>{children}</View>
-      {!isCompact && <PhoneIllustration buttonIds={buttonIds} height={height} />}
+      {!isCompact && (isPulsing ? <Pulse>{phone}</Pulse> : phone)}
     </HeroCard>
   );
 }

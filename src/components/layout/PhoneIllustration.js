@@ -2,15 +2,20 @@ import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-const VIEW_BOX = { width: 130, height: 180 };
-const HEADSET_WIDTH = 30;
-const VOLUME_KEY_TOPS = { volume_up: 28, volume_down: 60 };
+import { isLearnedKey } from '../../utils/configuration/learnedKeys';
 
-function VolumeKey({ top, color, isHighlighted }) {
+const VIEW_BOX = { width: 130, height: 180 };
+const LEFT_MARGIN = 30;
+const VOLUME_KEY_TOPS = { volume_up: 28, volume_down: 60 };
+const POWER_KEY_TOP = 102;
+const SIDE_KEY_TOP = 44;
+const MIRROR_TRANSFORM = 'translate(102 0) scale(-1 1)';
+
+function EdgeKey({ top, color, hasWaves }) {
   return (
     <G transform={`translate(0 ${top})`}>
       <Rect x={99} width={7} height={27} rx={3} fill={color} />
-      {isHighlighted && (
+      {hasWaves && (
         <G stroke={color} strokeWidth={2.2}>
           <Path d="M112 7q4.5 6.5 0 13" opacity={0.85} />
           <Path d="M119 2q8 11.5 0 23" opacity={0.5} />
@@ -32,12 +37,39 @@ function Headset({ color, buttonColor }) {
   );
 }
 
-/** Draws a phone with the buttons in `buttonIds` highlighted. The headset appears only when it is one of them. */
-export function PhoneIllustration({ buttonIds, height }) {
+function LitScreen() {
+  const { colors } = useTheme();
+  return (
+    <G fill={colors.heroScreenContent}>
+      <Rect x={9} y={9} width={84} height={138} rx={12} fill={colors.heroScreen} />
+      <Circle cx={51} cy={18} r={2.8} fill={colors.heroInset} />
+      <Rect x={19} y={36} width={64} height={17} rx={7} />
+      <Rect x={19} y={60} width={64} height={17} rx={7} />
+      <Rect x={19} y={84} width={41} height={17} rx={7} />
+    </G>
+  );
+}
+
+function MusicNote({ color }) {
+  return (
+    <G stroke={color} strokeWidth={3}>
+      <Path d="M43 96V66l24-6v30M43 75l24-6" />
+      <Circle cx={37.5} cy={96} r={5.5} fill={color} />
+      <Circle cx={61.5} cy={90} r={5.5} fill={color} />
+    </G>
+  );
+}
+
+/**
+ * Draws a phone with the buttons in `buttonIds` highlighted. The headset, the power button ("power") and the side key,
+ * which stands for any learned key, appear only when they are among them.
+ */
+export function PhoneIllustration({ buttonIds, height, isScreenOff }) {
   const { colors } = useTheme();
   const getColor = (buttonId) => (buttonIds.includes(buttonId) ? colors.highlight : colors.heroOutline);
   const hasHeadset = buttonIds.includes('headset');
-  const left = hasHeadset ? -HEADSET_WIDTH : 0;
+  const hasSideKey = buttonIds.some(isLearnedKey);
+  const left = hasHeadset || hasSideKey ? -LEFT_MARGIN : 0;
   const viewBoxWidth = VIEW_BOX.width - left;
 
   return (
@@ -50,13 +82,14 @@ export function PhoneIllustration({ buttonIds, height }) {
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           {hasHeadset && <Headset color={colors.highlight} buttonColor={colors.hero} />}
           {Object.entries(VOLUME_KEY_TOPS).map(([buttonId, top]) => (
-            <VolumeKey
-              key={buttonId}
-              top={top}
-              color={getColor(buttonId)}
-              isHighlighted={buttonIds.includes(buttonId)}
-            />
+            <EdgeKey key={buttonId} top={top} color={getColor(buttonId)} hasWaves={buttonIds.includes(buttonId)} />
           ))}
+          {buttonIds.includes('power') && <EdgeKey top={POWER_KEY_TOP} color={colors.highlight} hasWaves />}
+          {hasSideKey && (
+            <G transform={MIRROR_TRANSFORM}>
+              <EdgeKey top={SIDE_KEY_TOP} color={colors.highlight} hasWaves={!hasHeadset} />
+            </G>
+          )}
           <Rect
             x={2}
             y={2}
@@ -67,13 +100,7 @@ export function PhoneIllustration({ buttonIds, height }) {
             stroke={colors.heroOutline}
             strokeWidth={2.5}
           />
-          <Rect x={9} y={9} width={84} height={138} rx={12} fill={colors.heroScreen} />
-          <Circle cx={51} cy={18} r={2.8} fill={colors.heroInset} />
-          <G fill={colors.heroScreenContent}>
-            <Rect x={19} y={36} width={64} height={17} rx={7} />
-            <Rect x={19} y={60} width={64} height={17} rx={7} />
-            <Rect x={19} y={84} width={41} height={17} rx={7} />
-          </G>
+          {isScreenOff ? <MusicNote color={colors.onHeroVariant} /> : <LitScreen />}
           <G strokeWidth={2.4}>
             <Path d="M30 156.5v11l-9.5-5.5z" stroke={getColor('back')} />
             <Circle cx={51} cy={162} r={5.4} stroke={getColor('home')} />

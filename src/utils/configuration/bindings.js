@@ -28,6 +28,11 @@ export function getLaunchedPackage(binding) {
   return null;
 }
 
+/** `link` must be valid, so that it has no user information. */
+export function getLinkHost(link) {
+  return link.split(/[/?#]/)[2];
+}
+
 /** Returns why `binding` cannot run: "notInstalled", "unsupported", "permissionMissing", or null if it can. */
 export function getBindingProblem(binding, status, missingPackages) {
   if (missingPackages.has(getLaunchedPackage(binding))) return 'notInstalled';

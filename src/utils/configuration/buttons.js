@@ -57,11 +57,21 @@ export function getKeyDetection(config, buttonId) {
 export function isButtonRemapped(config, buttonId) {
   if (getKeyDetection(config, buttonId) === 'undetectable') return false;
   const button = config.buttons[buttonId];
+  const isUsable = (chordButtonId) => !isButtonSuppressed(config.buttons[chordButtonId]);
   return (
     button.debounceMs > 0 ||
     hasCustomBinding(button) ||
     button.overrides.some(hasCustomBinding) ||
-    config.chords.some(({ buttonIds }) => buttonIds.includes(buttonId))
+    config.chords.some(({ buttonIds }) => buttonIds.includes(buttonId) && buttonIds.every(isUsable))
+  );
+}
+
+/** Returns true for a remapped Back, Home or Recents that may be on-screen. A broken one could never pass the check. */
+export function isButtonUnchecked(config, buttonId) {
+  return (
+    getKeyDetection(config, buttonId) === 'unknown' &&
+    !config.buttons[buttonId].isBroken &&
+    isButtonRemapped(config, buttonId)
   );
 }
 

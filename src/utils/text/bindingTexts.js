@@ -1,5 +1,5 @@
 import { getMissingPermission } from '../configuration/actionCatalog';
-import { getLaunchedPackage } from '../configuration/bindings';
+import { getLaunchedPackage, getLinkHost } from '../configuration/bindings';
 import { isLearnedKey } from '../configuration/learnedKeys';
 
 /** `button` is an entry of `config.buttons`. */
@@ -15,7 +15,14 @@ export function getConditionName(t, condition) {
     : t(`conditions.${condition.type}.name`);
 }
 
+/** Names the choice that leaves a gesture of an override without a binding of its own. */
+export function getInheritedLabel(t, condition) {
+  return t(condition.type === 'app' ? 'appBindings.inherited' : 'overrides.inherited');
+}
+
 export function getBindingLabel(t, binding) {
+  if (binding.actionType === 'open_link') return t('bindingLabels.link', { host: getLinkHost(binding.param) });
+  if (binding.actionType === 'send_broadcast') return t('bindingLabels.broadcast', { name: binding.param });
   if (binding.actionType === 'volume') return t(`volumeDirections.${binding.param}`);
   const launchedPackage = getLaunchedPackage(binding);
   if (launchedPackage) return binding.label || launchedPackage;
@@ -35,6 +42,12 @@ export function formatTarget(t, buttons, { buttonId, gesture, buttonIds }) {
   if (!buttonIds) return t(`gestures.${gesture}.instruction`, { button: getButtonName(t, buttons[buttonId]) });
   const [first, second] = buttonIds.map((id) => getButtonName(t, buttons[id]));
   return t('chords.instruction', { first, second });
+}
+
+/** `buttonIds` are the two buttons of a chord. */
+export function getChordName(t, buttons, buttonIds) {
+  const [first, second] = buttonIds.map((buttonId) => getButtonName(t, buttons[buttonId]));
+  return t('chords.name', { first, second });
 }
 
 /** Joins `items` with the language's separator. Hermes has no Intl.ListFormat. */
