@@ -14,7 +14,7 @@ function createButton(buttonId, schemaVersion, fields) {
  * `settings.schemaVersion` selects the format. An entry of `buttons` whose ID starts with "key_" is a learned key.
  */
 export function createConfigText({ settings, buttons = {}, chords = [], keyDetection } = {}) {
-  const schemaVersion = settings?.schemaVersion ?? 1;
+  const schemaVersion = settings?.schemaVersion ?? 2;
   const buttonIds = [...new Set([...BUTTON_IDS, ...Object.keys(buttons)])];
 
   return JSON.stringify({

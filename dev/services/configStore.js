@@ -8,8 +8,7 @@ export function createConfigStore({ store, events }) {
       return { ok: true, text: configText, mappingEnabled, rejectedText: rejectedConfigText };
     },
     async save(changes) {
-      const entries = Object.entries(typeof changes === 'string' ? { text: changes } : changes);
-      const definedEntries = entries.filter(([, value]) => value !== undefined);
+      const definedEntries = Object.entries(changes).filter(([, value]) => value !== undefined);
       store.setState(Object.fromEntries(definedEntries.map(([key, value]) => [STATE_FIELDS[key], value])));
       return { ok: true };
     },
