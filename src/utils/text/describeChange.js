@@ -1,90 +1,135 @@
-import isEqual from 'fast-deep-equal';
+import { getButtonIcon } from '../configuration/buttons';
+import { parseIntentUri } from '../configuration/shortcutIntent';
+import { formatTarget, getBindingLabel, getButtonName, getConditionName } from './bindingTexts';
 
-import { getLaunchedPackage } from '../configuration/bindings';
-import { getButtonIcon, GESTURES, listGestureBindings } from '../configuration/buttons';
-import { formatAppCount, getBindingLabel } from './bindingTexts';
-
-const MAX_DETAIL_COUNT = 5;
+const CHORD_ICON = 'gesture-two-tap';
 const SETTING_ICONS = {
   mappingEnabled: 'toggle-switch-outline',
   longPressMs: 'gesture-tap-hold',
   doubleTapMs: 'gesture-double-tap',
   pauseInCamera: 'camera-outline',
   pauseOnCall: 'phone-outline',
-  excludedPackages: 'apps',
   vibrationEnabled: 'vibrate',
 };
 
-function formatValue(t, field, value) {
-  if (GESTURES.includes(field)) return getBindingLabel(t, value);
-  if (Array.isArray(value)) return formatAppCount(t, value.length);
-  if (typeof value === 'boolean' || field === 'debounceMs') return t(value ? 'common.on' : 'common.off');
+// A stored label is unverified once `appNames` lacks its app, so the package name goes with it.
+function formatAppName({ t, appNames }, packageName, label) {
+  if (!appNames) return label || packageName;
+  return appNames.get(packageName) ?? (label ? t('changes.labelWithPackage', { label, packageName }) : packageName);
+}
+
+function formatBinding(context, binding) {
+  const { t } = context;
+  if (!binding) return t('changes.notSet');
+  if (binding.actionType === 'launch_app') {
+    return t('changes.launchApp', { app: formatAppName(context, binding.param, binding.label) });
+  }
+  if (binding.shortcut && binding.label) return t('changes.launchShortcut', { label: binding.label });
+  if (binding.shortcut || ['open_link', 'send_broadcast'].includes(binding.actionType)) {
+    return t(`actions.${binding.actionType}.name`);
+  }
+  return getBindingLabel(t, binding);
+}
+
+/** Returns the lines that say where `binding` leads. `side` is "before" or "after". */
+function listDestinations(context, binding, side) {
+  const { t } = context;
+  if (binding?.actionType === 'open_link') return [t(`changes.${side}.address`, { address: binding.param })];
+  if (binding?.actionType === 'send_broadcast') return [t(`changes.${side}.broadcast`, { name: binding.param })];
+  if (!binding?.shortcut) return [];
+  const { address, parameters } = parseIntentUri(binding.shortcut.intentUri);
+  return [
+    t(`changes.${side}.app`, { app: formatAppName(context, binding.shortcut.packageName) }),
+    address && t(`changes.${side}.address`, { address }),
+    parameters && t(`changes.${side}.parameters`, { parameters }),
+  ].filter(Boolean);
+}
+
+function describeButtonField(t, button, field) {
+  return {
+    icon: getButtonIcon(button.buttonId),
+    title: t('changes.buttonField', { button: getButtonName(t, button), field }),
+  };
+}
+
+/** Returns the `icon`, the `title` and, for an override, the `condition` that name `target`. */
+export function describeTarget(context, buttons, target) {
+  const { t } = context;
+  if (target.buttonIds) return { icon: CHORD_ICON, title: formatTarget(t, buttons, target) };
+  const description = describeButtonField(t, buttons[target.buttonId], t(`gestures.${target.gesture}.name`));
+  if (!target.condition) return description;
+  const { type, packageName, label } = target.condition;
+  const appName = packageName && formatAppName(context, packageName, label);
+  return { ...description, condition: getConditionName(t, { type, label: appName }) };
+}
+
+function describeBindingChange(context, { buttons, target, before, after }) {
+  return {
+    ...describeTarget(context, buttons, target),
+    before: formatBinding(context, before),
+    after: formatBinding(context, after),
+    details: [...listDestinations(context, after, 'after'), ...listDestinations(context, before, 'before')],
+  };
+}
+
+function formatKey(t, { keyCode, scanCode, deviceDescriptor }, previousKey) {
+  const code = keyCode === 0 ? `0/${scanCode}` : keyCode;
+  if (!deviceDescriptor) return t('changes.builtInKey', { code });
+  const isOtherDevice = previousKey?.deviceDescriptor && previousKey.deviceDescriptor !== deviceDescriptor;
+  return t(isOtherDevice ? 'changes.otherExternalKey' : 'changes.externalKey', { code });
+}
+
+function formatFieldValue(t, field, value, previousValue) {
+  if (field === 'label') return value || t('common.none');
+  if (field === 'key') return formatKey(t, value, previousValue);
+  if (field === 'isBroken') return t(value ? 'changes.yes' : 'changes.no');
+  if (typeof value === 'boolean' || value === 0) return t(value ? 'common.on' : 'common.off');
   return t('common.milliseconds', { value });
 }
 
-// A label in a backup is untrusted, so the package that a binding really opens is shown with it.
-function describeBinding(t, binding) {
-  const packageName = getLaunchedPackage(binding);
-  const label = getBindingLabel(t, binding);
-  return packageName ? t('changes.labelWithPackage', { label, packageName }) : label;
-}
-
-function truncateLines(t, lines) {
-  const hiddenCount = lines.length - MAX_DETAIL_COUNT;
-  return hiddenCount > 0 ? [...lines.slice(0, MAX_DETAIL_COUNT), t('changes.more', { count: hiddenCount })] : lines;
-}
-
-function describeAppBinding(t, appBinding) {
-  const actions = listGestureBindings(appBinding)
-    .map((binding) => describeBinding(t, binding))
-    .join(', ');
-  return t('changes.appActions', { app: appBinding.condition.label, actions });
-}
-
-function listMissingEntries(entries, otherEntries, getKey) {
-  const otherKeys = new Set(otherEntries.map(getKey));
-  return entries.filter((entry) => !otherKeys.has(getKey(entry)));
-}
-
-function describeExclusions(t, before, after) {
-  return truncateLines(t, [
-    ...listMissingEntries(after, before, String).map((name) => t('changes.added', { name })),
-    ...listMissingEntries(before, after, String).map((name) => t('changes.removed', { name })),
-  ]);
-}
-
-// An app that gets a shortcut is always listed, however long the list is.
-function describeAppBindings(t, before, after) {
-  const previousEntries = new Map(before.map((entry) => [entry.condition.packageName, entry]));
-  const changedEntries = after.filter((entry) => !isEqual(entry, previousEntries.get(entry.condition.packageName)));
-  const removedEntries = listMissingEntries(before, after, (entry) => entry.condition.packageName);
-  const hasShortcut = (entry) => listGestureBindings(entry).some((binding) => binding.shortcut);
-  return [
-    ...changedEntries.filter(hasShortcut).map((entry) => describeAppBinding(t, entry)),
-    ...truncateLines(t, [
-      ...changedEntries.filter((entry) => !hasShortcut(entry)).map((entry) => describeAppBinding(t, entry)),
-      ...removedEntries.map(({ condition: { label } }) => t('changes.removed', { name: label })),
-    ]),
-  ];
-}
-
-function listDetails(t, { field, before, after }) {
-  if (field === 'excludedPackages') return describeExclusions(t, before, after);
-  if (field === 'overrides') return describeAppBindings(t, before, after);
-  const packageName = GESTURES.includes(field) ? getLaunchedPackage(after) : null;
-  return packageName ? [t('changes.opensPackage', { packageName })] : [];
-}
-
-/** Returns the icon and the texts that present `change` to the user. */
-export function describeChange(t, change) {
-  const { buttonId, field, before, after } = change;
-  const fieldName = GESTURES.includes(field) ? t(`gestures.${field}.name`) : t(`fields.${field}`);
-
+function describeFieldChange({ t }, { buttons, buttonId, field, before, after }) {
+  const fieldName = t(`fields.${field}`);
   return {
-    icon: buttonId ? getButtonIcon(buttonId) : SETTING_ICONS[field],
-    title: buttonId ? t('changes.buttonField', { button: t(`buttons.${buttonId}.name`), field: fieldName }) : fieldName,
-    before: formatValue(t, field, before),
-    after: formatValue(t, field, after),
-    details: listDetails(t, change),
+    ...(buttonId
+      ? describeButtonField(t, buttons[buttonId], fieldName)
+      : { icon: SETTING_ICONS[field], title: fieldName }),
+    before: formatFieldValue(t, field, before),
+    after: formatFieldValue(t, field, after, before),
   };
+}
+
+function describeLearnedKeyChange({ t }, { buttons, buttonId, before, after }) {
+  return {
+    icon: getButtonIcon(buttonId),
+    title: getButtonName(t, buttons[buttonId]),
+    before: t(before ? 'changes.added' : 'changes.notAdded'),
+    after: t(after ? 'changes.added' : 'changes.removed'),
+    details: after ? [formatKey(t, after.key)] : [],
+  };
+}
+
+function describeExclusionChange(context, { packageName, before, after }) {
+  const formatValue = (isExcluded) => context.t(isExcluded ? 'changes.excluded' : 'changes.notExcluded');
+  return {
+    icon: 'apps',
+    title: formatAppName(context, packageName),
+    before: formatValue(before),
+    after: formatValue(after),
+  };
+}
+
+const DESCRIBERS = {
+  binding: describeBindingChange,
+  buttonField: describeFieldChange,
+  learnedKey: describeLearnedKeyChange,
+  exclusion: describeExclusionChange,
+  setting: describeFieldChange,
+};
+
+/**
+ * Returns { icon, title, condition?, before, after, details } to present `change` to the user.
+ * `context` is { t, appNames? }. `appNames` maps the installed packages to their names; without it, labels are trusted.
+ */
+export function describeChange(context, change) {
+  return { details: [], ...DESCRIBERS[change.type](context, change) };
 }
