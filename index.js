@@ -1,4 +1,5 @@
 import notifee from '@notifee/react-native';
+import { NavigationContainer } from '@react-navigation/native';
 import { AppRegistry } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { name as appName } from './app.json';
@@ -11,7 +12,7 @@ const services = createServices();
 const { notificationService, telemetry } = services;
 
 function Root() {
-  return <App services={services} DialogContainer={Dialog.Container} />;
+  return <App services={services} DialogContainer={Dialog.Container} NavigationContainer={NavigationContainer} />;
 }
 
 installErrorHandler(telemetry);

@@ -1,4 +1,3 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
 import { AppRegistry } from 'react-native';
 import App from '../src/App';
 import { BackAwareNavigationContainer } from './phone/BackAwareNavigationContainer';
@@ -11,10 +10,9 @@ import { createServices } from './services/createServices';
 
 // This entry runs in the phone's iframe. The parent page owns the simulated device.
 const { device } = window.parent;
-const navigationRef = createNavigationContainerRef();
 
 installAppState(device);
-installBackHandler(device, navigationRef);
+installBackHandler(device);
 installFontScale(device);
 installTextInputState();
 
@@ -25,6 +23,5 @@ AppRegistry.runApplication('Rebutton', {
     services: createServices(device),
     DialogContainer,
     NavigationContainer: BackAwareNavigationContainer,
-    navigationRef,
   },
 });

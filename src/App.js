@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from './components/base/ErrorBoundary';
 import { RecoveryPage } from './pages/RecoveryPage';
 import { Router } from './router/Router';
 import { StartupGate } from './router/StartupGate';
@@ -15,11 +15,8 @@ import { StoresContext } from './stores/storeHooks';
 import { i18n } from './utils/text/i18n';
 import { DARK_THEME, LIGHT_THEME } from './utils/theme';
 
-/**
- * Everything platform-bound arrives as props; docs/architecture.md lists the services.
- * `navigationRef` is for a host without Android's Back, which then pops the stack itself. The phone passes none.
- */
-export default function App({ services, DialogContainer, navigationRef }) {
+/** Everything platform-bound arrives as props; docs/architecture.md lists the services. */
+export default function App({ services, DialogContainer, NavigationContainer }) {
   const [stores] = useState(() => createStores(services));
   const isDark = useColorScheme() === 'dark';
 
@@ -32,9 +29,13 @@ export default function App({ services, DialogContainer, navigationRef }) {
           <I18nextProvider i18n={i18n}>
             <StoresContext value={stores}>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <ErrorBoundary Fallback={RecoveryPage} onError={(error) => services.telemetry.recordCrash(error)}>
+              {/* A render error must not end the process, which also hosts the accessibility service. */}
+              <ErrorBoundary
+                fallbackRender={({ resetErrorBoundary }) => <RecoveryPage onRetry={resetErrorBoundary} />}
+                onError={(error) => services.telemetry.recordCrash(error)}
+              >
                 <StartupGate>
-                  <Router externalRef={navigationRef} DialogContainer={DialogContainer} />
+                  <Router NavigationContainer={NavigationContainer} DialogContainer={DialogContainer} />
                 </StartupGate>
               </ErrorBoundary>
             </StoresContext>

@@ -1,5 +1,6 @@
 /* global window, document */
 import { createButtonHelpers } from './buttonHelpers.mjs';
+import { delaySecondClicks } from './delaySecondClicks.mjs';
 
 // The first load waits for Maven and for Vite's dependency bundling.
 const LOAD_TIMEOUT_MS = 300_000;
@@ -60,7 +61,11 @@ async function waitUntilLoaded(page) {
 }
 
 /** Opens the preview with its own storage and engine. See docs/preview.md. */
-export async function openSession(acquirePage, url, { shouldRequireEngine = true, ...options } = {}) {
+export async function openSession(
+  acquirePage,
+  url,
+  { shouldRequireEngine = true, shouldDelaySecondClicks = true, ...options } = {},
+) {
   const { initialState, contextOptions } = splitOptions(options);
   const { page, releasePage } = await acquirePage(contextOptions);
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
@@ -71,7 +76,10 @@ export async function openSession(acquirePage, url, { shouldRequireEngine = true
   const phone = page.getByTestId('phone');
   const getDeviceState = () => page.evaluate(() => window.device.store.getState());
 
+  const clickScript = shouldDelaySecondClicks ? await page.addInitScript(delaySecondClicks) : null;
+
   async function close() {
+    if (!page.isClosed()) await clickScript?.dispose();
     await releasePage();
     if (pageErrors.length > 0) throw new Error(`The page reported errors:\n${pageErrors.join('\n')}`);
   }

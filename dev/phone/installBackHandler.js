@@ -2,7 +2,7 @@ import { BackHandler } from 'react-native';
 import { LAUNCHER_PACKAGE } from '../device/deviceStore';
 
 /** Replaces react-native-web's BackHandler, which only logs an error. As on Android, the newest handler runs first. */
-export function installBackHandler({ store, events }, navigationRef) {
+export function installBackHandler({ store, events }) {
   let handlers = [];
 
   BackHandler.exitApp = () => store.setState({ foregroundPackage: LAUNCHER_PACKAGE });
@@ -16,9 +16,6 @@ export function installBackHandler({ store, events }, navigationRef) {
   };
 
   events.subscribe('backPress', () => {
-    if (handlers.some((handler) => handler())) return;
-    // React Navigation subscribes to BackHandler only in its native build.
-    if (navigationRef.isReady() && navigationRef.canGoBack()) navigationRef.goBack();
-    else BackHandler.exitApp();
+    if (!handlers.some((handler) => handler())) BackHandler.exitApp();
   });
 }

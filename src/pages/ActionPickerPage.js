@@ -1,27 +1,31 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard } from 'react-native';
 
-import { IconButton } from '../components/base/IconButton';
+import { Note } from '../components/base/Note';
 import { SearchField } from '../components/base/SearchField';
-import { Text } from '../components/base/Text';
-import { ActionList } from '../components/bindings/ActionList';
-import { VolumeDirectionList } from '../components/bindings/VolumeDirectionList';
 import { Sheet } from '../components/layout/Sheet';
-import { ChoiceRow } from '../components/rows/ChoiceRow';
-import { RowGroup } from '../components/rows/RowGroup';
+import { ActionList } from '../components/picker/ActionList';
+import { ActionRow } from '../components/picker/ActionRow';
+import { CallOfferRow } from '../components/picker/CallOfferRow';
+import { InheritedChoice } from '../components/picker/InheritedChoice';
+import { PickerContent } from '../components/picker/PickerContent';
+import { PickerHeader } from '../components/picker/PickerHeader';
+import { VolumeDirectionList } from '../components/picker/VolumeDirectionList';
 import { useCommands, useConfig, useStatus } from '../stores/storeHooks';
 import { createBinding, createVolumeBinding } from '../utils/configuration/bindings';
 import { getBinding } from '../utils/configuration/configUpdates';
 import { useBackHandler } from '../utils/hooks/useBackHandler';
-import { useIsShortWindow } from '../utils/hooks/windowSize';
-import { getBindingLabel } from '../utils/text/bindingTexts';
-import { SPACING } from '../utils/theme';
+import { useCloseRoute } from '../utils/hooks/useCloseRoute';
+import { getInheritedLabel, getPickerSubtitle, getPickerTitle } from '../utils/text/pickerTexts';
 
-const CHOOSER_ROUTES = { launch_app: 'AppChooser', launch_shortcut: 'ShortcutChooser' };
+const PARAMETER_ROUTES = {
+  launch_app: 'AppChooser',
+  launch_shortcut: 'ShortcutChooser',
+  open_link: 'ParameterEntry',
+  send_broadcast: 'ParameterEntry',
+};
 
 export function ActionPickerPage({ navigation, route }) {
   const { t } = useTranslation();
@@ -29,99 +33,100 @@ export function ActionPickerPage({ navigation, route }) {
   const config = useConfig();
   const status = useStatus();
   const { saveBinding } = useCommands();
-  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isShortWindow = useIsShortWindow();
-  const sheetRef = useRef(null);
+  const closeRoute = useCloseRoute();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [query, setQuery] = useState('');
   const [isChoosingDirection, setIsChoosingDirection] = useState(false);
   const currentBinding = getBinding(config, target);
-  const button = t(`buttons.${target.buttonId}.name`);
-  const subtitle = t('actionPicker.subtitle', {
-    button: target.condition ? t('appBindings.buttonInApp', { button, app: target.condition.label }) : button,
-    action: currentBinding ? getBindingLabel(t, currentBinding) : t('appBindings.inherited'),
-  });
+  const conditionType = target.condition?.type;
+  const isPausedInCalls = config.settings.pauseOnCall && conditionType !== 'call';
 
-  const closeSheet = () => sheetRef.current?.close();
   const showActions = () => setIsChoosingDirection(false);
-  useBackHandler(isFocused, isChoosingDirection ? showActions : closeSheet);
+  useBackHandler(isFocused && isChoosingDirection, showActions);
 
-  async function saveAndClose(binding) {
-    if (await saveBinding(target, binding)) closeSheet();
+  async function saveAndClose(binding, savedTarget = target) {
+    Keyboard.dismiss();
+    if (await saveBinding(savedTarget, binding)) closeRoute();
   }
 
   function selectAction(actionType) {
     Keyboard.dismiss();
     if (actionType === 'volume') setIsChoosingDirection(true);
-    else if (actionType in CHOOSER_ROUTES) navigation.replace(CHOOSER_ROUTES[actionType], { target });
+    else if (actionType in PARAMETER_ROUTES) navigation.replace(PARAMETER_ROUTES[actionType], { target, actionType });
     else saveAndClose(createBinding(actionType));
   }
 
-  // In a short window the field moves into the header, which leaves room for results above the keyboard.
-  const searchField = <SearchField label={t('actionPicker.search')} query={query} onChangeQuery={setQuery} />;
+  function renderCallOffer() {
+    if (!isPausedInCalls || target.buttonIds) return null;
+    const callTarget = { ...target, condition: { type: 'call' } };
+    const callBinding = getBinding(config, callTarget);
+    if (callBinding?.actionType === 'mic_mute') return null;
+    return (
+      <CallOfferRow callBinding={callBinding} onPress={() => saveAndClose(createBinding('mic_mute'), callTarget)} />
+    );
+  }
+
+  function renderAction(actionType) {
+    return (
+      <Fragment key={actionType}>
+        <ActionRow
+          actionType={actionType}
+          target={target}
+          selectedBinding={currentBinding?.actionType === actionType ? currentBinding : null}
+          status={status}
+          isPausedInCalls={isPausedInCalls}
+          onPress={() => selectAction(actionType)}
+        />
+        {actionType === 'mic_mute' && renderCallOffer()}
+      </Fragment>
+    );
+  }
 
   function renderActions() {
     return (
       <>
-        {!isShortWindow && searchField}
-        {target.condition && query === '' && (
-          <RowGroup role="radiogroup">
-            <ChoiceRow
-              icon="equal"
-              title={t('appBindings.inherited')}
-              description={getBindingLabel(t, config.buttons[target.buttonId][target.gesture])}
-              isSelected={!currentBinding}
-              onPress={() => saveAndClose(undefined)}
-            />
-          </RowGroup>
+        {conditionType === 'screen_off' && query === '' && <Note>{t('actionPicker.screenOffNote')}</Note>}
+        {conditionType && query === '' && (
+          <InheritedChoice
+            title={getInheritedLabel(t, conditionType)}
+            conditionType={conditionType}
+            generalBinding={config.buttons[target.buttonId][target.gesture]}
+            isSelected={!currentBinding}
+            onPress={() => saveAndClose(undefined)}
+          />
         )}
         <ActionList
           query={query}
-          currentBinding={currentBinding}
-          status={status}
-          onSelect={selectAction}
+          conditionType={conditionType}
+          renderAction={renderAction}
           onClearQuery={() => setQuery('')}
         />
       </>
     );
   }
 
+  const searchField = <SearchField label={t('actionPicker.search')} query={query} onChangeQuery={setQuery} />;
   return (
-    <Sheet ref={sheetRef} size={isChoosingDirection ? 'short' : 'tall'} onClose={navigation.goBack}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}>
-          <View style={styles.header}>
-            {isChoosingDirection && (
-              <IconButton icon="arrow-left" label={t('actionPicker.allActions')} onPress={showActions} />
-            )}
-            <View style={styles.titles}>
-              <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
-                {t(`gestures.${target.gesture}.name`)}
-              </Text>
-              <Text variant="supporting" color="onSurfaceVariant" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            </View>
-            {isShortWindow && !isChoosingDirection && <View style={styles.inlineSearch}>{searchField}</View>}
-            <IconButton icon="close" label={t('actionPicker.close')} color="onSurfaceVariant" onPress={closeSheet} />
-          </View>
-          {isChoosingDirection ? (
-            <VolumeDirectionList
-              currentBinding={currentBinding}
-              onSelect={(direction) => saveAndClose(createVolumeBinding(direction))}
-            />
-          ) : (
-            renderActions()
-          )}
-        </View>
-      </BottomSheetScrollView>
+    <Sheet isShort={isChoosingDirection} onOpen={() => setIsSheetOpen(true)} onDismiss={closeRoute}>
+      <PickerHeader
+        title={getPickerTitle(t, target)}
+        subtitle={getPickerSubtitle(t, config, target)}
+        searchField={isChoosingDirection ? null : searchField}
+        onBack={isChoosingDirection ? showActions : null}
+        onClose={closeRoute}
+      />
+      {/* The key starts the directions, the search results and the whole list each at their own scroll position. */}
+      <PickerContent key={`${isChoosingDirection}:${query === ''}`} canScroll={isSheetOpen && query === ''}>
+        {isChoosingDirection ? (
+          <VolumeDirectionList
+            currentBinding={currentBinding}
+            onSelect={(direction) => saveAndClose(createVolumeBinding(direction))}
+          />
+        ) : (
+          renderActions()
+        )}
+      </PickerContent>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.group, paddingHorizontal: SPACING.page },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  inlineSearch: { flex: 1 },
-  titles: { flex: 1, paddingHorizontal: 4 },
-});

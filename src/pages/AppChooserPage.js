@@ -7,6 +7,7 @@ import { useInstalledApps } from '../stores/usePackageLists';
 import { createAppLaunchBinding } from '../utils/configuration/bindings';
 import { createAppCondition } from '../utils/configuration/conditions';
 import { getBinding } from '../utils/configuration/configUpdates';
+import { useCloseRoute } from '../utils/hooks/useCloseRoute';
 
 /** Chooses one app: the one that `target` launches or, given a `buttonId` instead, one to get per-app bindings. */
 export function AppChooserPage({ navigation, route }) {
@@ -14,13 +15,14 @@ export function AppChooserPage({ navigation, route }) {
   const { target, buttonId } = route.params;
   const config = useConfig();
   const { saveBinding } = useCommands();
+  const closeRoute = useCloseRoute();
   const { loadState, items, reloadList } = useInstalledApps();
   const currentPackage = target && getBinding(config, target)?.param;
 
   async function selectApp({ packageName, label }) {
     const app = { packageName, label };
     if (!target) navigation.replace('Override', { buttonId, condition: createAppCondition(app) });
-    else if ((await saveBinding(target, createAppLaunchBinding(app))) && navigation.isFocused()) navigation.goBack();
+    else if (await saveBinding(target, createAppLaunchBinding(app))) closeRoute();
   }
 
   function renderRow(app) {

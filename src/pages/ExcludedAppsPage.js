@@ -1,11 +1,11 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppRow } from '../components/choosers/AppRow';
 import { Chooser } from '../components/choosers/Chooser';
-import { useConfigStore, useFeedbackStore } from '../stores/storeHooks';
+import { useConfigStore } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
+import { useUnsavedChanges } from '../stores/useUnsavedChanges';
 import { hasSameMembers } from '../utils/hasSameMembers';
 
 /** Lists the excluded apps first, including those that are no longer installed. */
@@ -26,35 +26,20 @@ export function ExcludedAppsPage({ navigation }) {
   const { t } = useTranslation();
   const storedPackages = useConfigStore((state) => state.config.settings.excludedPackages);
   const updateSettings = useConfigStore((state) => state.updateSettings);
-  const showDialog = useFeedbackStore((state) => state.showDialog);
   const { loadState, items, reloadList } = useInstalledApps();
   // The order follows the selection at opening, so that a row does not move when it is toggled.
   const [initialPackages] = useState(() => new Set(storedPackages));
   const [selectedPackages, setSelectedPackages] = useState(initialPackages);
   const apps = useMemo(() => listExcludedFirst(items, initialPackages), [items, initialPackages]);
-  const hasUnsavedChanges = !hasSameMembers(selectedPackages, storedPackages);
-
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await showDialog({
-      icon: 'alert-outline',
-      title: t('excludedApps.discardTitle'),
-      message: t('excludedApps.discardMessage'),
-      confirmLabel: t('excludedApps.discard'),
-      cancelLabel: t('excludedApps.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  // The stored list is no reference, because the store shows a pending save as if it had succeeded.
+  const hasChanges = !hasSameMembers(selectedPackages, [...initialPackages]);
+  const { isSaving, saveAndClose } = useUnsavedChanges(hasChanges, t('excludedApps.discardMessage'));
+  const saveSelection = () => !hasChanges || updateSettings({ excludedPackages: [...selectedPackages] });
 
   function togglePackage(packageName) {
     const nextPackages = new Set(selectedPackages);
     if (!nextPackages.delete(packageName)) nextPackages.add(packageName);
     setSelectedPackages(nextPackages);
-  }
-
-  async function saveAndClose() {
-    if (hasUnsavedChanges && !(await updateSettings({ excludedPackages: [...selectedPackages] }))) return;
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   function renderRow(app) {
@@ -65,6 +50,7 @@ export function ExcludedAppsPage({ navigation }) {
         role="checkbox"
         aria-checked={isSelected}
         isHighlighted={isSelected}
+        disabled={isSaving}
         description={app.isMissing ? t('excludedApps.missing') : null}
         trailingIcon={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
         onPress={() => togglePackage(app.packageName)}
@@ -82,7 +68,7 @@ export function ExcludedAppsPage({ navigation }) {
       loadState={loadState}
       items={apps}
       renderRow={renderRow}
-      confirmButton={{ label: doneLabel, onPress: saveAndClose }}
+      confirmButton={{ label: doneLabel, isDisabled: isSaving, onPress: () => saveAndClose(saveSelection) }}
       onRetry={reloadList}
       onBack={navigation.goBack}
     />

@@ -6,35 +6,42 @@ import { Chooser } from '../components/choosers/Chooser';
 import { useCommands, useFeedbackStore, useServices } from '../stores/storeHooks';
 import { useShortcutProviders } from '../stores/usePackageLists';
 import { createShortcutBinding } from '../utils/configuration/bindings';
-import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
+import { isRouteOpen, useCloseRoute } from '../utils/hooks/useCloseRoute';
 
 export function ShortcutChooserPage({ navigation, route }) {
   const { t } = useTranslation();
   const { packageService } = useServices();
   const { saveBinding } = useCommands();
   const showToast = useFeedbackStore((state) => state.showToast);
+  const hideToast = useFeedbackStore((state) => state.hideToast);
+  const closeRoute = useCloseRoute();
   const { loadState, items, reloadList } = useShortcutProviders();
-  const [createShortcut] = useState(() =>
-    ignoreConcurrentCalls((providerId) => packageService.createShortcut(providerId)),
-  );
+  const [pendingProviderId, setPendingProviderId] = useState(null);
 
-  async function selectProvider({ providerId, appLabel }) {
-    const result = await createShortcut(providerId);
-    if (result === null) return;
-    if (!result.ok) {
-      showToast(t(`chooser.shortcuts.failures.${result.reason}`, { app: appLabel }), { isError: true });
-      return;
-    }
-    const isSaved = await saveBinding(route.params.target, createShortcutBinding(result.shortcut));
-    if (isSaved && navigation.isFocused()) navigation.goBack();
+  async function bindShortcut({ providerId, appLabel }) {
+    const result = await packageService.createShortcut(providerId);
+    // A user who has left the chooser may have chosen another action since.
+    if (!isRouteOpen(navigation, route.key)) return;
+    if (!result.ok) showToast(t(`chooser.shortcuts.failures.${result.reason}`, { app: appLabel }), { isError: true });
+    else if (await saveBinding(route.params.target, createShortcutBinding(result.shortcut))) closeRoute();
+  }
+
+  async function selectProvider(provider) {
+    hideToast();
+    setPendingProviderId(provider.providerId);
+    await bindShortcut(provider);
+    setPendingProviderId(null);
   }
 
   function renderRow(provider) {
+    const isPending = provider.providerId === pendingProviderId;
     return (
       <AppRow
         app={provider}
-        description={provider.appLabel}
+        description={isPending ? t('chooser.shortcuts.waiting', { app: provider.appLabel }) : provider.appLabel}
         trailingIcon="chevron-right"
+        isBusy={isPending}
+        disabled={pendingProviderId !== null}
         onPress={() => selectProvider(provider)}
       />
     );

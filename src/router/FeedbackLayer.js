@@ -2,10 +2,8 @@ import { Dialog } from '../components/base/Dialog';
 import { Toast } from '../components/base/Toast';
 import { useFeedbackStore } from '../stores/storeHooks';
 
-const ROUTES_WITHOUT_BOTTOM_BAR = ['ButtonDetail', 'ActionPicker', 'AppChooser', 'ShortcutChooser', 'Override'];
-
 /** Shows the current toast and dialog above every route. */
-export function FeedbackLayer({ routeName, DialogContainer }) {
+export function FeedbackLayer({ bottomBarHeight, DialogContainer }) {
   const { toast, hideToast, dialog, isDialogVisible, closeDialog } = useFeedbackStore((state) => state);
   return (
     <>
@@ -14,7 +12,7 @@ export function FeedbackLayer({ routeName, DialogContainer }) {
           key={toast.id}
           message={toast.message}
           isError={toast.isError}
-          isAboveBottomBar={!ROUTES_WITHOUT_BOTTOM_BAR.includes(routeName)}
+          bottomOffset={bottomBarHeight}
           onDismiss={hideToast}
         />
       )}

@@ -1,7 +1,8 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, useNavigationContainerRef } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import { BottomBarContext } from '../components/layout/BottomBar';
 import { FeedbackLayer } from './FeedbackLayer';
 import { StackNavigator } from './StackNavigator';
 import { usePermissionsRedirect } from './usePermissionsRedirect';
@@ -12,26 +13,24 @@ function useNavigationTheme() {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }
 
-export function Router({ externalRef, DialogContainer }) {
-  const ownRef = useNavigationContainerRef();
-  const navigationRef = externalRef ?? ownRef;
+export function Router({ NavigationContainer, DialogContainer }) {
+  const navigationRef = useNavigationContainerRef();
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
-  const [routeName, setRouteName] = useState(null);
+  const [bottomBar, setBottomBar] = useState(null);
   const initialState = usePermissionsRedirect(navigationRef, isReady);
 
   return (
-    <>
+    <BottomBarContext value={setBottomBar}>
       <NavigationContainer
         ref={navigationRef}
         theme={theme}
         initialState={initialState}
         onReady={() => setIsReady(true)}
-        onStateChange={({ routes, index }) => setRouteName(routes[index].name)}
       >
         <StackNavigator />
       </NavigationContainer>
-      <FeedbackLayer routeName={routeName} DialogContainer={DialogContainer} />
-    </>
+      <FeedbackLayer bottomBarHeight={bottomBar?.height ?? 0} DialogContainer={DialogContainer} />
+    </BottomBarContext>
   );
 }

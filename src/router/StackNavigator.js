@@ -8,7 +8,9 @@ import { GuidePage } from '../pages/GuidePage';
 import { KeyDetectionPage } from '../pages/KeyDetectionPage';
 import { LicensesPage } from '../pages/LicensesPage';
 import { OnboardingPage } from '../pages/OnboardingPage';
+import { ParameterEntryPage } from '../pages/ParameterEntryPage';
 import { PresetPage } from '../pages/PresetPage';
+import { RecentActivityPage } from '../pages/RecentActivityPage';
 import { ReplacementPage } from '../pages/ReplacementPage';
 import { RestorePage } from '../pages/RestorePage';
 import { ShortcutChooserPage } from '../pages/ShortcutChooserPage';
@@ -19,8 +21,17 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
 
-// The sheet animates itself.
-const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'none' };
+// The navigator animates the sheet, so that removing its route never waits for a callback of the sheet.
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  cardOverlayEnabled: true,
+  cardStyleInterpolator: ({ current: { progress }, layouts: { screen } }) => ({
+    cardStyle: {
+      transform: [{ translateY: progress.interpolate({ inputRange: [0, 1], outputRange: [screen.height, 0] }) }],
+    },
+    overlayStyle: { opacity: progress.interpolate({ inputRange: [0, 1], outputRange: [0, 0.6] }) },
+  }),
+};
 
 export function StackNavigator() {
   const isOnboardingDone = useConfigStore((state) => state.config.settings.onboardingDone);
@@ -28,7 +39,6 @@ export function StackNavigator() {
   const screenOptions = {
     headerShown: false,
     presentation: 'card',
-    cardStyle: { flex: 1 },
     ...(isMotionReduced && { animation: 'none' }),
   };
 
@@ -42,13 +52,19 @@ export function StackNavigator() {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
           <Stack.Screen name="KeyDetection" component={KeyDetectionPage} />
-          <Stack.Screen name="ActionPicker" component={ActionPickerPage} options={SHEET_OPTIONS} />
+          <Stack.Screen
+            name="ActionPicker"
+            component={ActionPickerPage}
+            options={{ ...SHEET_OPTIONS, animation: isMotionReduced ? 'none' : 'slide_from_bottom' }}
+          />
           <Stack.Screen name="AppChooser" component={AppChooserPage} />
           <Stack.Screen name="ShortcutChooser" component={ShortcutChooserPage} />
+          <Stack.Screen name="ParameterEntry" component={ParameterEntryPage} />
           <Stack.Screen name="Guide" component={GuidePage} />
           <Stack.Screen name="Replacement" component={ReplacementPage} />
           <Stack.Screen name="Preset" component={PresetPage} />
           <Stack.Screen name="TestPad" component={TestPadPage} />
+          <Stack.Screen name="RecentActivity" component={RecentActivityPage} />
           <Stack.Screen name="ExcludedApps" component={ExcludedAppsPage} />
           <Stack.Screen name="Restore" component={RestorePage} />
           <Stack.Screen name="Licenses" component={LicensesPage} />

@@ -5,6 +5,7 @@ import { TabBar } from '../components/layout/TabBar';
 import { AboutPage } from '../pages/AboutPage';
 import { AdvancedPage } from '../pages/AdvancedPage';
 import { ButtonsPage } from '../pages/ButtonsPage';
+import { useNotificationOffer } from '../stores/useNotificationOffer';
 
 const Tab = createBottomTabNavigator();
 
@@ -17,6 +18,7 @@ const TABS = [
 export function TabNavigator() {
   const { t } = useTranslation();
   const tabs = TABS.map(({ name, icon }) => ({ name, icon, label: t(`tabs.${name}`) }));
+  useNotificationOffer();
 
   return (
     <Tab.Navigator

@@ -2,12 +2,12 @@ import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
 
 /** `status` holds the permissions and capabilities of the phone. It is null until the first successful read. */
-export function createDeviceStore(permissionService, { onSettingsUnavailable, onDeactivationFailed }) {
+export function createDeviceStore(permissionService, { onSettingsResult, onDeactivationResult }) {
   let latestRequestId = 0;
 
   async function awaitScreenRequest(request) {
     const { ok } = await request;
-    if (!ok) onSettingsUnavailable();
+    onSettingsResult(ok);
     return ok;
   }
 
@@ -31,17 +31,11 @@ export function createDeviceStore(permissionService, { onSettingsUnavailable, on
       return isOpened;
     },
 
-    async promptForNotifications() {
-      if (get().status.notifications) return;
-      await permissionService.promptForNotifications();
-      await get().refreshStatus();
-    },
-
     openSettings: (screenId) => awaitScreenRequest(permissionService.openSettings(screenId)),
 
     async deactivateDeviceAdmin() {
       const { ok } = await permissionService.deactivateDeviceAdmin();
-      if (!ok) onDeactivationFailed();
+      onDeactivationResult(ok);
       await get().refreshStatus();
     },
   }));

@@ -13,18 +13,26 @@ export function createStores(services) {
   const feedback = createFeedbackStore();
   const showError = (messageKey) => feedback.getState().showToast(i18n.t(messageKey), { isError: true });
 
+  /** Shows the error of a failed operation, and hides it as soon as the same operation succeeds. */
+  function reportResult(messageKey, isSuccess) {
+    const { toast, hideToast } = feedback.getState();
+    if (!isSuccess) showError(messageKey);
+    else if (toast?.message === i18n.t(messageKey)) hideToast();
+  }
+
   const stores = {
     feedback,
     config: createConfigStore(services.configStore, {
-      onSaveFailed: () => showError('errors.saveFailed'),
+      onSaveSucceeded: () => reportResult('errors.saveFailed', true),
+      onSaveFailed: () => reportResult('errors.saveFailed', false),
       onReset: () => {
         showError('errors.configReset');
         services.telemetry.recordEvent('config_reset');
       },
     }),
     device: createDeviceStore(services.permissionService, {
-      onSettingsUnavailable: () => showError('errors.settingsUnavailable'),
-      onDeactivationFailed: () => showError('errors.deactivationFailed'),
+      onSettingsResult: (isSuccess) => reportResult('errors.settingsUnavailable', isSuccess),
+      onDeactivationResult: (isSuccess) => reportResult('errors.deactivationFailed', isSuccess),
     }),
     packages: createPackageStore(services.packageService),
     testPad: createTestPadStore(services.remapService),

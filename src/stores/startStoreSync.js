@@ -1,8 +1,11 @@
 import { AppState } from 'react-native';
 
 import { getLaunchedPackage } from '../utils/configuration/bindings';
+import { listRemappedButtonIds } from '../utils/configuration/buttons';
 import { listTargetBindings } from '../utils/configuration/configUpdates';
-import { storeStatusFacts } from './storeStatusFacts';
+import { updateConfigFromStatus } from './updateConfigFromStatus';
+
+const isAnythingRemapped = (config) => listRemappedButtonIds(config).length > 0;
 
 function listReferencedPackages(config) {
   const packageNames = listTargetBindings(config).flatMap(({ target, binding }) => [
@@ -12,7 +15,7 @@ function listReferencedPackages(config) {
   return [...new Set(packageNames.filter(Boolean))];
 }
 
-/** Loads the stores and keeps them in step with the phone and each other, until the returned function is called. */
+/** Loads the stores and keeps them synchronized with the phone and each other, until the returned function is called. */
 export function startStoreSync(stores) {
   const { configStore, permissionService, packageService, notificationService, telemetry } = stores.services;
   const { loadConfig } = stores.config.getState();
@@ -29,8 +32,8 @@ export function startStoreSync(stores) {
     const { status } = stores.device.getState();
     if (!config || !status) return;
 
-    notificationService.syncWithStatus(status);
-    storeStatusFacts(stores.config, status);
+    notificationService.syncWithStatus(status, isAnythingRemapped(config));
+    updateConfigFromStatus(stores.config, status);
   }
 
   function applyConfig({ config }, { config: previousConfig }) {
@@ -40,7 +43,7 @@ export function startStoreSync(stores) {
     if (config.buttons !== previousConfig?.buttons || config.chords !== previousConfig?.chords) {
       refreshMissingPackages();
     }
-    if (!previousConfig) applyStatus();
+    if (!previousConfig || isAnythingRemapped(config) !== isAnythingRemapped(previousConfig)) applyStatus();
   }
 
   function refreshStores() {

@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
 import Dialog from 'react-native-dialog';
@@ -43,7 +44,7 @@ export async function runAndSettle(action) {
 /** Renders the real app on `fakeServices`, and returns them. */
 export async function renderAppWith(fakeServices) {
   services = fakeServices;
-  render(<App services={services} DialogContainer={Dialog.Container} />);
+  render(<App services={services} DialogContainer={Dialog.Container} NavigationContainer={NavigationContainer} />);
   await runAndSettle(() => {});
   return services;
 }

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { useIsCompact } from '../../utils/hooks/windowSize';
 import { RADII, TONES } from '../../utils/theme';
 import { Chevron } from './Chevron';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** A tinted message. It is a link if `onPress` is given; otherwise it can hold an `action` element. */
 export function Banner({ tone = 'tonal', icon, title, message, action, onPress }) {
@@ -34,9 +35,9 @@ export function Banner({ tone = 'tonal', icon, title, message, action, onPress }
 
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <TouchableRipple role="button" borderless style={style} onPress={onPress}>
+    <Touchable role="button" style={style} onPress={onPress}>
       {content}
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

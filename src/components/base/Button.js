@@ -1,20 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, TONES } from '../../utils/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 // Paper's Button is 40 dp high and truncates its label to one line at large font scales.
 export function Button({ label, accessibilityLabel, icon, tone = 'primary', isSmall, isDisabled, style, onPress }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[isDisabled ? 'neutral' : tone];
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={accessibilityLabel ?? label}
       disabled={isDisabled}
-      borderless
       style={[styles.button, { backgroundColor: colors[background] }, style]}
       onPress={onPress}
     >
@@ -24,7 +24,7 @@ export function Button({ label, accessibilityLabel, icon, tone = 'primary', isSm
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

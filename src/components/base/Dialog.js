@@ -1,13 +1,14 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { ignoreSecondTap } from '../../utils/secondTaps';
 import { RADII, SPACING } from '../../utils/theme';
 import { Button } from './Button';
 import { Text } from './Text';
 import { IconTile } from './Tile';
 
 const MAX_WIDTH = 400;
-const MAX_HEIGHT_RATIO = 0.8;
+const MAX_HEIGHT_RATIO = 0.86;
 
 /** `Container` is react-native-dialog's container on the phone. `onClose` receives whether the user confirmed. */
 export function Dialog({ Container, isVisible, content, onClose }) {
@@ -27,7 +28,7 @@ export function Dialog({ Container, isVisible, content, onClose }) {
       visible={isVisible}
       contentStyle={contentStyle}
       headerStyle={styles.header}
-      onBackdropPress={cancelDialog}
+      onBackdropPress={ignoreSecondTap(cancelDialog)}
       onRequestClose={cancelDialog}
     >
       <ScrollView contentContainerStyle={styles.body}>
@@ -36,16 +37,16 @@ export function Dialog({ Container, isVisible, content, onClose }) {
           {title}
         </Text>
         <Text color="onSurfaceVariant">{message}</Text>
-        <View style={styles.actions}>
-          {cancelLabel && <Button isSmall tone="text" label={cancelLabel} onPress={cancelDialog} />}
-          <Button
-            isSmall
-            tone={isDestructive && cancelLabel ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            onPress={() => onClose(true)}
-          />
-        </View>
       </ScrollView>
+      <View style={styles.actions}>
+        {cancelLabel && <Button isSmall tone="text" label={cancelLabel} onPress={cancelDialog} />}
+        <Button
+          isSmall
+          tone={isDestructive && cancelLabel ? 'destructive' : 'primary'}
+          label={confirmLabel}
+          onPress={() => onClose(true)}
+        />
+      </View>
     </Container>
   );
 }
@@ -53,7 +54,7 @@ export function Dialog({ Container, isVisible, content, onClose }) {
 const styles = StyleSheet.create({
   content: { minWidth: 0, margin: 0, padding: 0, borderRadius: RADII.hero, elevation: 0 },
   header: { margin: 0 },
-  body: { padding: 24, gap: 8 },
+  body: { padding: 24, paddingBottom: 8, gap: 8 },
   title: { marginTop: 8 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 14 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, padding: 24, paddingTop: 14 },
 });

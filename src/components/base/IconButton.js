@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADII } from '../../utils/theme';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 export function IconButton({ icon, label, color = 'onSurface', onPress }) {
   return (
-    <TouchableRipple role="button" aria-label={label} borderless style={styles.button} onPress={onPress}>
+    <Touchable role="button" aria-label={label} style={styles.button} onPress={onPress}>
       <Icon name={icon} color={color} />
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

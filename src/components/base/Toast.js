@@ -5,17 +5,14 @@ import { MAX_CONTENT_WIDTH } from '../../utils/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-// The tab bar and page footers are about equally high.
-const BOTTOM_BAR_HEIGHT = 76;
-
-export function Toast({ message, isError, isAboveBottomBar, onDismiss }) {
+export function Toast({ message, isError, bottomOffset, onDismiss }) {
   return (
     <Snackbar
       visible
       role="alert"
       elevation={0}
       duration={isError ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-      wrapperStyle={[styles.wrapper, isAboveBottomBar && styles.raisedWrapper]}
+      wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
       style={styles.toast}
       onDismiss={onDismiss}
     >
@@ -31,7 +28,6 @@ export function Toast({ message, isError, isAboveBottomBar, onDismiss }) {
 
 const styles = StyleSheet.create({
   wrapper: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', pointerEvents: 'none' },
-  raisedWrapper: { bottom: BOTTOM_BAR_HEIGHT },
   toast: { borderRadius: 16, marginHorizontal: 16, pointerEvents: 'none' },
   content: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   message: { flex: 1 },

@@ -1,10 +1,12 @@
+import { ActivityIndicator } from 'react-native-paper';
+
 import { Icon } from '../base/Icon';
 import { Row } from '../rows/Row';
 import { RowText } from '../rows/RowText';
 import { AppIcon } from './AppIcon';
 
 /** A row with an app's icon. `children` go below its label. */
-export function AppRow({ app, description, descriptionColor, trailingIcon, children, ...rowProps }) {
+export function AppRow({ app, description, descriptionColor, trailingIcon, isBusy, children, ...rowProps }) {
   const highlightColor = rowProps.isHighlighted ? 'onPrimaryContainer' : undefined;
   return (
     <Row {...rowProps}>
@@ -18,7 +20,8 @@ export function AppRow({ app, description, descriptionColor, trailingIcon, child
       >
         {children}
       </RowText>
-      {trailingIcon && <Icon name={trailingIcon} color={highlightColor} />}
+      {isBusy && <ActivityIndicator size={24} />}
+      {!isBusy && trailingIcon && <Icon name={trailingIcon} color={highlightColor} />}
     </Row>
   );
 }

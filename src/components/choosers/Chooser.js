@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../base/EmptyState';
 import { SearchField } from '../base/SearchField';
+import { InputPage } from '../layout/InputPage';
 import { PageContent } from '../layout/PageContent';
-import { ChooserFrame } from './ChooserFrame';
 import { ChooserResults } from './ChooserResults';
 import { LoadingRows } from './LoadingRows';
 
@@ -34,8 +34,8 @@ function ChooserPlaceholder({ kind, loadState, onRetry }) {
   );
 }
 
-/** A whole page with a searchable list of apps or shortcuts, by `kind`. `frameProps` go to ChooserFrame. */
-export function Chooser({ kind, loadState, items, explanation, renderRow, onRetry, ...frameProps }) {
+/** A whole page with a searchable list of apps or shortcuts, by `kind`. `pageProps` go to InputPage. */
+export function Chooser({ kind, loadState, items, explanation, renderRow, onRetry, ...pageProps }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -45,7 +45,7 @@ export function Chooser({ kind, loadState, items, explanation, renderRow, onRetr
   );
 
   return (
-    <ChooserFrame searchField={searchField} {...frameProps}>
+    <InputPage searchField={searchField} {...pageProps}>
       {hasItems ? (
         <ChooserResults
           kind={kind}
@@ -60,6 +60,6 @@ export function Chooser({ kind, loadState, items, explanation, renderRow, onRetr
           <ChooserPlaceholder kind={kind} loadState={loadState} onRetry={onRetry} />
         </PageContent>
       )}
-    </ChooserFrame>
+    </InputPage>
   );
 }

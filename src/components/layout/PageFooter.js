@@ -1,15 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../utils/theme';
 import { Button } from '../base/Button';
+import { BottomBar } from './BottomBar';
 
 /** The page's main action, fixed below its content. `primary` and `secondary` are Button props. */
 export function PageFooter({ primary, secondary }) {
   return (
-    <View style={styles.footer}>
+    <BottomBar style={styles.footer}>
       {secondary && <Button tone="text" {...secondary} />}
       <Button {...primary} style={styles.primary} />
-    </View>
+    </BottomBar>
   );
 }
 

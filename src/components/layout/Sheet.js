@@ -1,27 +1,18 @@
-import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ignoreSecondTap } from '../../utils/secondTaps';
 import { MAX_CONTENT_WIDTH, RADII } from '../../utils/theme';
 
-const SNAP_POINTS = { tall: ['92%'], short: [320] };
+const TALL_HEIGHT = '92%';
+const SHORT_HEIGHT = 320;
+const INSTANT = { duration: 1 };
 const SPRING = { damping: 32, stiffness: 340, mass: 1, overshootClamping: true };
-
-function SheetBackdrop(props) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      opacity={0.6}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
-  );
-}
+const OPEN_TIMEOUT_MS = 300;
 
 // The library's own background and handle are TalkBack stops with untranslated labels.
 function SheetBackground({ style }) {
@@ -34,27 +25,53 @@ function SheetHandle() {
   return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
 }
 
-/** A modal bottom sheet that opens on mount. `ref.current.close()` animates it out and then calls `onClose`. */
-export function Sheet({ ref, size, onClose, children }) {
+/**
+ * The bottom sheet of a route that the navigator slides in and out. `onOpen` reports that its content can scroll.
+ * `onDismiss` reports a drag to the bottom or a tap outside, and must remove the route.
+ */
+export function Sheet({ isShort, onOpen, onDismiss, children }) {
+  const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const sheetRef = useRef(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  // The library can mount the sheet off screen: https://github.com/gorhom/react-native-bottom-sheet/issues/2721
+  useEffect(() => {
+    if (isOpen) return undefined;
+    const timeoutId = setTimeout(() => sheetRef.current.snapToIndex(0), OPEN_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isOpen]);
+
+  function reportPosition(index) {
+    if (index < 0 || isOpen) return;
+    setIsOpen(true);
+    onOpen();
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          style={StyleSheet.absoluteFill}
+          onPress={ignoreSecondTap(onDismiss)}
+        />
         <BottomSheet
-          ref={ref}
+          ref={sheetRef}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel=""
-          snapPoints={SNAP_POINTS[size]}
+          snapPoints={[isShort ? SHORT_HEIGHT * Math.max(fontScale, 1) : TALL_HEIGHT]}
           topInset={top}
           enableDynamicSizing={false}
           enablePanDownToClose
-          animationConfigs={SPRING}
-          backdropComponent={SheetBackdrop}
+          animationConfigs={isOpen ? SPRING : INSTANT}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onClose={onClose}
+          onChange={reportPosition}
+          onClose={onDismiss}
         >
           <View style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
             <View style={styles.column}>{children}</View>

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH } from '../../utils/theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
+import { BottomBar } from './BottomBar';
 
 /** `tabs` is a list of { name, label, icon }. */
 export function TabBar({ tabs, selectedIndex, onSelect }) {
@@ -13,16 +15,15 @@ export function TabBar({ tabs, selectedIndex, onSelect }) {
 
   return (
     <View style={{ backgroundColor: colors.surface, paddingLeft: left, paddingRight: right, paddingBottom: bottom }}>
-      <View role="tablist" collapsable={false} style={styles.tabs}>
+      <BottomBar role="tablist" style={styles.tabs}>
         {tabs.map(({ name, label, icon }, index) => {
           const isSelected = index === selectedIndex;
           return (
-            <TouchableRipple
+            <Touchable
               key={name}
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
-              borderless
               style={styles.tab}
               onPress={() => onSelect(name)}
             >
@@ -36,10 +37,10 @@ export function TabBar({ tabs, selectedIndex, onSelect }) {
                   {label}
                 </Text>
               </View>
-            </TouchableRipple>
+            </Touchable>
           );
         })}
-      </View>
+      </BottomBar>
     </View>
   );
 }

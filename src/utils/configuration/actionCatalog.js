@@ -1,5 +1,6 @@
 /**
  * Every action that a binding can hold, in the order of the Action Picker.
+ * `hasParameter` marks an action for which the picker has a second step.
  * `isAllowedScreenOff` admits an action under the screen_off condition, and `conditionType` limits it to that one.
  */
 export const ACTIONS = {
@@ -13,8 +14,8 @@ export const ACTIONS = {
   notifications: { group: 'navigation', icon: 'message-badge-outline' },
   quick_settings: { group: 'navigation', icon: 'tune-variant' },
   all_apps: { group: 'navigation', icon: 'dots-grid', isSupported: (status) => status.hasAllAppsAction },
-  scroll_up: { group: 'navigation', icon: 'gesture-swipe-down' },
-  scroll_down: { group: 'navigation', icon: 'gesture-swipe-up' },
+  scroll_up: { group: 'navigation', icon: 'chevron-double-up' },
+  scroll_down: { group: 'navigation', icon: 'chevron-double-down' },
   next_page: { group: 'navigation', icon: 'book-arrow-right-outline' },
   previous_page: { group: 'navigation', icon: 'book-arrow-left-outline' },
 
@@ -50,24 +51,24 @@ export const ACTIONS = {
     permissionId: 'notificationPolicy',
   },
   rotation_toggle: { group: 'system', icon: 'screen-rotation', permissionId: 'writeSettings' },
-  auto_rotate_toggle: { group: 'system', icon: 'screen-rotation-lock', permissionId: 'writeSettings' },
+  auto_rotate_toggle: { group: 'system', icon: 'autorenew', permissionId: 'writeSettings' },
 
   play_pause: { group: 'media', icon: 'play-pause', isAllowedScreenOff: true },
   next_track: { group: 'media', icon: 'skip-next', isAllowedScreenOff: true },
   prev_track: { group: 'media', icon: 'skip-previous', isAllowedScreenOff: true },
   fast_forward: { group: 'media', icon: 'fast-forward', isAllowedScreenOff: true },
   rewind: { group: 'media', icon: 'rewind', isAllowedScreenOff: true },
-  volume: { group: 'media', icon: 'volume-high', isAllowedScreenOff: true },
+  volume: { group: 'media', icon: 'volume-high', isAllowedScreenOff: true, hasParameter: true },
   volume_panel: { group: 'media', icon: 'tune-vertical-variant' },
   media_mute: { group: 'media', icon: 'volume-off', isAllowedScreenOff: true },
 
-  launch_app: { group: 'launch', icon: 'apps' },
-  launch_shortcut: { group: 'launch', icon: 'arrow-top-right-bold-box-outline' },
+  launch_app: { group: 'launch', icon: 'apps', hasParameter: true },
+  launch_shortcut: { group: 'launch', icon: 'arrow-top-right-bold-box-outline', hasParameter: true },
   open_camera: { group: 'launch', icon: 'camera-outline' },
   assistant: { group: 'launch', icon: 'assistant' },
   search: { group: 'launch', icon: 'magnify' },
-  open_link: { group: 'launch', icon: 'link-variant' },
-  send_broadcast: { group: 'launch', icon: 'broadcast' },
+  open_link: { group: 'launch', icon: 'link-variant', hasParameter: true },
+  send_broadcast: { group: 'launch', icon: 'broadcast', hasParameter: true },
 };
 
 export const ACTION_TYPES = Object.keys(ACTIONS);

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useIsShortWindow } from '../../utils/hooks/windowSize';
 import { SPACING } from '../../utils/theme';
 import { Button } from '../base/Button';
-import { Page } from '../layout/Page';
-import { PageFooter } from '../layout/PageFooter';
-import { TopBar } from '../layout/TopBar';
+import { Page } from './Page';
+import { PageFooter } from './PageFooter';
+import { TopBar } from './TopBar';
 
-/** Places `searchField` and `confirmButton` (Button props) in the top bar of a short window, to fit a keyboard too. */
-export function ChooserFrame({ title, searchField, confirmButton, onBack, children }) {
+/** A page that is used with the keyboard open. In a short window, `searchField` and `confirmButton` join the top bar. */
+export function InputPage({ title, searchField, confirmButton, onBack, children }) {
   const isShortWindow = useIsShortWindow();
 
   return (

@@ -3,7 +3,7 @@ import { setKeyDetection } from '../utils/configuration/configUpdates';
 import { isServiceRunning } from '../utils/permissions';
 
 /** Stores what the live `status` shows and the configuration must remember across restarts. */
-export function storeStatusFacts(configStore, status) {
+export function updateConfigFromStatus(configStore, status) {
   const { config, updateConfig, updateSettings } = configStore.getState();
 
   // Once the service has run, losing it brings Onboarding back even for a user who skipped it before.

@@ -1,0 +1,39 @@
+import { getButtonName } from './bindingTexts';
+
+/** Returns the `name` of the pressed buttons, and as `detail` the gesture or the number of merged presses, or null. */
+export function describePress(t, buttons, { buttonId, secondButtonId, gesture, count }) {
+  // An entry can outlive its learned key.
+  const getName = (id) => (buttons[id] ? getButtonName(t, buttons[id]) : t('recentActivity.removedButton'));
+
+  if (gesture === 'chord') {
+    const name = t('common.buttonPair', { first: getName(buttonId), second: getName(secondButtonId) });
+    return { name, detail: t('recentActivity.chord') };
+  }
+  const name = getName(buttonId);
+  if (count > 1) return { name, detail: t('recentActivity.pressCount', { count }) };
+  return { name, detail: gesture && t(`gestures.${gesture}.name`) };
+}
+
+function getActionName(t, { actionType, direction }) {
+  if (direction) return t(`volumeDirections.${direction}`);
+  return actionType === 'default' ? t('recentActivity.defaultAction') : t(`actions.${actionType}.name`);
+}
+
+/** Returns what ran, or why nothing did. */
+export function describeOutcome(t, entry) {
+  return t(`recentActivity.outcomes.${entry.outcome}`, {
+    action: entry.actionType && getActionName(t, entry),
+    permission: entry.permissionId && t(`permissions.${entry.permissionId}.name`),
+  });
+}
+
+/** Returns a function that formats a timestamp as a time of day, with its date unless that is the date of `now`. */
+export function createTimeFormatter(languageTag, now) {
+  const timeOptions = { hour: 'numeric', minute: '2-digit' };
+  const timeFormat = new Intl.DateTimeFormat(languageTag, { ...timeOptions, second: '2-digit' });
+  const dateFormat = new Intl.DateTimeFormat(languageTag, { ...timeOptions, month: 'short', day: 'numeric' });
+  return (timestamp) => {
+    const date = new Date(timestamp);
+    return (date.toDateString() === now.toDateString() ? timeFormat : dateFormat).format(date);
+  };
+}
