@@ -4,12 +4,32 @@ import { createDefaultConfig } from '../utils/configuration/configDefaults';
 import { parseConfig, serializeConfig } from '../utils/configuration/configText';
 import { setSettings } from '../utils/configuration/configUpdates';
 
+function readStoredText(text) {
+  const result = parseConfig(text);
+  if (!result) return { config: createDefaultConfig(), damage: 'whole' };
+  return { config: result.config, damage: result.invalidPaths.length > 0 ? 'part' : null };
+}
+
+// An unchanged configuration keeps its identity, so that a reload renders nothing.
+function applyMappingEnabled(config, mappingEnabled) {
+  const isUnchanged = mappingEnabled === null || mappingEnabled === config.settings.mappingEnabled;
+  return isUnchanged ? config : setSettings(config, { mappingEnabled });
+}
+
 /**
  * `config` is the stored configuration with the unsaved updates applied, so the UI responds at once and returns to
  * the stored values when a save fails. It is null until the first successful load.
+ * `onReset` receives "part" if invalid values were reset, and "whole" if the text was no configuration.
  */
-export function createConfigStore(storage, { onReset, onSaveFailed }) {
-  let stored = { text: null, mappingEnabled: null, rejectedText: null, config: createDefaultConfig() };
+export function createConfigStore(storage, { onReset, onSaveFailed, onSaveSucceeded }) {
+  // `isTextDamaged` holds while the repair of `text` has not been written. `config` is the repaired one even then.
+  let stored = {
+    text: null,
+    mappingEnabled: null,
+    rejectedText: null,
+    isTextDamaged: false,
+    config: createDefaultConfig(),
+  };
   const pendingUpdates = [];
   let lastTask = Promise.resolve();
 
@@ -18,14 +38,20 @@ export function createConfigStore(storage, { onReset, onSaveFailed }) {
     return lastTask;
   }
 
-  // The Quick Settings tile writes mappingEnabled too, so that key is written only if it is absent or changes.
   async function writeStorage(config, otherValues) {
     const text = serializeConfig(config);
     if (text === null) return false;
     const { mappingEnabled } = config.settings;
-    const values = { text, ...(mappingEnabled !== stored.mappingEnabled && { mappingEnabled }), ...otherValues };
+    const values = {
+      text,
+      // The Quick Settings tile writes this key too, so it is written only when its value changes. Absent means true.
+      ...(mappingEnabled !== (stored.mappingEnabled ?? true) && { mappingEnabled }),
+      // The write that replaces a damaged text also keeps it.
+      ...(stored.isTextDamaged && { rejectedText: stored.text }),
+      ...otherValues,
+    };
     if (!(await storage.save(values)).ok) return false;
-    stored = { ...stored, ...values, config };
+    stored = { ...stored, ...values, config, isTextDamaged: false };
     return true;
   }
 
@@ -34,27 +60,31 @@ export function createConfigStore(storage, { onReset, onSaveFailed }) {
     const { ok, ...values } = await storage.load();
     if (!ok) return false;
     const { text, mappingEnabled } = values;
-    const parsed =
-      text === stored.text || text === null ? { config: stored.config, invalidPaths: [] } : parseConfig(text);
+    const isNewText = text !== null && text !== stored.text;
+    const { config, damage } = isNewText ? readStoredText(text) : { config: stored.config, damage: null };
 
-    let config = parsed?.config ?? createDefaultConfig();
-    if (mappingEnabled !== null && mappingEnabled !== config.settings.mappingEnabled) {
-      config = setSettings(config, { mappingEnabled });
-    }
-    if (parsed?.invalidPaths.length === 0) {
-      stored = { ...values, config };
-      return true;
-    }
-    stored = { ...stored, mappingEnabled };
-    if (!(await writeStorage(config, { rejectedText: text }))) return false;
-    onReset();
+    stored = {
+      ...values,
+      isTextDamaged: isNewText ? damage !== null : stored.isTextDamaged,
+      config: applyMappingEnabled(config, mappingEnabled),
+    };
+    // If this write fails, the app and the engine still read the same valid parts, and the next write repairs the text.
+    if (stored.isTextDamaged) await writeStorage(stored.config);
+    if (damage) onReset(damage);
     return true;
   }
 
   return createStore((set, get) => {
     function publishConfig() {
       const config = pendingUpdates.reduce((pendingConfig, update) => update(pendingConfig), stored.config);
-      set({ config, rejectedText: stored.rejectedText, hasLoadFailed: false });
+      set({ config, rejectedText: stored.isTextDamaged ? stored.text : stored.rejectedText, hasLoadFailed: false });
+    }
+
+    function finishSave(isSaved) {
+      publishConfig();
+      if (isSaved) onSaveSucceeded();
+      else onSaveFailed();
+      return isSaved;
     }
 
     return {
@@ -76,13 +106,14 @@ export function createConfigStore(storage, { onReset, onSaveFailed }) {
         return enqueueTask(async () => {
           const isSaved = await writeStorage(update(stored.config));
           pendingUpdates.shift();
-          publishConfig();
-          if (!isSaved) onSaveFailed();
-          return isSaved;
+          return finishSave(isSaved);
         });
       },
 
       updateSettings: (settings) => get().updateConfig((config) => setSettings(config, settings)),
+
+      discardRejectedText: () =>
+        enqueueTask(async () => finishSave(await writeStorage(stored.config, { rejectedText: null }))),
     };
   });
 }

@@ -25,8 +25,8 @@ export function createStores(services) {
     config: createConfigStore(services.configStore, {
       onSaveSucceeded: () => reportResult('errors.saveFailed', true),
       onSaveFailed: () => reportResult('errors.saveFailed', false),
-      onReset: () => {
-        showError('errors.configReset');
+      onReset: (damage) => {
+        showError(`damagedSettings.reset.${damage}`);
         services.telemetry.recordEvent('config_reset');
       },
     }),

@@ -6,7 +6,8 @@ export function createConfigStoreOnFake(text) {
   const storage = new FakeConfigStore(text);
   const reports = [];
   const { getState } = createConfigStore(storage, {
-    onReset: () => reports.push('reset'),
+    onReset: (damage) => reports.push(`reset ${damage}`),
+    onSaveSucceeded: () => {},
     onSaveFailed: () => reports.push('saveFailed'),
   });
   return { storage, reports, getState };

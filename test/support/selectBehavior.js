@@ -2,6 +2,7 @@ import { GESTURES } from '../../src/utils/configuration/buttons';
 import { getChordKey } from '../../src/utils/configuration/chords';
 import { getConditionKey } from '../../src/utils/configuration/conditions';
 import { PORTABLE_SETTING_NAMES } from '../../src/utils/configuration/configSchema';
+import { getKeyIdentity } from '../../src/utils/configuration/learnedKeys';
 
 function formatAction({ actionType, param, shortcut }) {
   return [actionType, param, shortcut?.packageName, shortcut?.intentUri].filter(Boolean).join(' ');
@@ -15,7 +16,13 @@ function selectActions(bindings) {
 function selectButtonBehavior(button) {
   const { debounceMs, isBroken, key, overrides } = button;
   const overrideEntries = overrides.map((override) => [getConditionKey(override.condition), selectActions(override)]);
-  return { ...selectActions(button), debounceMs, isBroken, key, overrides: Object.fromEntries(overrideEntries) };
+  return {
+    ...selectActions(button),
+    debounceMs,
+    isBroken,
+    key: key && getKeyIdentity(key),
+    overrides: Object.fromEntries(overrideEntries),
+  };
 }
 
 /** Returns all of `config` that decides what a key press does: no label, update time or order of entries. */

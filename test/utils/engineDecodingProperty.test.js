@@ -1,109 +1,72 @@
 import fc from 'fast-check';
-import isEqual from 'fast-deep-equal';
 
-import { BUTTON_IDS, GESTURES } from '../../src/utils/configuration/buttons';
-import { serializeConfig } from '../../src/utils/configuration/configText';
-import { configArbitrary } from '../support/configArbitrary';
-import { runLiveSimulator } from '../support/liveSimulator';
+import { listRemappedButtonIds } from '../../src/utils/configuration/buttons';
+import { parseConfig } from '../../src/utils/configuration/configText';
+import { createConfig } from '../support/createConfig';
+import { createDamagedTextArbitrary, validTextArbitrary } from '../support/damagedTextArbitrary';
+import { decodeWithEngine } from '../support/decodeWithEngine';
+import { listFixtureTexts } from '../support/fixtures';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';
+import { selectBehavior } from '../support/selectBehavior';
 
-// The arbitrary generates no package name with a segment this long.
-const NEUTRAL_PACKAGE = 'com.example.unconfigured';
-const DEFAULT_TAP_OUTPUTS = {
-  volume_up: 'volume up',
-  volume_down: 'volume down',
-  headset: 'headset_hook',
-  back: 'back',
-  home: 'home',
-  recents: 'recents',
-};
-// What these print depends on the state that earlier probes left behind.
-const HISTORY_ACTION_TYPES = ['previous_app', 'kill_foreground'];
-const MIN_DOUBLE_TAP_MS = 100;
-const TOGGLE_STATE = / (on|off|normal|vibrate|silent|portrait|landscape)$/;
+const DAMAGED_TEXTS_PER_VALID_TEXT = 10;
+const VALID_TEXTS = fc.sample(validTextArbitrary, PROPERTY_OPTIONS);
 
-function listExpectedRuns(buttonId, { actionType, param, shortcut }) {
-  if (actionType === 'none') return [];
-  if (actionType === 'default') return [`run ${DEFAULT_TAP_OUTPUTS[buttonId]}`];
-  return [['run', actionType, param ?? shortcut?.packageName].filter(Boolean).join(' ')];
-}
-
-/** Returns the input that taps a button in an app, and the output that the rules require. */
-function createProbe({ settings, buttons }, buttonId, packageName, deviceFlag) {
-  const button = buttons[buttonId];
-  const bindings = { ...button, ...button.appBindings.find((entry) => entry.packageName === packageName) };
-  const isRemapped = button.debounceMs > 0 || GESTURES.some((gesture) => bindings[gesture].actionType !== 'default');
-  const isPaused =
-    !settings.mappingEnabled ||
-    settings.excludedPackages.includes(packageName) ||
-    { callActive: settings.pauseOnCall, cameraOpen: settings.pauseInCamera }[deviceFlag];
-  const [keyDown, keyUp, keyCancel] = ['key_down', 'key_up', 'key_cancel'].map((type) => `${type} ${buttonId}`);
-  const createResult = (keyLines, expectedLines) => ({
-    inputLines: [
-      ...['callActive', 'cameraOpen'].map((flag) => `set_device_state ${flag} ${flag === deviceFlag}`),
-      `change_window ${packageName} activity`,
-      ...keyLines,
-      // Ends the gesture, so that the simulator answers `sync` at once.
-      'turn_screen_off',
-    ],
-    expectedLines,
-  });
-
-  if (isPaused || !isRemapped) return createResult([keyDown, keyUp], [`pass ${keyDown}`, `pass ${keyUp}`]);
-  const isDoubleTap = bindings.double.actionType !== 'default';
-  const binding = isDoubleTap ? bindings.double : bindings.single;
-  // A debounced press takes effect only after real time has passed, so only its consumption is checked.
-  if (button.debounceMs > 0 || HISTORY_ACTION_TYPES.includes(binding.actionType)) {
-    return createResult([keyDown, keyCancel], []);
-  }
-  const tap = [keyDown, keyUp];
-  return createResult(isDoubleTap ? [...tap, ...tap] : tap, listExpectedRuns(buttonId, binding));
-}
-
-function listProbes(config) {
-  return BUTTON_IDS.flatMap((buttonId) => {
-    const appPackages = config.buttons[buttonId].appBindings.map(({ packageName }) => packageName);
-    const packageNames = [NEUTRAL_PACKAGE, ...appPackages, ...config.settings.excludedPackages];
-    return [
-      ...packageNames.map((packageName) => createProbe(config, buttonId, packageName)),
-      ...['callActive', 'cameraOpen'].map((flag) => createProbe(config, buttonId, NEUTRAL_PACKAGE, flag)),
-    ];
+function expectSameBehavior(texts) {
+  const engineResults = decodeWithEngine(texts);
+  texts.forEach((text, index) => {
+    const config = parseConfig(text)?.config;
+    // The text is part of the value, so that a failure shows it.
+    expect({ text, ...engineResults[index]?.behavior }).toEqual({ text, ...(config && selectBehavior(config)) });
   });
 }
 
-/** Splits the output at the answers to `sync`, into the lines and the duration of each probe. */
-function groupByProbe(outputs) {
-  const results = [];
-  let lines = [];
-  let startMs = 0;
-  for (const { timeMs, text } of outputs) {
-    if (text === 'idle probe') {
-      results.push({ lines, durationMs: timeMs - startMs });
-      lines = [];
-      startMs = timeMs;
-    } else if (text !== 'vibrate') {
-      lines.push(text.replace(TOGGLE_STATE, ''));
-    }
-  }
-  return results;
-}
+describe('JavaScript and the engine read the same bindings', () => {
+  test('from valid texts of both formats', () => {
+    expectSameBehavior(VALID_TEXTS);
+  });
 
-test('the engine acts on the bindings and pause settings of every valid configuration', () => {
-  const probes = fc
-    .sample(configArbitrary, PROPERTY_OPTIONS)
-    .flatMap((config) => [
-      { inputLines: [`set_config ${serializeConfig(config)}`], expectedLines: [] },
-      ...listProbes(config),
+  test('from the fixtures', () => {
+    expectSameBehavior([...listFixtureTexts('config'), ...listFixtureTexts('damaged-config')]);
+  });
+
+  test('from damaged texts', () => {
+    const sampleDamagedTexts = (text, index) =>
+      fc.sample(createDamagedTextArbitrary(text), {
+        numRuns: DAMAGED_TEXTS_PER_VALID_TEXT,
+        seed: PROPERTY_OPTIONS.seed * VALID_TEXTS.length + index,
+      });
+
+    expectSameBehavior(VALID_TEXTS.flatMap(sampleDamagedTexts));
+  });
+
+  test('from texts at the limits', () => {
+    const createKeysText = (keys) =>
+      JSON.stringify(createConfig(Object.fromEntries(keys.map((key, index) => [`key_${index}`, { key }]))));
+    const replaceSettings = (valueText) => `{"settings":{"pauseOnCall":false,"excludedPackages":[${valueText}]}}`;
+
+    expectSameBehavior([
+      createKeysText(Array.from({ length: 51 }, (_, index) => ({ keyCode: 1000 + index }))),
+      ...Array.from({ length: 320 }, (_, keyCode) => createKeysText([{ keyCode }])),
+      createKeysText([
+        { keyCode: 1015, scanCode: 1 },
+        { keyCode: 1015, scanCode: 2 },
+      ]),
+      replaceSettings('['.repeat(100_000) + ']'.repeat(100_000)),
+      replaceSettings(`"a${'.a'.repeat(100_000)}"`),
+      '{"settings":{"longPressMs":650,"longPressMs":700}}',
+      '{"settings":{"longPressMs":word,"longPressMs":700}}',
+      '\ufeff{"settings":{}}',
+      '{"settings":{}} {}',
     ]);
+  });
+});
 
-  const results = groupByProbe(runLiveSimulator(probes.flatMap(({ inputLines }) => [...inputLines, 'sync probe'])));
+test('JavaScript and the engine agree on which buttons are remapped', () => {
+  // The engine does not know the result of the key check: an undetectable button sends it no event.
+  const listInJavaScript = (text) => listRemappedButtonIds({ ...parseConfig(text).config, keyDetection: {} }).sort();
 
-  expect(results).toHaveLength(probes.length);
-  expect(results.flatMap(({ lines }) => lines).filter((line) => line.startsWith('error'))).toEqual([]);
-  // The simulator runs on the real clock, so a probe during which the JVM was suspended was another gesture.
-  const uninterruptedProbes = probes
-    .map((probe, index) => ({ ...probe, ...results[index] }))
-    .filter(({ durationMs }) => durationMs < MIN_DOUBLE_TAP_MS);
-  expect(uninterruptedProbes.length).toBeGreaterThan(probes.length / 2);
-  expect(uninterruptedProbes.find(({ lines, expectedLines }) => !isEqual(lines, expectedLines))).toBeUndefined();
+  const engineButtonIds = decodeWithEngine(VALID_TEXTS).map(({ remappedButtonIds }) => remappedButtonIds.sort());
+
+  expect(VALID_TEXTS.map(listInJavaScript)).toEqual(engineButtonIds);
 });

@@ -48,10 +48,13 @@ export const linkSchema = z
   .max(2000)
   .regex(/^https?:\/\/[\w.-]+(:\d{1,5})?([/?#][!-~]*)?$/);
 
+export const RESERVED_BROADCAST_PATTERN = /^(android|com\.android|app\.rebutton)\./;
+
 export const broadcastActionSchema = z
   .string()
   .max(200)
-  .regex(/^(?!(android|com\.android|app\.rebutton)\.)[A-Za-z][\w.-]*$/);
+  .regex(/^[A-Za-z][\w.-]*$/)
+  .refine((name) => !RESERVED_BROADCAST_PATTERN.test(name), 'The broadcast action has a reserved prefix');
 
 const BINDING_PARAMETERS = {
   volume: { param: z.enum(VOLUME_DIRECTIONS) },

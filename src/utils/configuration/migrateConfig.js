@@ -6,11 +6,12 @@ function migrateAppBinding(appBinding) {
   return { ...bindings, condition: { type: 'app', packageName, label } };
 }
 
-function migrateButton(buttonId, button, brokenButtonIds) {
+function migrateButton(buttonId, button, brokenButtonIds = []) {
   if (!isPlainObject(button)) return button;
   const { appBindings } = button;
   return {
-    isBroken: Array.isArray(brokenButtonIds) && brokenButtonIds.includes(buttonId),
+    // A damaged list gives an invalid mark, which the reader reports.
+    isBroken: Array.isArray(brokenButtonIds) ? brokenButtonIds.includes(buttonId) : null,
     overrides: Array.isArray(appBindings) ? appBindings.map(migrateAppBinding) : appBindings,
     ...button,
   };
