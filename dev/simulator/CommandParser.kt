@@ -1,6 +1,9 @@
 package app.rebutton.simulator
 
 import app.rebutton.engine.KeyEventType
+import app.rebutton.engine.SessionKey
+
+private val DELAY_RANGE_MS = 0L..Int.MAX_VALUE
 
 /** Parses the fields that follow the timeline command [name]. */
 fun parseTimelineCommand(name: String, fields: FieldReader): Command {
@@ -19,7 +22,9 @@ fun parseTimelineCommand(name: String, fields: FieldReader): Command {
         "uninstall_package" -> parseUninstallPackage(fields)
         "open_test_pad" -> createCommand { engine.setTestPadOpen(true, timeMs) }
         "close_test_pad" -> createCommand { engine.setTestPadOpen(false, timeMs) }
-        "turn_screen_off" -> createCommand { engine.onScreenOff(timeMs) }
+        "turn_screen_off" -> createCommand { engine.setScreenOn(false, timeMs) }
+        "turn_screen_on" -> createCommand { engine.setScreenOn(true, timeMs) }
+        "session_key" -> parseSessionKey(fields)
         else -> throw IllegalArgumentException("Unknown command \"$name\"")
     }
 }
@@ -29,13 +34,22 @@ fun createCommand(command: Command): Command = command
 
 private fun parseKeyEvent(type: KeyEventType, fields: FieldReader): Command {
     val button = fields.readButton()
-    return { sendKeyEvent(button, type) }
+    val delayMs = if (fields.hasField) fields.readInteger("DELAY", DELAY_RANGE_MS) else 0
+    return { sendButtonEvent(button, type, delayMs) }
+}
+
+private fun parseSessionKey(fields: FieldReader): Command {
+    val key = fields.readChoice("session key", SessionKey.entries, SessionKey::id)
+    return { engine.onSessionKey(key, timeMs) }
 }
 
 private fun parseSetDeviceState(fields: FieldReader): Command {
     val flag = fields.readChoice("device state", DeviceFlag.entries, DeviceFlag::id)
     val value = fields.readBoolean(flag.id)
-    return { device[flag] = value }
+    return {
+        device[flag] = value
+        if (flag.isAudioState) engine.onAudioChange(timeMs)
+    }
 }
 
 private fun parseChangeWindow(fields: FieldReader): Command {

@@ -21,7 +21,7 @@ private val DEBOUNCE_RANGE_MS = 0L..Int.MAX_VALUE
 fun parseSetBinding(fields: FieldReader): Command {
     val button = fields.readButton()
     val override = readOverride(fields)
-    return createButtonCommand(button) { copy(bindings = override.applyTo(bindings)) }
+    return createButtonCommand(button) { copy(bindings = bindings.withOverride(override)) }
 }
 
 fun parseSetAppBinding(fields: FieldReader): Command =

@@ -7,6 +7,9 @@ class FieldReader(line: String) {
     private val line = line.trim()
     private var remainingText = this.line
 
+    val hasField: Boolean
+        get() = remainingText.isNotEmpty()
+
     fun readOptionalText(): String? {
         val field = remainingText.takeWhile { !it.isWhitespace() }
         remainingText = remainingText.drop(field.length).trimStart()

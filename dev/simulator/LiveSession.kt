@@ -1,10 +1,19 @@
 package app.rebutton.simulator
 
+import app.rebutton.engine.Button
 import app.rebutton.engine.ConfigurationCodec
+import app.rebutton.engine.PressEvent
 
 /** The live protocol: the timeline commands without a time, plus the commands that the preview needs. */
 class LiveSession(writeLine: (String) -> Unit) {
-    private val simulation = Simulation(isLive = true, writeLine)
+    private val simulation = object : Simulation(writeLine) {
+        override fun vibrate() = writeOutput("vibrate")
+
+        override fun onKeyDetected(button: Button) = writeOutput("detect ${button.id}")
+
+        override fun onGestureReported(event: PressEvent) =
+            writeOutput("report ${event.button.id} ${event.gesture.id} ${event.durationMs} ${event.keyDownTimeMs}")
+    }
     private val pendingSyncTokens = mutableListOf<String>()
 
     val nextDeadlineMs: Long?
@@ -24,7 +33,7 @@ class LiveSession(writeLine: (String) -> Unit) {
 
     fun advanceTo(timeMs: Long) {
         simulation.advanceTo(timeMs)
-        if (nextDeadlineMs != null) return
+        if (!simulation.engine.isIdle) return
         pendingSyncTokens.forEach { simulation.writeOutput("idle $it") }
         pendingSyncTokens.clear()
     }

@@ -40,4 +40,4 @@ fun formatFailure(failure: ActionResult.Failure): String = when (failure) {
     ActionResult.Unavailable -> "unavailable"
 }
 
-private fun formatSwitch(isOn: Boolean) = if (isOn) "on" else "off"
+fun formatSwitch(isOn: Boolean) = if (isOn) "on" else "off"

@@ -7,16 +7,25 @@ import app.rebutton.engine.Button
 import app.rebutton.engine.Configuration
 import app.rebutton.engine.EngineListener
 import app.rebutton.engine.KeyEventType
+import app.rebutton.engine.KeyLearningEvent
 import app.rebutton.engine.PressEvent
 import app.rebutton.engine.RemapEngine
+import app.rebutton.engine.ScreenOffCheckStatus
+import app.rebutton.engine.VolumeSession
 
 /** One parsed input line, without its time. */
 typealias Command = Simulation.() -> Unit
 
-/** Hosts the real engine on a [FakeDevice], as the service does on a phone. [isLive] adds the live protocol's lines. */
-class Simulation(private val isLive: Boolean, private val writeLine: (String) -> Unit) {
+/**
+ * Hosts the real engine on a [FakeDevice], as the service does on a phone, and writes the output lines of a timeline.
+ * The live protocol overrides the callbacks to add its own lines.
+ */
+open class Simulation(private val writeLine: (String) -> Unit) :
+    ActionExecutor,
+    EngineListener,
+    VolumeSession {
     val device = FakeDevice()
-    val engine = RemapEngine(FakeDevice.OWN_PACKAGE, device, PrintingExecutor(), PrintingListener())
+    val engine by lazy { RemapEngine(FakeDevice.OWN_PACKAGE, device, this, this, this) }
 
     var timeMs = 0L
         private set
@@ -34,46 +43,58 @@ class Simulation(private val isLive: Boolean, private val writeLine: (String) ->
 
     fun runDeadlines(limitMs: Long = Long.MAX_VALUE) {
         while (true) {
-            timeMs = engine.nextDeadlineMs?.takeIf { it <= limitMs } ?: return
+            val deadlineMs = engine.nextDeadlineMs?.takeIf { it <= limitMs } ?: return
+            timeMs = maxOf(timeMs, deadlineMs)
             engine.advanceTo(timeMs)
         }
     }
 
-    fun sendKeyEvent(button: Button, type: KeyEventType) {
-        val isConsumed = engine.onKeyEvent(button, type, timeMs)
-        // The single taps that a key-down resolves were made before it, so their lines come first.
+    /** The event arrives now, and happened [delayMs] earlier. */
+    fun sendButtonEvent(button: Button, type: KeyEventType, delayMs: Long = 0) {
+        val isConsumed = engine.onButtonEvent(button, type, timeMs - delayMs, timeMs)
+        // The taps that a key-down resolves were made before it, so their lines come first.
         runDeadlines(timeMs)
         if (!isConsumed) writeOutput("pass ${type.commandName} ${button.id}")
     }
+
+    /** Sends the event of a physical key, and returns true if it is consumed. Writes no `pass` line. */
+    fun sendKeyEvent(keyCode: Int, scanCode: Int, deviceId: Int, type: KeyEventType, delayMs: Long = 0): Boolean =
+        engine.onKeyEvent(keyCode, scanCode, deviceId, type, timeMs - delayMs, timeMs).also { runDeadlines(timeMs) }
 
     fun updateConfiguration(update: Configuration.() -> Configuration) =
         engine.setConfiguration(engine.configuration.update(), timeMs)
 
     fun writeOutput(text: String) = writeLine("$timeMs $text")
 
-    private inner class PrintingExecutor : ActionExecutor {
-        override fun execute(action: Action): ActionResult {
-            val result = device.applyAction(action)
-            if (result == ActionResult.Success) writeOutput("run ${formatAction(action)}")
-            return result
-        }
-
-        override fun vibrate() {
-            if (isLive) writeOutput("vibrate")
-        }
+    override fun execute(action: Action): ActionResult {
+        val result = device.applyAction(action)
+        if (result == ActionResult.Success) writeOutput("run ${formatAction(action)}")
+        return result
     }
 
-    private inner class PrintingListener : EngineListener {
-        override fun onGestureReported(event: PressEvent) {
-            val text = "report ${event.button.id} ${event.gesture.id} ${event.durationMs}"
-            writeOutput(if (isLive) "$text ${event.keyDownTimeMs}" else text)
-        }
+    override fun onActionFailed(action: Action, failure: ActionResult.Failure) =
+        writeOutput("fail ${action.id} ${formatFailure(failure)}")
 
-        override fun onKeyDetected(button: Button) = writeOutput("detect ${button.id}")
+    override fun onGestureReported(event: PressEvent) =
+        writeOutput("report ${event.button.id} ${event.gesture.id} ${event.durationMs}")
 
-        override fun onActionFailed(action: Action, failure: ActionResult.Failure) =
-            writeOutput("fail ${action.id} ${formatFailure(failure)}")
+    override fun setActive(isActive: Boolean) = writeOutput("session ${formatSwitch(isActive)}")
 
-        override fun onError(error: Throwable) = writeOutput("error $error")
-    }
+    override fun onError(error: Throwable) = writeOutput("error $error")
+
+    override fun vibrate() = Unit
+
+    override fun onKeyDetected(button: Button) = Unit
+
+    override fun onKeyLearned(event: KeyLearningEvent) = Unit
+
+    override fun onScreenOffCheckChange(status: ScreenOffCheckStatus) = Unit
+
+    override fun onRecentActivityChange() = Unit
+
+    override fun regainPriority() = Unit
+
+    override fun acquireWakeLock(timeoutMs: Long) = Unit
+
+    override fun releaseWakeLock() = Unit
 }

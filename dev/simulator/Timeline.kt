@@ -9,7 +9,7 @@ class Timeline private constructor(private val steps: List<Step>) {
 
     /** Runs the lines on a fresh engine, on virtual time, and returns the output lines. */
     fun replay(): List<String> = buildList {
-        val simulation = Simulation(isLive = false, writeLine = ::add)
+        val simulation = Simulation(writeLine = ::add)
         steps.forEach { simulation.runCommand(it.command, it.timeMs) }
         simulation.runDeadlines()
     }
