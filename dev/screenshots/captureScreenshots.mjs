@@ -4,16 +4,26 @@ import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { startHarness } from '../browser/startHarness.mjs';
+import { ACTIVITY_SCENES } from './scenes/activityScenes.mjs';
 import { BINDING_SCENES } from './scenes/bindingScenes.mjs';
 import { CHOOSER_SCENES } from './scenes/chooserScenes.mjs';
 import { GUIDE_SCENES } from './scenes/guideScenes.mjs';
 import { listLayoutScenes } from './scenes/layoutScenes.mjs';
+import { PICKER_SCENES } from './scenes/pickerScenes.mjs';
 import { SETTINGS_SCENES } from './scenes/settingsScenes.mjs';
 import { STARTUP_SCENES } from './scenes/startupScenes.mjs';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../build/screenshots');
 const ANIMATION_TIMEOUT_MS = 700;
-const STATE_SCENES = { ...STARTUP_SCENES, ...BINDING_SCENES, ...CHOOSER_SCENES, ...SETTINGS_SCENES, ...GUIDE_SCENES };
+const STATE_SCENES = {
+  ...STARTUP_SCENES,
+  ...BINDING_SCENES,
+  ...PICKER_SCENES,
+  ...CHOOSER_SCENES,
+  ...ACTIVITY_SCENES,
+  ...SETTINGS_SCENES,
+  ...GUIDE_SCENES,
+};
 
 /** Runs in the app's frame, so that a toast or a key detection check lasts through both captures. */
 function cancelTimeouts() {

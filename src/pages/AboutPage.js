@@ -12,7 +12,14 @@ import { useDeviceStore, useFeedbackStore, useServices, useStatus } from '../sto
 import { PERMISSION_ICONS } from '../utils/permissions';
 
 const ILLUSTRATED_BUTTON_IDS = ['volume_up', 'volume_down', 'back', 'home', 'recents'];
-const PRIVACY_ICONS = { reads: 'eye-outline', offline: 'wifi-off' };
+const PRIVACY_ICONS = {
+  keys: 'gesture-tap-button',
+  screen: 'eye-outline',
+  storage: 'content-save-outline',
+  activity: 'history',
+  usageLog: 'chart-box-outline',
+  sharing: 'wifi-off',
+};
 
 export function AboutPage({ navigation }) {
   const { t } = useTranslation();
@@ -54,16 +61,6 @@ export function AboutPage({ navigation }) {
           />
         ))}
       </RowGroup>
-      <RowGroup title={t('advanced.privacy')}>
-        {Object.entries(PRIVACY_ICONS).map(([topicId, icon]) => (
-          <InfoRow
-            key={topicId}
-            icon={icon}
-            title={t(`about.${topicId}.title`)}
-            description={t(`about.${topicId}.description`)}
-          />
-        ))}
-      </RowGroup>
       <RowGroup title={t('about.admin.groupTitle')}>
         <InfoRow
           icon={status.deviceAdmin ? 'shield-lock-outline' : 'shield-off-outline'}
@@ -75,6 +72,16 @@ export function AboutPage({ navigation }) {
             <Button tone="error" label={t('about.admin.deactivate')} onPress={confirmDeactivation} />
           </StackedRow>
         )}
+      </RowGroup>
+      <RowGroup title={t('about.privacyPolicy')}>
+        {Object.entries(PRIVACY_ICONS).map(([topicId, icon]) => (
+          <InfoRow
+            key={topicId}
+            icon={icon}
+            title={t(`about.privacy.${topicId}.title`)}
+            description={t(`about.privacy.${topicId}.description`)}
+          />
+        ))}
       </RowGroup>
       <RowGroup title={t('about.appName')}>
         <InfoRow icon="information-outline" title={t('about.version')} description={appInfo.version} />

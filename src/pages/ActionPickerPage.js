@@ -9,16 +9,18 @@ import { Sheet } from '../components/layout/Sheet';
 import { ActionList } from '../components/picker/ActionList';
 import { ActionRow } from '../components/picker/ActionRow';
 import { CallOfferRow } from '../components/picker/CallOfferRow';
-import { InheritedChoice } from '../components/picker/InheritedChoice';
 import { PickerContent } from '../components/picker/PickerContent';
 import { PickerHeader } from '../components/picker/PickerHeader';
 import { VolumeDirectionList } from '../components/picker/VolumeDirectionList';
+import { ChoiceRow } from '../components/rows/ChoiceRow';
+import { RowGroup } from '../components/rows/RowGroup';
 import { useCommands, useConfig, useStatus } from '../stores/storeHooks';
 import { createBinding, createVolumeBinding } from '../utils/configuration/bindings';
 import { getBinding } from '../utils/configuration/configUpdates';
+import { getInheritedBinding } from '../utils/configuration/inheritedBinding';
 import { useBackHandler } from '../utils/hooks/useBackHandler';
 import { useCloseRoute } from '../utils/hooks/useCloseRoute';
-import { getInheritedLabel, getPickerSubtitle, getPickerTitle } from '../utils/text/pickerTexts';
+import { getBindingLabel, getInheritedLabel } from '../utils/text/bindingTexts';
 
 const PARAMETER_ROUTES = {
   launch_app: 'AppChooser',
@@ -88,13 +90,15 @@ export function ActionPickerPage({ navigation, route }) {
       <>
         {conditionType === 'screen_off' && query === '' && <Note>{t('actionPicker.screenOffNote')}</Note>}
         {conditionType && query === '' && (
-          <InheritedChoice
-            title={getInheritedLabel(t, conditionType)}
-            conditionType={conditionType}
-            generalBinding={config.buttons[target.buttonId][target.gesture]}
-            isSelected={!currentBinding}
-            onPress={() => saveAndClose(undefined)}
-          />
+          <RowGroup role="radiogroup">
+            <ChoiceRow
+              icon="equal"
+              title={getInheritedLabel(t, target.condition)}
+              description={getBindingLabel(t, getInheritedBinding(config, target))}
+              isSelected={!currentBinding}
+              onPress={() => saveAndClose(undefined)}
+            />
+          </RowGroup>
         )}
         <ActionList
           query={query}
@@ -110,8 +114,9 @@ export function ActionPickerPage({ navigation, route }) {
   return (
     <Sheet isShort={isChoosingDirection} onOpen={() => setIsSheetOpen(true)} onDismiss={closeRoute}>
       <PickerHeader
-        title={getPickerTitle(t, target)}
-        subtitle={getPickerSubtitle(t, config, target)}
+        target={target}
+        buttons={config.buttons}
+        currentBinding={currentBinding}
         searchField={isChoosingDirection ? null : searchField}
         onBack={isChoosingDirection ? showActions : null}
         onClose={closeRoute}

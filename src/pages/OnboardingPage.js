@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../components/base/Text';
-import { Hero } from '../components/layout/Hero';
 import { Page } from '../components/layout/Page';
 import { PageContent } from '../components/layout/PageContent';
 import { PageFooter } from '../components/layout/PageFooter';
 import { TopBar } from '../components/layout/TopBar';
 import { AccessibilityCard } from '../components/permissions/AccessibilityCard';
 import { HelpRow } from '../components/permissions/HelpRow';
+import { OnboardingHero } from '../components/permissions/OnboardingHero';
 import { PermissionRow } from '../components/permissions/PermissionRow';
 import { ServiceBanner } from '../components/permissions/ServiceBanner';
 import { RowGroup } from '../components/rows/RowGroup';
 import { useConfigStore, useDeviceStore, useStatus } from '../stores/storeHooks';
+import { useHasFewLines } from '../utils/hooks/windowSize';
 import { isServiceRunning, listAccessibilityHelpTopics, OPTIONAL_PERMISSION_IDS } from '../utils/permissions';
-
-const ILLUSTRATED_BUTTON_IDS = ['volume_up', 'volume_down', 'back'];
 
 /** Serves the first launch as route "Onboarding", and every return visit as route "Permissions". */
 export function OnboardingPage({ navigation, route }) {
@@ -25,6 +23,7 @@ export function OnboardingPage({ navigation, route }) {
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const isReturnVisit = route.name === 'Permissions';
   const isRunning = isServiceRunning(status);
+  const hasFewLines = useHasFewLines();
   // The permission that a notification or a link asked for comes first, so that it is visible on any screen.
   const isRequested = (permissionId) => permissionId === route.params?.permissionId;
   const requestedIds = OPTIONAL_PERMISSION_IDS.filter(isRequested);
@@ -47,25 +46,23 @@ export function OnboardingPage({ navigation, route }) {
     );
   }
 
+  const requestButton = isRunning
+    ? null
+    : {
+        label: t(status.accessibility === 'stalled' ? 'common.openSettings' : 'permissions.accessibility.agree'),
+        onPress: () => requestPermission('accessibility'),
+      };
+  // Where the end of the card is out of view, its button replaces Continue, which is disabled until then.
+  const footerRequestButton = hasFewLines ? requestButton : null;
+
   return (
     <Page>
       {isReturnVisit && <TopBar title={t('onboarding.returnTitle')} onBack={navigation.goBack} />}
       <PageContent>
-        {isReturnVisit ? (
-          <ServiceBanner status={status} />
-        ) : (
-          <Hero buttonIds={ILLUSTRATED_BUTTON_IDS}>
-            <Text variant="heroTitle" color="onHero" role="heading" maxFontSizeMultiplier={1.5}>
-              {t('onboarding.headline')}{' '}
-              <Text variant="heroTitle" color="highlight" maxFontSizeMultiplier={1.5}>
-                {t('onboarding.headlineHighlight')}
-              </Text>
-            </Text>
-          </Hero>
-        )}
+        {isReturnVisit ? <ServiceBanner status={status} /> : <OnboardingHero />}
         {requestedIds.length > 0 && <RowGroup>{requestedIds.map(renderPermission)}</RowGroup>}
         <RowGroup title={t('onboarding.required')}>
-          <AccessibilityCard status={status} onRequest={() => requestPermission('accessibility')} />
+          <AccessibilityCard status={status} requestButton={hasFewLines ? null : requestButton} />
           {listAccessibilityHelpTopics(status).map((topicId) => (
             <HelpRow key={topicId} topicId={topicId} onOpenSettings={openSettings} />
           ))}
@@ -75,7 +72,9 @@ export function OnboardingPage({ navigation, route }) {
         </RowGroup>
       </PageContent>
       <PageFooter
-        primary={{ label: t('common.continue'), isDisabled: !isRunning, onPress: finishOnboarding }}
+        primary={
+          footerRequestButton ?? { label: t('common.continue'), isDisabled: !isRunning, onPress: finishOnboarding }
+        }
         secondary={isRunning ? null : { label: t('onboarding.skip'), onPress: finishOnboarding }}
       />
     </Page>

@@ -37,6 +37,11 @@ export const CHOOSER_SCENES = {
     device: { pendingCalls: ['packageService.listShortcutProviders'] },
   }),
   'shortcuts-list': createChooserScene('Launch shortcut', {}),
+  'shortcuts-waiting': createChooserScene(
+    'Launch shortcut',
+    { device: { pendingCalls: ['packageService.createShortcut'] } },
+    (session) => clickButtons(session, 'Bookmark'),
+  ),
   'shortcuts-empty': createChooserScene('Launch shortcut', { device: { shortcutProviders: [] } }),
   'shortcuts-canceled': createChooserScene('Launch shortcut', {}, (session) => clickButtons(session, 'Bookmark')),
   'shortcuts-returned-nothing': createChooserScene('Launch shortcut', {}, (session) => clickButtons(session, 'Folder')),

@@ -19,6 +19,8 @@ export const STARTUP_SCENES = {
     },
   ),
 
+  'about-privacy-policy': createScene({ height: 1900 }, (session) => openTab(session, 'About')),
+
   'onboarding-off': {},
   'onboarding-running': { deviceState: { accessibility: 'running', notifications: true } },
   'onboarding-all-allowed': { deviceState: { accessibility: 'running', ...ALL_PERMISSIONS } },

@@ -4,13 +4,19 @@ import { Text } from '../base/Text';
 import { Page } from './Page';
 import { PageContent } from './PageContent';
 
+export function TabTitle({ children }) {
+  return (
+    <Text variant="pageTitle" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
 export function TabPage({ title, children }) {
   return (
     <Page isAboveTabBar>
       <PageContent>
-        <Text variant="pageTitle" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
-          {title}
-        </Text>
+        <TabTitle>{title}</TabTitle>
         {children}
       </PageContent>
     </Page>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isServiceRunning, PERMISSION_ICONS } from '../../utils/permissions';
+import { PERMISSION_ICONS } from '../../utils/permissions';
 import { Button } from '../base/Button';
 import { Text } from '../base/Text';
 import { StackedRow } from '../rows/Row';
@@ -9,7 +9,7 @@ import { RowIcon } from '../rows/RowIcon';
 import { PermissionBadge } from './PermissionBadge';
 
 /** The disclosure that Google Play requires: the user reads and accepts it before the system settings open. */
-export function AccessibilityCard({ status, onRequest }) {
+export function AccessibilityCard({ status, requestButton }) {
   const { t } = useTranslation();
   const isStalled = status.accessibility === 'stalled';
 
@@ -27,13 +27,7 @@ export function AccessibilityCard({ status, onRequest }) {
           </Text>
         </View>
       </View>
-      {!isServiceRunning(status) && (
-        <Button
-          label={t(isStalled ? 'common.openSettings' : 'permissions.accessibility.agree')}
-          style={styles.button}
-          onPress={onRequest}
-        />
-      )}
+      {requestButton && <Button {...requestButton} style={styles.button} />}
     </StackedRow>
   );
 }

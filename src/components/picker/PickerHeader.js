@@ -2,14 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsShortWindow } from '../../utils/hooks/windowSize';
+import { getBindingLabel, getButtonName, getChordName, getConditionName } from '../../utils/text/bindingTexts';
 import { SPACING } from '../../utils/theme';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
 
+function getButtonText(t, buttons, { buttonId, buttonIds, condition }) {
+  if (buttonIds) return getChordName(t, buttons, buttonIds);
+  const button = getButtonName(t, buttons[buttonId]);
+  if (!condition) return button;
+  return t('actionPicker.buttonWithCondition', { button, condition: getConditionName(t, condition) });
+}
+
 /** Places `searchField` beside the title in a short window, which leaves room for results above the keyboard. */
-export function PickerHeader({ title, subtitle, searchField, onBack, onClose }) {
+export function PickerHeader({ target, buttons, currentBinding, searchField, onBack, onClose }) {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const button = getButtonText(t, buttons, target);
 
   return (
     <View style={styles.header}>
@@ -17,10 +26,12 @@ export function PickerHeader({ title, subtitle, searchField, onBack, onClose }) 
         {onBack && <IconButton icon="arrow-left" label={t('actionPicker.allActions')} onPress={onBack} />}
         <View style={styles.titles}>
           <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
-            {title}
+            {target.buttonIds ? t('chords.title') : t(`gestures.${target.gesture}.name`)}
           </Text>
           <Text variant="supporting" color="onSurfaceVariant" numberOfLines={2}>
-            {subtitle}
+            {currentBinding
+              ? t('actionPicker.subtitle', { button, action: getBindingLabel(t, currentBinding) })
+              : button}
           </Text>
         </View>
         {isShortWindow && searchField && <View style={styles.inlineSearch}>{searchField}</View>}

@@ -6,7 +6,7 @@ export function describePress(t, buttons, { buttonId, secondButtonId, gesture, c
   const getName = (id) => (buttons[id] ? getButtonName(t, buttons[id]) : t('recentActivity.removedButton'));
 
   if (gesture === 'chord') {
-    const name = t('common.buttonPair', { first: getName(buttonId), second: getName(secondButtonId) });
+    const name = t('chords.name', { first: getName(buttonId), second: getName(secondButtonId) });
     return { name, detail: t('recentActivity.chord') };
   }
   const name = getName(buttonId);

@@ -13,6 +13,8 @@ export const LICENSES = {
     { name: 'React Native Device Info', holder: 'Rebecca Hughes' },
     { name: 'React Native Vector Icons', holder: 'Joel Arvidsson' },
     { name: 'React Hook Form', holder: 'Beier (Bill) Luo' },
+    { name: 'React Native Localize', holder: 'Mathieu Acthernoene' },
+    { name: 'React Error Boundary', holder: 'Brian Vaughn' },
     { name: 'i18next and react-i18next', holder: 'i18next' },
     { name: 'Zod', holder: 'Colin McDonnell' },
     { name: 'Zustand', holder: 'Paul Henschel' },
@@ -27,5 +29,6 @@ export const LICENSES = {
     { name: 'OkHttp and Okio', holder: 'Square, Inc.' },
     { name: 'Material Design Icons', holder: 'Pictogrammers' },
   ],
+  'ISC License': [{ name: 'intl-pluralrules', holder: 'Eemeli Aro' }],
   'SIL Open Font License 1.1': [{ name: 'Figtree', holder: 'The Figtree Project Authors' }],
 };
