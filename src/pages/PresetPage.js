@@ -1,34 +1,43 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Note } from '../components/base/Note';
+import { Banner } from '../components/base/Banner';
+import { AssignmentList, AssignmentRow } from '../components/changes/AssignmentList';
 import { ChangeList } from '../components/changes/ChangeList';
-import { getActiveMessage } from '../components/changes/getActiveMessage';
+import { KeyCheckRows } from '../components/changes/KeyCheckRows';
+import { RemappingOffBanner } from '../components/changes/RemappingOffBanner';
 import { ReviewFooter } from '../components/changes/ReviewFooter';
-import { Hero, HeroMessage } from '../components/layout/Hero';
 import { StackPage } from '../components/layout/StackPage';
 import { ServiceBanner } from '../components/permissions/ServiceBanner';
-import { InfoRow } from '../components/rows/InfoRow';
+import { PresetHero } from '../components/presets/PresetHero';
+import { PresetNotes } from '../components/presets/PresetNotes';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
-import { useConfig, useStatus } from '../stores/storeHooks';
+import { useConfig } from '../stores/storeHooks';
+import { useBackTrial } from '../stores/useBackTrial';
 import { useChangeReview } from '../stores/useChangeReview';
-import { getButtonIcon } from '../utils/configuration/buttons';
-import { planPreset, PRESETS } from '../utils/plans/presets';
-import { formatTarget } from '../utils/text/bindingTexts';
+import { useFreshStatus } from '../stores/useFreshStatus';
+import { useInactiveReason } from '../stores/useInactiveReason';
+import { useProblemFix } from '../stores/useProblemFix';
+import { planPreset } from '../utils/plans/presets';
+import { formatList, formatTarget } from '../utils/text/bindingTexts';
+import { formatOmissionReason } from '../utils/text/planTexts';
 
 export function PresetPage({ navigation, route }) {
   const { t } = useTranslation();
   const { presetId } = route.params;
   const { buttons } = useConfig();
-  const status = useStatus();
+  const status = useFreshStatus();
+  const getProblemFix = useProblemFix();
   const [shouldOverwrite, setShouldOverwrite] = useState(false);
-  const review = useChangeReview((config) => planPreset(config, presetId, shouldOverwrite));
-  const { changes, entries, conflicts } = review.plan;
-  const isAlreadySetUp = changes.length === 0 && conflicts.length === 0;
-  const isActive = review.isApplied || isAlreadySetUp;
-  const pendingMessage = t(changes.length > 0 ? 'presets.proposalMessage' : 'presets.blockedMessage');
-  const conflictingGestures = conflicts.map((target) => formatTarget(t, buttons, target)).join(', ');
+  const review = useChangeReview((config) => planPreset(config, status, presetId, shouldOverwrite));
+  const { plan, isApplied, isSaved } = review;
+  const { changes, assignments, omissions, conflicts, blockingEntry, uncheckedButtonIds } = plan;
+  const conflictingGestures = [...new Set(conflicts.map(({ target }) => formatTarget(t, buttons, target)))];
+  const hasScreenOffBinding = assignments.some(({ target }) => target.condition?.type === 'screen_off');
+
+  const inactiveReason = useInactiveReason(assignments);
+  useBackTrial(isSaved, assignments);
 
   return (
     <StackPage
@@ -37,45 +46,55 @@ export function PresetPage({ navigation, route }) {
       onBack={navigation.goBack}
     >
       <ServiceBanner status={status} onPress={() => navigation.navigate('Permissions')} />
-      <Hero buttonIds={entries.map(({ target }) => target.buttonId)}>
-        <HeroMessage
-          icon={isActive ? 'check-circle' : PRESETS[presetId].icon}
-          title={t(`presets.${presetId}.headline`, { instruction: formatTarget(t, buttons, entries[0].target) })}
-          message={isActive ? getActiveMessage(t, status) : pendingMessage}
+      {isApplied && inactiveReason === 'remappingOff' && <RemappingOffBanner onTurnOn={review.enableMapping} />}
+      <PresetHero presetId={presetId} review={review} inactiveReason={inactiveReason} />
+      {isSaved && hasScreenOffBinding && (
+        <Banner
+          icon="cellphone-off"
+          title={t('presets.screenOffCheck.title')}
+          message={t('presets.screenOffCheck.message')}
+          onPress={() => navigation.navigate('ScreenOffCheck')}
         />
-      </Hero>
-      {isAlreadySetUp && (
-        <RowGroup title={t('presets.activeTitle')}>
-          {entries.map(({ actionType, target }) => (
-            <InfoRow
-              key={actionType}
-              icon={getButtonIcon(target.buttonId)}
-              title={formatTarget(t, buttons, target)}
-              description={t(`actions.${actionType}.name`)}
-            />
-          ))}
+      )}
+      {!blockingEntry && uncheckedButtonIds.length > 0 && (
+        <RowGroup>
+          <KeyCheckRows
+            buttonIds={uncheckedButtonIds}
+            onCheck={(buttonId) => navigation.navigate('KeyDetection', { buttonId })}
+          />
         </RowGroup>
       )}
-      <ChangeList changes={changes} isApplied={review.isApplied} />
-      {!review.isApplied && conflicts.length > 0 && (
+      {!isApplied && conflicts.length > 0 && (
         <RowGroup>
           <SwitchRow
             icon="swap-horizontal"
             title={t('presets.overwriteTitle')}
             description={t('presets.overwriteDescription', {
-              count: conflicts.length,
-              gestures: conflictingGestures,
+              count: conflictingGestures.length,
+              gestures: formatList(t, conflictingGestures),
             })}
             isOn={shouldOverwrite}
             onChange={setShouldOverwrite}
           />
         </RowGroup>
       )}
-      {review.isApplied && !shouldOverwrite && conflicts.length > 0 && (
-        <Note>{t('presets.kept', { gestures: conflictingGestures })}</Note>
+      {changes.length === 0 && assignments.length > 0 && (
+        <AssignmentList buttons={buttons} getProblemFix={getProblemFix} assignments={assignments} />
       )}
-      {changes.some(({ field }) => field === 'double') && <Note icon="timer-sand">{t('notes.doubleTapDelay')}</Note>}
-      <Note icon="cellphone">{t('notes.screenOn')}</Note>
+      <ChangeList changes={changes} isApplied={isApplied} />
+      {omissions.length > 0 && (
+        <RowGroup title={t('presets.omissionsTitle')}>
+          {omissions.map((omission, index) => (
+            <AssignmentRow
+              key={index}
+              buttons={buttons}
+              assignment={omission}
+              remark={formatOmissionReason(t, omission)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {assignments.length > 0 && <PresetNotes buttons={buttons} presetId={presetId} assignments={assignments} />}
     </StackPage>
   );
 }

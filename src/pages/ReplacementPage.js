@@ -1,98 +1,99 @@
-import { useIsFocused } from '@react-navigation/native';
-import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Note } from '../components/base/Note';
+import { Banner } from '../components/base/Banner';
+import { AssignmentList } from '../components/changes/AssignmentList';
 import { ChangeList } from '../components/changes/ChangeList';
-import { ReplacementHero } from '../components/changes/ReplacementHero';
+import { RemappingOffBanner } from '../components/changes/RemappingOffBanner';
 import { ReviewFooter } from '../components/changes/ReviewFooter';
+import { DisableSwitch } from '../components/guide/DisableSwitch';
+import { FreeGestureList, MoreGestureLinks } from '../components/guide/ReplacementChoices';
+import { ReplacementHero } from '../components/guide/ReplacementHero';
+import { ReplacementLimits } from '../components/guide/ReplacementLimits';
+import { ReplacementNotes } from '../components/guide/ReplacementNotes';
 import { StackPage } from '../components/layout/StackPage';
 import { ServiceBanner } from '../components/permissions/ServiceBanner';
-import { ChoiceRow } from '../components/rows/ChoiceRow';
-import { LinkRow } from '../components/rows/LinkRow';
-import { RowGroup } from '../components/rows/RowGroup';
-import { SwitchRow } from '../components/rows/SwitchRow';
 import { useConfig } from '../stores/storeHooks';
+import { useBackTrial } from '../stores/useBackTrial';
 import { useChangeReview } from '../stores/useChangeReview';
 import { useFreshStatus } from '../stores/useFreshStatus';
-import { getButtonIcon, getKeyDetection, VOLUME_BUTTON_IDS } from '../utils/configuration/buttons';
-import { useBackHandler } from '../utils/hooks/useBackHandler';
-import { planReplacement } from '../utils/plans/replacementPlan';
-import { formatTarget } from '../utils/text/bindingTexts';
+import { useInactiveReason } from '../stores/useInactiveReason';
+import { useProblemFix } from '../stores/useProblemFix';
+import { isButtonSuppressed } from '../utils/configuration/buttons';
+import { isLearnedKey } from '../utils/configuration/learnedKeys';
+import { planReplacement, POWER_BUTTON_ID } from '../utils/plans/replacementPlan';
+import { formatList, getBindingLabel, getButtonName } from '../utils/text/bindingTexts';
 
-/** Proposes a gesture to do the job of a broken button. */
+/** Proposes gestures to do what a broken button did. */
 export function ReplacementPage({ navigation, route }) {
   const { t } = useTranslation();
   const { brokenButtonId } = route.params;
-  const status = useFreshStatus();
+  const isPower = brokenButtonId === POWER_BUTTON_ID;
   const config = useConfig();
-  const keyDetection = getKeyDetection(config, brokenButtonId);
-  const isUndetectable = keyDetection === 'undetectable';
+  const { buttons } = config;
+  const brokenButton = buttons[brokenButtonId];
+  const status = useFreshStatus();
+  const getProblemFix = useProblemFix();
   const [preferredTarget, setPreferredTarget] = useState(null);
-  const [shouldDisable, setShouldDisable] = useState(false);
-  const review = useChangeReview((config) =>
-    planReplacement(config, { brokenButtonId, preferredTarget, shouldDisable }),
+  const [shouldDisable, setShouldDisable] = useState(() => !isPower && isButtonSuppressed(brokenButton));
+  const review = useChangeReview((latestConfig) =>
+    planReplacement(latestConfig, { brokenButtonId, preferredTarget, shouldDisable }),
   );
-  const { changes, target, freeTargets, isAlreadyReplaced } = review.plan;
-  const button = t(`buttons.${brokenButtonId}.name`);
-  const isFocused = useIsFocused();
+  const { plan, isApplied, isSaved } = review;
+  const placedAssignments = plan.assignments.filter(({ target }) => target);
+  const unplacedAssignments = plan.assignments.filter(({ target }) => !target);
+  const isInEffect = isSaved && placedAssignments.length > 0;
+  const isHeadlineEnough = plan.assignments.length === 1 && !isLearnedKey(brokenButtonId);
+  const unplacedLabels = unplacedAssignments.map(({ binding }) => getBindingLabel(t, binding));
 
-  // Trying out a new Back gesture finishes the guide, instead of returning to its question.
-  useBackHandler(isFocused && review.isApplied, () => navigation.popToTop());
+  const inactiveReason = useInactiveReason(placedAssignments);
+  useBackTrial(isSaved, placedAssignments);
 
   return (
     <StackPage
-      title={t('guide.replaceTitle', { button })}
+      title={t('guide.replaceTitle', { button: isPower ? t('guide.power.name') : getButtonName(t, brokenButton) })}
       footer={<ReviewFooter review={review} onDone={navigation.popToTop} />}
       onBack={navigation.goBack}
     >
       <ServiceBanner status={status} onPress={() => navigation.navigate('Permissions')} />
+      {isApplied && inactiveReason === 'remappingOff' && <RemappingOffBanner onTurnOn={review.enableMapping} />}
       <ReplacementHero
-        buttons={config.buttons}
+        buttons={buttons}
         brokenButtonId={brokenButtonId}
-        target={target}
-        status={status}
-        isActive={review.isApplied || isAlreadyReplaced}
+        review={review}
+        inactiveReason={inactiveReason}
       />
-      {!review.isApplied && (
-        <RowGroup>
-          {!target &&
-            VOLUME_BUTTON_IDS.filter((buttonId) => buttonId !== brokenButtonId).map((buttonId) => (
-              <LinkRow
-                key={buttonId}
-                icon={getButtonIcon(buttonId)}
-                title={t('guide.editButton', { button: t(`buttons.${buttonId}.name`) })}
-                onPress={() => navigation.navigate('ButtonDetail', { buttonId })}
-              />
-            ))}
-          <SwitchRow
-            icon="cancel"
-            title={t('guide.disableTitle')}
-            description={t(isUndetectable ? 'guide.disableUnavailable' : 'guide.disableDescription', { button })}
-            isOn={shouldDisable}
-            isDisabled={isUndetectable}
-            onChange={setShouldDisable}
+      {isPower && (
+        <Banner icon="gesture-double-tap" title={t('guide.power.wakeTitle')} message={t('guide.power.wakeMessage')} />
+      )}
+      {unplacedLabels.length > 0 && !isHeadlineEnough && (
+        <Banner
+          tone="error"
+          icon="alert-circle"
+          title={t('guide.unplacedTitle')}
+          message={formatList(t, unplacedLabels)}
+        />
+      )}
+      {isInEffect && !isHeadlineEnough && (
+        <AssignmentList buttons={buttons} getProblemFix={getProblemFix} assignments={placedAssignments} />
+      )}
+      <ReplacementNotes buttons={buttons} assignments={placedAssignments} />
+      {!isApplied && (
+        <>
+          <MoreGestureLinks
+            buttons={buttons}
+            plan={plan}
+            onEdit={(buttonId) => navigation.navigate('ButtonDetail', { buttonId })}
+            onCheck={(buttonId) => navigation.navigate('KeyDetection', { buttonId })}
           />
-        </RowGroup>
+          {!isPower && (
+            <DisableSwitch config={config} buttonId={brokenButtonId} isOn={shouldDisable} onChange={setShouldDisable} />
+          )}
+        </>
       )}
-      {shouldDisable && keyDetection === 'unknown' && <Note>{t('guide.disableCaveat')}</Note>}
-      <ChangeList changes={changes} isApplied={review.isApplied} />
-      {target?.gesture === 'double' && <Note icon="timer-sand">{t('notes.doubleTapDelay')}</Note>}
-      {review.isApplied && <Note icon="cellphone">{t('notes.screenOn')}</Note>}
-      {!review.isApplied && freeTargets.length > 1 && (
-        <RowGroup title={t('guide.alternatives')} role="radiogroup">
-          {freeTargets.map((freeTarget) => (
-            <ChoiceRow
-              key={`${freeTarget.buttonId}.${freeTarget.gesture}`}
-              icon={getButtonIcon(freeTarget.buttonId)}
-              title={formatTarget(t, config.buttons, freeTarget)}
-              isSelected={isEqual(freeTarget, target)}
-              onPress={() => setPreferredTarget(freeTarget)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <ChangeList changes={plan.changes} isApplied={isApplied} />
+      {!isApplied && <FreeGestureList buttons={buttons} plan={plan} onSelect={setPreferredTarget} />}
+      {isInEffect && <ReplacementLimits config={config} assignments={placedAssignments} />}
     </StackPage>
   );
 }

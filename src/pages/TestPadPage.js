@@ -9,10 +9,16 @@ import { StackPage } from '../components/layout/StackPage';
 import { RowGroup } from '../components/rows/RowGroup';
 import { PressMeter } from '../components/testPad/PressMeter';
 import { PressRow } from '../components/testPad/PressRow';
-import { TimingSuggestion } from '../components/testPad/TimingSuggestion';
-import { useConfig, useConfigStore, useDeviceStore, useStatus, useTestPadStore } from '../stores/storeHooks';
+import { TestPadSuggestions } from '../components/testPad/TestPadSuggestions';
+import {
+  useCommands,
+  useConfig,
+  useDeviceStore,
+  useFeedbackStore,
+  useStatus,
+  useTestPadStore,
+} from '../stores/storeHooks';
 import { isServiceRunning } from '../utils/permissions';
-import { suggestDoubleTapWindow } from '../utils/plans/timingSuggestion';
 
 const VISIBLE_PRESS_COUNT = 10;
 
@@ -21,15 +27,21 @@ export function TestPadPage({ navigation }) {
   const isRunning = isServiceRunning(useStatus());
   const isFocused = useIsFocused();
   const isAppActive = useDeviceStore((state) => state.isAppActive);
-  const { settings, buttons } = useConfig();
+  const config = useConfig();
+  const { settings, buttons } = config;
+  const { saveUpdate } = useCommands();
+  const showToast = useFeedbackStore((state) => state.showToast);
   const { longPressMs, doubleTapMs } = settings;
-  const updateSettings = useConfigStore((state) => state.updateSettings);
   const { presses, startListening, clearPresses } = useTestPadStore((state) => state);
 
   // Native code closes the Test Pad when the activity pauses, so it is opened again on resume.
   const isListening = isRunning && isFocused && isAppActive;
   useEffect(() => (isListening ? startListening() : undefined), [isListening, startListening]);
   useEffect(() => clearPresses, [clearPresses]);
+
+  async function applySuggestion(update, savedMessage) {
+    if ((await saveUpdate(update)) && savedMessage) showToast(savedMessage);
+  }
 
   if (!isRunning) {
     return (
@@ -52,22 +64,18 @@ export function TestPadPage({ navigation }) {
     <StackPage title={t('testPad.title')} footer={footer} onBack={navigation.goBack}>
       <PressMeter
         press={latestPress}
-        debounceMs={buttons[latestPress?.buttonId]?.debounceMs ?? 0}
+        button={buttons[latestPress?.buttonId]}
         longPressMs={longPressMs}
         doubleTapMs={doubleTapMs}
       />
-      <TimingSuggestion
-        suggestion={suggestDoubleTapWindow(presses)}
-        doubleTapMs={doubleTapMs}
-        onApply={(suggestedMs) => updateSettings({ doubleTapMs: suggestedMs })}
-      />
+      <TestPadSuggestions config={config} presses={presses} onApply={applySuggestion} />
       {presses.length > 0 ? (
         <RowGroup title={t('testPad.recentPresses')}>
           {presses
             .slice(-VISIBLE_PRESS_COUNT)
             .reverse()
             .map((press) => (
-              <PressRow key={press.id} press={press} />
+              <PressRow key={press.id} press={press} button={buttons[press.buttonId]} />
             ))}
         </RowGroup>
       ) : (

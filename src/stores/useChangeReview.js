@@ -1,38 +1,50 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { setSettings } from '../utils/configuration/configUpdates';
 import { applyChanges, invertChanges } from '../utils/plans/configChanges';
 import { useCommands, useConfigStore, useFeedbackStore } from './storeHooks';
 
 /**
- * Applies and undoes the plan that `createPlan(config)` returns, which has a `changes` list and can have
- * `hiddenChanges`, which are stored with them but not shown.
+ * Applies and undoes the plan that `createPlan(config)` returns, which has a `changes` list.
  * From the moment it is applied, the plan stays fixed, so that the page keeps showing what changed.
+ * `isSaved` is also true for a plan that has nothing to change.
  */
 export function useChangeReview(createPlan) {
   const { t } = useTranslation();
-  const { saveChanges } = useCommands();
+  const { saveChanges, saveUpdate } = useCommands();
   const config = useConfigStore((state) => state.config);
   const updateConfig = useConfigStore((state) => state.updateConfig);
   const showToast = useFeedbackStore((state) => state.showToast);
   const [fixedPlan, setFixedPlan] = useState(null);
   const [phase, setPhase] = useState('reviewing');
   const plan = phase === 'reviewing' ? createPlan(config) : fixedPlan;
-  const allChanges = [...plan.changes, ...(plan.hiddenChanges ?? [])];
+  const isApplied = phase === 'applied';
 
   async function applyPlan() {
     setFixedPlan(plan);
     setPhase('applying');
-    const isSaved = await saveChanges(allChanges);
+    const isSaved = await saveChanges(plan.changes);
     setPhase(isSaved ? 'applied' : 'reviewing');
     return isSaved;
   }
 
+  // Undo skips the safety check: it restores what the user had a moment ago.
   async function undoPlan() {
-    if (!(await updateConfig((latestConfig) => applyChanges(latestConfig, invertChanges(allChanges))))) return;
+    if (!(await updateConfig((latestConfig) => applyChanges(latestConfig, invertChanges(plan.changes))))) return;
     setPhase('reviewing');
     showToast(t('changes.undone'));
   }
 
-  return { plan, isApplying: phase === 'applying', isApplied: phase === 'applied', applyPlan, undoPlan };
+  const enableMapping = () => saveUpdate((latestConfig) => setSettings(latestConfig, { mappingEnabled: true }));
+
+  return {
+    plan,
+    isApplying: phase === 'applying',
+    isApplied,
+    isSaved: isApplied || plan.changes.length === 0,
+    applyPlan,
+    undoPlan,
+    enableMapping,
+  };
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { KEY_DETECTION_TIMEOUT_MS } from '../../src/stores/useKeyDetectionCheck';
 import { advanceTime, pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
@@ -10,6 +11,23 @@ async function startCheck(name, options) {
   return services;
 }
 
+function emitSystemHome({ remapService }) {
+  return runAndSettle(() => remapService.emitSystemNavigation('home'));
+}
+
+async function emitSystemHomeAfterPause(services) {
+  await pauseApp();
+  await emitSystemHome(services);
+}
+
+/** Both events arrive before the next render. */
+function pressKeyBoundToBack({ remapService }) {
+  return runAndSettle(() => {
+    remapService.emitKeyDown('volume_down');
+    DeviceEventEmitter.emit('hardwareBackPress');
+  });
+}
+
 test('the first edit of an unknown button waits for a press', async () => {
   const { remapService } = await startCheck('Recents');
 
@@ -17,12 +35,30 @@ test('the first edit of an unknown button waits for a press', async () => {
   expect(remapService.keyDetectionButtonId).toBe('recents');
 });
 
-test('a detected press is stored and ends the check', async () => {
+test('a detected press is stored', async () => {
   const { remapService, configStore } = await startCheck('Recents');
 
   await runAndSettle(() => remapService.emitKeyDown('recents'));
 
   expect(configStore.getStoredConfig().keyDetection.recents).toBe('detected');
+});
+
+test('the button stays consumed while "Got it" shows', async () => {
+  const { remapService } = await startCheck('Back');
+
+  await runAndSettle(() => remapService.emitKeyDown('back'));
+  await advanceTime(KEY_DETECTION_TIMEOUT_MS);
+
+  expect(screen.getByText('Got it')).toBeOnTheScreen();
+  expect(remapService.keyDetectionButtonId).toBe('back');
+});
+
+test('Continue ends the check', async () => {
+  const { remapService } = await startCheck('Back');
+  await runAndSettle(() => remapService.emitKeyDown('back'));
+
+  await pressButtons('Continue');
+
   expect(remapService.keyDetectionButtonId).toBeNull();
 });
 
@@ -38,16 +74,63 @@ test('a double press on Continue opens one Action Picker', async () => {
 });
 
 test.each([
-  ['the timeout', 'Recents', () => advanceTime(KEY_DETECTION_TIMEOUT_MS)],
   ['a Back that reaches the app', 'Back', pressSystemBack],
-  ['a Home that leaves the app', 'Home', pauseApp],
+  ['a Home that the system handles', 'Home', emitSystemHome],
+  ['a report of Home that follows the pause', 'Home', emitSystemHomeAfterPause],
 ])('%s stores undetectable', async (_, name, endCheck) => {
-  const { configStore } = await startCheck(name);
+  const services = await startCheck(name);
 
-  await endCheck();
+  await endCheck(services);
 
-  expect(screen.getByText(`No press of ${name} reached Rebutton.`)).toBeOnTheScreen();
-  expect(configStore.getStoredConfig().keyDetection[name.toLowerCase()]).toBe('undetectable');
+  expect(services.configStore.getStoredConfig().keyDetection[name.toLowerCase()]).toBe('undetectable');
+});
+
+describe.each([
+  ['the timeout', 'Recents', 'No press arrived', () => advanceTime(KEY_DETECTION_TIMEOUT_MS)],
+  ['the screen turning off', 'Home', 'The check was interrupted', () => pauseApp().then(resumeApp)],
+  ['another on-screen button', 'Recents', 'That was another button', emitSystemHome],
+  ['another key that is bound to Back', 'Back', 'That was another button', pressKeyBoundToBack],
+])('%s', (_, name, title, endCheck) => {
+  test('stores nothing', async () => {
+    const services = await startCheck(name);
+
+    await endCheck(services);
+
+    expect(services.configStore.savedTexts).toEqual([]);
+  });
+
+  test('offers another try', async () => {
+    await endCheck(await startCheck(name));
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(getButton('Check again')).toBeOnTheScreen();
+  });
+});
+
+test('a stray press of another key does not hide the arrival of the checked one', async () => {
+  const { remapService } = await startCheck('Home');
+  await runAndSettle(() => remapService.emitKeyDown('volume_down'));
+
+  await runAndSettle(() => remapService.emitKeyDown('home'));
+
+  expect(screen.getByText('Got it')).toBeOnTheScreen();
+});
+
+test('"Not detectable" names the usual cause', async () => {
+  await startCheck('Back');
+
+  await pressSystemBack();
+
+  expect(screen.getByText(/The usual cause is on-screen navigation/)).toBeOnTheScreen();
+});
+
+test('"Not detectable" links to the guide', async () => {
+  await startCheck('Back');
+  await pressSystemBack();
+
+  await pressButtons(/Let another button do the job of Back/);
+
+  expect(screen.getByText('Which button is broken?')).toBeOnTheScreen();
 });
 
 test('Check again listens again', async () => {
@@ -55,15 +138,6 @@ test('Check again listens again', async () => {
   await pressSystemBack();
 
   await pressButtons('Check again');
-
-  expect(remapService.keyDetectionButtonId).toBe('back');
-});
-
-test('the check of Back resumes with the app', async () => {
-  const { remapService } = await startCheck('Back');
-  await pauseApp();
-
-  await resumeApp();
 
   expect(remapService.keyDetectionButtonId).toBe('back');
 });

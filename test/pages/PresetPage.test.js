@@ -1,70 +1,165 @@
 import { screen } from '@testing-library/react-native';
 
+import { PhoneIllustration } from '../../src/components/layout/PhoneIllustration';
 import { listChanges } from '../../src/utils/plans/configChanges';
 import { createConfig } from '../support/createConfig';
-import { renderApp } from '../support/renderApp';
-import { getButton, getSwitch, press, pressButtons, queryButton } from '../support/userActions';
+import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
+import { getButton, getHeading, getSwitch, press, pressButtons, queryButton } from '../support/userActions';
 
-const FLASHLIGHT_CONFIG = createConfig({ volume_down: { long: 'flashlight' } });
-const getStoredAction = ({ configStore }) => configStore.getStoredConfig().buttons.volume_down.long.actionType;
+const BROKEN = { isBroken: true };
+const REPAIRED_BACK = { back: BROKEN, volume_down: { long: 'back' } };
+const getStoredButtons = ({ configStore }) => configStore.getStoredConfig().buttons;
 
-async function openPreset(name, config) {
-  const services = await renderApp({ config });
+async function openPreset(name, fields, status) {
+  const services = await renderApp({ config: createConfig(fields), status });
   await pressButtons(name);
   return services;
 }
 
-test('Apply stores the previewed change', async () => {
-  const services = await openPreset('Quick flashlight');
-  expect(screen.getByLabelText('Volume Down · Long press: from Default to Flashlight')).toBeOnTheScreen();
-
+async function applyPreset(...args) {
+  const services = await openPreset(...args);
   await pressButtons('Apply');
+  return services;
+}
 
-  expect(getStoredAction(services)).toBe('flashlight');
+test('the change is previewed', async () => {
+  await openPreset('Quick flashlight');
+
+  expect(screen.getByLabelText('Volume Down · Long press: from Default to Flashlight')).toBeOnTheScreen();
 });
 
-test('a binding of the user is kept', async () => {
-  const services = await openPreset('Music controls', FLASHLIGHT_CONFIG);
+test('Apply stores the change', async () => {
+  const services = await applyPreset('Quick flashlight');
 
-  await pressButtons('Apply');
-
-  expect(getStoredAction(services)).toBe('flashlight');
+  expect(getStoredButtons(services).volume_down.long.actionType).toBe('flashlight');
 });
 
 test('Undo brings back a binding that the user chose to replace', async () => {
-  const services = await openPreset('Music controls', FLASHLIGHT_CONFIG);
+  const fields = { headset: { double: 'assistant' } };
+  const { configStore } = await openPreset('Headset controls', fields);
   await press(getSwitch('Replace what I set up'));
   await pressButtons('Apply');
-  expect(getStoredAction(services)).toBe('prev_track');
+  expect(getStoredButtons({ configStore }).headset.double.actionType).toBe('next_track');
 
   await pressButtons('Undo');
 
-  expect(listChanges(FLASHLIGHT_CONFIG, services.configStore.getStoredConfig())).toEqual([]);
+  expect(listChanges(createConfig(fields), configStore.getStoredConfig())).toEqual([]);
 });
 
 test('a preset that is already set up has nothing to apply', async () => {
-  await openPreset('Quick flashlight', FLASHLIGHT_CONFIG);
+  await openPreset('Quick flashlight', { volume_down: { long: 'flashlight' } });
 
   expect(screen.getByText(/All set/)).toBeOnTheScreen();
   expect(queryButton('Apply')).toBeNull();
 });
 
-test('the flashlight preset is disabled without a flashlight', async () => {
-  await renderApp({ status: { hasFlash: false } });
+test.each([
+  ['Quick flashlight', /No flashlight/, {}, { hasFlash: false }],
+  ['Music controls', /Volume Up is marked as broken/, { volume_up: BROKEN, volume_down: BROKEN }, {}],
+  ['Swap Back and Recents', /Recents isn’t detectable/, { keyDetection: { recents: 'undetectable' } }, {}],
+])('%s is disabled with the reason %s', async (name, reason, fields, status) => {
+  await renderApp({ config: createConfig(fields), status });
 
-  expect(getButton('Quick flashlight')).toBeDisabled();
+  expect(getButton(name)).toBeDisabled();
+  expect(getButton(name)).toHaveTextContent(reason);
 });
 
-test('a preset is disabled when both volume keys are broken', async () => {
-  await renderApp({ config: createConfig({ volume_up: { isBroken: true }, volume_down: { isBroken: true } }) });
+describe('a preset that applies in part', () => {
+  test('does not say "All set"', async () => {
+    await applyPreset('Music controls', REPAIRED_BACK);
 
-  expect(getButton('Music controls')).toBeDisabled();
+    expect(screen.queryByText(/All set/)).toBeNull();
+  });
+
+  test('highlights only the key that it set', async () => {
+    await applyPreset('Music controls', REPAIRED_BACK);
+
+    const { buttonIds } = screen.UNSAFE_getAllByType(PhoneIllustration).at(-1).props;
+    expect(new Set(buttonIds)).toEqual(new Set(['volume_up']));
+  });
+
+  test.each([
+    ['It replaces a broken button', REPAIRED_BACK, {}],
+    ['Volume Down is marked as broken', { volume_down: BROKEN }, {}],
+    ['Needs Android 8 or later', {}, { apiLevel: 25 }],
+  ])('gives the reason "%s" for what it left out', async (reason, fields, status) => {
+    await applyPreset('Music controls', fields, status);
+
+    expect(screen.getAllByText(reason)).toHaveLength(2);
+  });
 });
 
-test('a gesture that was kept is still named after Apply', async () => {
-  await openPreset('Music controls', FLASHLIGHT_CONFIG);
+describe('Music controls', () => {
+  test('asks before it overrides a repair', async () => {
+    await openPreset('Music controls', REPAIRED_BACK);
+    await press(getSwitch('Replace what I set up'));
 
-  await pressButtons('Apply');
+    await pressButtons('Apply');
 
-  expect(screen.getByText('Kept as you set it up: Hold Volume Down')).toBeOnTheScreen();
+    expect(getHeading('Remove your last Back button?')).toBeOnTheScreen();
+  });
+
+  test('leads to the screen-off check once it is applied', async () => {
+    await applyPreset('Music controls');
+
+    await pressButtons(/Check it with the screen off/);
+
+    expect(getHeading('Screen-off check')).toBeOnTheScreen();
+  });
+
+  test('offers no screen-off check below API 26', async () => {
+    await applyPreset('Music controls', {}, { apiLevel: 25 });
+
+    expect(queryButton(/Check it with the screen off/)).toBeNull();
+  });
+});
+
+test('both volume keys together come with the note about the accessibility shortcut', async () => {
+  await openPreset('Quick flashlight', { volume_up: { long: 'search' }, volume_down: { long: 'search' } });
+
+  expect(screen.getByText(/accessibility shortcut can take both volume keys/)).toBeOnTheScreen();
+});
+
+describe('Swap Back and Recents', () => {
+  const openWithUncheckedRecents = () => openPreset('Swap Back and Recents', { keyDetection: { back: 'detected' } });
+
+  test('cannot be applied to an unchecked button', async () => {
+    await openWithUncheckedRecents();
+
+    expect(queryButton('Apply')).toBeNull();
+  });
+
+  test('can be applied after the check', async () => {
+    const services = await openWithUncheckedRecents();
+    await pressButtons('Check Recents');
+    await runAndSettle(() => services.remapService.emitKeyDown('recents'));
+
+    await pressButtons('Continue', 'Apply');
+
+    expect(getStoredButtons(services).recents.single.actionType).toBe('back');
+  });
+
+  test('is ruled out by a failed check', async () => {
+    const { remapService } = await openWithUncheckedRecents();
+    await pressButtons('Check Recents');
+    await runAndSettle(() => remapService.emitSystemNavigation('recents'));
+
+    await pressButtons('Close');
+
+    expect(screen.getByText('Not possible on this phone')).toBeOnTheScreen();
+  });
+
+  test('keeps Undo while the new Back is tried', async () => {
+    await applyPreset('Swap Back and Recents', { keyDetection: { back: 'detected', recents: 'detected' } });
+
+    await pressSystemBack();
+
+    expect(getButton('Undo')).toBeOnTheScreen();
+  });
+});
+
+test('Headset controls asks for a missing headset instead of saying "All set"', async () => {
+  await applyPreset('Headset controls', {}, { isHeadsetConnected: false });
+
+  expect(screen.getByText('Saved. Connect a wired or USB headset to try it.')).toBeOnTheScreen();
 });

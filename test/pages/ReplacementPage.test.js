@@ -1,15 +1,28 @@
 import { screen } from '@testing-library/react-native';
 
 import { createConfig } from '../support/createConfig';
-import { renderApp } from '../support/renderApp';
-import { getButton, getRadio, getSwitch, press, pressButtons, pressTwice, queryButton } from '../support/userActions';
+import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  getSwitch,
+  press,
+  pressButtons,
+  pressTwice,
+  queryButton,
+} from '../support/userActions';
 
-async function openReplacementOfBack(overrides) {
-  const services = await renderApp({ config: createConfig(overrides) });
-  await pressButtons('Fix a broken button', 'Back');
+const BROKEN = { isBroken: true };
+const FULL_BUTTON = { double: 'search', long: 'search' };
+
+async function openReplacement(name, fields, status) {
+  const services = await renderApp({ config: createConfig(fields), status });
+  await pressButtons('Fix a broken button', name);
   return services;
 }
 
+const openReplacementOfBack = (fields, status) => openReplacement('Back', fields, status);
 const getStoredButtons = ({ configStore }) => configStore.getStoredConfig().buttons;
 
 test('the proposal is shown before anything is stored', async () => {
@@ -67,13 +80,160 @@ test('an undetectable button cannot be turned off', async () => {
   expect(getSwitch('It presses itself')).toBeDisabled();
 });
 
-test('with no free gesture there is nothing to apply', async () => {
-  const fullButton = { double: 'search', long: 'search' };
+test.each([
+  ['a replacement exists', { volume_up: { long: 'back' } }],
+  ['no gesture is free', { volume_up: FULL_BUTTON, volume_down: FULL_BUTTON }],
+])('the broken mark is saved when %s', async (_, fields) => {
+  const services = await openReplacementOfBack(fields);
 
-  await openReplacementOfBack({ volume_up: fullButton, volume_down: fullButton });
+  await pressButtons('Apply');
 
-  expect(screen.getByText('No gesture is free')).toBeOnTheScreen();
+  expect(getStoredButtons(services).back.isBroken).toBe(true);
+});
+
+test('a finished repair has nothing to apply', async () => {
+  await openReplacementOfBack({ back: { ...BROKEN, single: 'none', long: 'none' }, volume_up: { long: 'back' } });
+
   expect(queryButton('Apply')).toBeNull();
+});
+
+test('with no free gesture, the page links to the working buttons', async () => {
+  await openReplacementOfBack({ volume_up: FULL_BUTTON, volume_down: FULL_BUTTON });
+
+  await pressButtons('Change Volume Up');
+
+  expect(getHeading('Volume Up')).toBeOnTheScreen();
+});
+
+test('disabling the key that carries Back moves Back without a warning', async () => {
+  const services = await openReplacement('Volume Down', { back: BROKEN, volume_down: { long: 'back' } });
+  await press(getSwitch('It presses itself'));
+
+  await pressButtons('Apply');
+
+  expect(getStoredButtons(services).volume_up.double.actionType).toBe('back');
+});
+
+test('a carried job that finds no gesture is named', async () => {
+  await openReplacement('Volume Down', {
+    home: BROKEN,
+    volume_down: { long: 'home' },
+    volume_up: { double: 'search' },
+  });
+
+  expect(screen.getByText('No gesture is free for these actions')).toBeOnTheScreen();
+  expect(screen.getByText('Home')).toBeOnTheScreen();
+});
+
+describe('with both volume keys broken', () => {
+  const openSecondVolumeKey = () => openReplacement('Volume Down', { volume_up: BROKEN });
+
+  test('the page links to no broken key', async () => {
+    await openSecondVolumeKey();
+
+    expect(queryButton(/^Change /)).toBeNull();
+  });
+
+  test('a navigation button takes over once it is checked', async () => {
+    const { remapService } = await openSecondVolumeKey();
+    await pressButtons('Check Recents');
+    await runAndSettle(() => remapService.emitKeyDown('recents'));
+
+    await pressButtons('Continue');
+
+    expect(screen.getByText('Hold Recents to lower the volume')).toBeOnTheScreen();
+  });
+});
+
+test('trying the new Back gesture keeps Undo', async () => {
+  await openReplacementOfBack();
+  await pressButtons('Apply');
+
+  await pressSystemBack();
+
+  expect(getButton('Undo')).toBeOnTheScreen();
+});
+
+describe('after the tile has turned remapping off', () => {
+  async function applyAndTurnOff() {
+    const services = await openReplacementOfBack();
+    await pressButtons('Apply');
+    services.configStore.writeFromTile(false);
+    await runAndSettle(() => services.configStore.emitChange());
+    return services;
+  }
+
+  test('the page does not say "All set"', async () => {
+    await applyAndTurnOff();
+
+    expect(screen.queryByText(/All set/)).toBeNull();
+  });
+
+  test('one press turns it on again', async () => {
+    await applyAndTurnOff();
+
+    await pressButtons('Turn on');
+
+    expect(screen.getByText(/All set/)).toBeOnTheScreen();
+  });
+});
+
+test('without the service, the result says when it will work', async () => {
+  await openReplacementOfBack({}, { accessibility: 'stalled' });
+
+  await pressButtons('Apply');
+
+  expect(screen.getByText('Saved. It works as soon as Rebutton is running.')).toBeOnTheScreen();
+});
+
+test('for a dead Volume Up, the page says that a hold takes one step', async () => {
+  await openReplacement('Volume Up');
+
+  expect(screen.getByText(/by one step and shows the volume slider/)).toBeOnTheScreen();
+});
+
+test('a double tap on a volume key comes with its drawback', async () => {
+  await openReplacement('Volume Down', { volume_up: { long: 'search' } });
+
+  expect(screen.getByText(/Two quick taps on that volume key no longer change the volume/)).toBeOnTheScreen();
+});
+
+test('a learned key is proposed under its name', async () => {
+  await openReplacementOfBack({ key_side: {} });
+
+  expect(screen.getByText('Tap Side key to go back')).toBeOnTheScreen();
+});
+
+test('the result says where the replacement does not work', async () => {
+  await openReplacementOfBack();
+
+  await pressButtons('Apply');
+
+  expect(screen.getByText('While a call rings or an alarm sounds')).toBeOnTheScreen();
+});
+
+describe('for Power', () => {
+  test('the page says that Rebutton cannot wake the screen', async () => {
+    await openReplacement('Power');
+
+    expect(screen.getByText(/your phone’s own tap to wake or lift to wake/)).toBeOnTheScreen();
+  });
+
+  test('the result says that its bindings pause', async () => {
+    await openReplacement('Power');
+
+    await pressButtons('Apply');
+
+    expect(screen.getByText('In the camera')).toBeOnTheScreen();
+  });
+
+  test('the result offers the missing permission', async () => {
+    const { permissionService } = await openReplacement('Power', {}, { deviceAdmin: false });
+
+    await pressButtons('Apply', /Needs device admin/);
+
+    expect(permissionService.openedScreenIds).toEqual(['deviceAdmin']);
+  });
 });
 
 test('a failed save offers Apply again', async () => {

@@ -59,7 +59,7 @@ describe('keys', () => {
       Object.values(ACTIONS).flatMap(({ permissionId }) => permissionId ?? []),
       ['needed', 'promptTitle', 'promptMessage'],
     ],
-    ['presets', Object.keys(PRESETS), ['name', 'description', 'headline']],
+    ['presets', Object.keys(PRESETS), ['name', 'description', 'ready', 'note']],
   ])('the computed keys of %s exist (%#)', (section, ids, names) => {
     const keys = ids.flatMap((id) => names.map((name) => `${section}.${id}.${name}`));
 

@@ -1,25 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { findUnsupportedAction, listUsableEntries, PRESETS } from '../../utils/plans/presets';
+import { findBlockingEntry, PRESETS } from '../../utils/plans/presets';
+import { formatOmissionReason } from '../../utils/text/planTexts';
 import { LinkRow } from '../rows/LinkRow';
-
-function getUnavailableReason(t, presetId, config, status) {
-  const unsupportedType = findUnsupportedAction(presetId, status);
-  if (unsupportedType) return t(`actions.${unsupportedType}.unsupported`);
-  return listUsableEntries(config, presetId).length === 0 ? t('presets.noWorkingButton') : null;
-}
 
 export function PresetRows({ config, status, onOpen }) {
   const { t } = useTranslation();
   return Object.entries(PRESETS).map(([presetId, { icon }]) => {
-    const unavailableReason = getUnavailableReason(t, presetId, config, status);
+    const blockingEntry = findBlockingEntry(config, status, presetId);
     return (
       <LinkRow
         key={presetId}
         icon={icon}
         title={t(`presets.${presetId}.name`)}
-        description={unavailableReason ?? t(`presets.${presetId}.description`)}
-        isDisabled={unavailableReason !== null}
+        description={blockingEntry ? formatOmissionReason(t, blockingEntry) : t(`presets.${presetId}.description`)}
+        isDisabled={blockingEntry !== undefined}
         onPress={() => onOpen(presetId)}
       />
     );

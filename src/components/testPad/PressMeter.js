@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { getButtonName } from '../../utils/text/bindingTexts';
+import { getPressName } from '../../utils/text/planTexts';
 import { Duration } from '../base/Duration';
 import { Text } from '../base/Text';
 import { HeroCard } from '../layout/Hero';
@@ -9,18 +11,18 @@ import { HeroCard } from '../layout/Hero';
 // The threshold stands in the middle of the track.
 const THRESHOLD_PERCENT = 50;
 
-/** Shows the latest `press`, or a prompt before the first, against the threshold that classified it. */
-export function PressMeter({ press, longPressMs, doubleTapMs, debounceMs }) {
+/** Shows the latest `press` of `button`, or a prompt before the first, against the threshold that classified it. */
+export function PressMeter({ press, button, longPressMs, doubleTapMs }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isDoubleTap = press?.gesture === 'double';
   // The double-tap window opens after the debounce.
-  const thresholdMs = isDoubleTap ? debounceMs + doubleTapMs : longPressMs;
+  const thresholdMs = isDoubleTap ? button.debounceMs + doubleTapMs : longPressMs;
   const fillPercent = Math.min(((press?.durationMs ?? 0) / thresholdMs) * THRESHOLD_PERCENT, 100);
   const caption = press
     ? t('testPad.caption', {
-        button: t(`buttons.${press.buttonId}.name`),
-        gesture: t(`gestures.${press.gesture}.lowerName`),
+        button: getButtonName(t, button),
+        gesture: getPressName(t, press),
       })
     : t('testPad.waiting');
 

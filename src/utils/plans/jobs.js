@@ -1,6 +1,7 @@
 // A job is what a built-in button does by default. It has the ID of that button.
 import { createBinding, createVolumeBinding } from '../configuration/bindings';
 import { NAVIGATION_BUTTON_IDS, VOLUME_BUTTON_IDS } from '../configuration/buttons';
+import { getConditionKey } from '../configuration/conditions';
 
 export const JOB_BINDINGS = {
   back: createBinding('back'),
@@ -50,4 +51,13 @@ export function isDetachable(button) {
 export function isGestureFree(config, { buttonId, gesture }) {
   const button = config.buttons[buttonId];
   return button[gesture].actionType === 'default' && !button.overrides.some((override) => override[gesture]);
+}
+
+/** Returns the one button of a gesture target, or the two of a chord. */
+export function listTargetButtonIds({ buttonId, buttonIds }) {
+  return buttonIds ?? [buttonId];
+}
+
+export function listDistinctConditions(overrides) {
+  return [...new Map(overrides.map(({ condition }) => [getConditionKey(condition), condition])).values()];
 }

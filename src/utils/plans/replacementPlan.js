@@ -1,85 +1,113 @@
 import isEqual from 'fast-deep-equal';
 
-import { createBinding, createVolumeBinding } from '../configuration/bindings';
-import { GESTURES, getKeyDetection, NAVIGATION_BUTTON_IDS } from '../configuration/buttons';
+import { createBinding } from '../configuration/bindings';
+import { GESTURES, isButtonSuppressed, listGestureBindings } from '../configuration/buttons';
+import { listButtonChords } from '../configuration/chords';
 import { getBinding, setBinding, setButtonFields, setSettings } from '../configuration/configUpdates';
 import { listChanges } from './configChanges';
+import { findJobId, isJobPerformed, isSameAction, JOB_BINDINGS } from './jobs';
+import { listFreeTargets, listUncheckedButtonIds, listWorkingButtonIds } from './replacementTargets';
 
-/** The binding that does the job of each button. */
-const REPLACEMENT_BINDINGS = {
-  back: createBinding('back'),
-  home: createBinding('home'),
-  recents: createBinding('recents'),
-  volume_up: createVolumeBinding('up'),
-  volume_down: createVolumeBinding('down'),
-  headset: createBinding('play_pause'),
-};
+/** Android withholds this key, so it has no entry in `config.buttons` and no broken mark. */
+export const POWER_BUTTON_ID = 'power';
 
-// A single tap is the button's own job. A long press comes first because a double tap delays every single tap.
-const SPARE_GESTURES = ['long', 'double'];
+const POWER_BINDINGS = [createBinding('screen_off'), createBinding('power_dialog')];
+const DEFAULT_BINDING = createBinding('default');
+const NO_ACTION_BINDING = createBinding('none');
 
-function listWorkingButtons(config, brokenButtonId) {
-  const volumeButtonIds = ['volume_down', 'volume_up'];
-  const buttonIds = NAVIGATION_BUTTON_IDS.includes(brokenButtonId)
-    ? [...NAVIGATION_BUTTON_IDS, ...volumeButtonIds]
-    : [...volumeButtonIds, ...NAVIGATION_BUTTON_IDS];
-  return buttonIds.filter(
-    (buttonId) =>
-      buttonId !== brokenButtonId &&
-      !config.buttons[buttonId].isBroken &&
-      getKeyDetection(config, buttonId) === 'detected',
+function listGestureTargets(buttonId) {
+  return GESTURES.map((gesture) => ({ buttonId, gesture }));
+}
+
+/** Returns the general gestures and the chords of `buttonId`. */
+function listButtonTargets(config, buttonId) {
+  const chordTargets = listButtonChords(config, buttonId).map(({ buttonIds }) => ({ buttonIds }));
+  return [...listGestureTargets(buttonId), ...chordTargets];
+}
+
+/** Returns true if `binding` names the job of a button that does not perform that job itself. */
+function isReplacement(config, binding) {
+  const jobId = findJobId(binding);
+  if (!jobId) return false;
+  const isOwnJob = (target) => isJobPerformed(jobId, target, getBinding(config, target));
+  return config.buttons[jobId].isBroken || !listGestureTargets(jobId).some(isOwnJob);
+}
+
+/** Returns the actions that other buttons must take over: the button's own first, then the replacements it carries. */
+function listDisplacedBindings(config, buttonId) {
+  if (buttonId === POWER_BUTTON_ID) return POWER_BINDINGS;
+  const ownBindings = JOB_BINDINGS[buttonId]
+    ? [JOB_BINDINGS[buttonId]]
+    : listGestureBindings(config.buttons[buttonId]).filter(
+        ({ actionType }) => !['default', 'none'].includes(actionType),
+      );
+  const carriedBindings = listButtonTargets(config, buttonId)
+    .map((target) => getBinding(config, target))
+    .filter((binding) => isReplacement(config, binding));
+  return [...ownBindings, ...carriedBindings].filter(
+    (binding, index, bindings) => bindings.findIndex((other) => isSameAction(other, binding)) === index,
   );
 }
 
-function listTargets(buttonIds, gestures) {
-  return gestures.flatMap((gesture) => buttonIds.map((buttonId) => ({ buttonId, gesture })));
+// A chord does not count, because the engine keeps no chord during a pause.
+function findExistingTarget(config, binding) {
+  return listWorkingButtonIds(config)
+    .flatMap(listGestureTargets)
+    .find((target) => isSameAction(getBinding(config, target), binding));
 }
 
-/** Returns the gesture on a working button that already does the job of `brokenButtonId`, or undefined. */
-function findExistingReplacement(config, brokenButtonId) {
-  const { actionType, param } = REPLACEMENT_BINDINGS[brokenButtonId];
-  return listTargets(listWorkingButtons(config, brokenButtonId), GESTURES).find((target) => {
-    const binding = getBinding(config, target);
-    return binding.actionType === actionType && binding.param === param;
-  });
+function clearBindings(config, targets) {
+  return targets.reduce((nextConfig, target) => setBinding(nextConfig, target, DEFAULT_BINDING), config);
 }
 
-/** Returns the free gestures that can replace `brokenButtonId`, best first. */
-function listFreeTargets(config, brokenButtonId) {
-  return listTargets(listWorkingButtons(config, brokenButtonId), SPARE_GESTURES).filter(
-    (target) => getBinding(config, target).actionType === 'default',
-  );
+function moveBinding(config, brokenButtonId, { binding, target }) {
+  const previousTargets =
+    brokenButtonId === POWER_BUTTON_ID
+      ? []
+      : listButtonTargets(config, brokenButtonId).filter((other) => isSameAction(getBinding(config, other), binding));
+  const nextConfig = clearBindings(config, previousTargets);
+  return isSameAction(getBinding(config, target), binding) ? nextConfig : setBinding(nextConfig, target, binding);
 }
 
-function disableButton(config, buttonId) {
-  const none = createBinding('none');
-  return setButtonFields(config, buttonId, {
-    single: none,
-    double: none,
-    triple: createBinding('default'),
-    long: none,
-    overrides: [],
-  });
+function setButtonDisabled(config, buttonId, isDisabled) {
+  if (isDisabled === isButtonSuppressed(config.buttons[buttonId])) return config;
+  if (!isDisabled) return clearBindings(config, listGestureTargets(buttonId));
+  const fields = { single: NO_ACTION_BINDING, double: NO_ACTION_BINDING, long: NO_ACTION_BINDING, overrides: [] };
+  return setButtonFields(clearBindings(config, listButtonTargets(config, buttonId)), buttonId, fields);
 }
 
 /**
- * Plans the changes that move the job of `brokenButtonId` to a free gesture, `preferredTarget` if that is one.
- * The plan's `target` is undefined when no gesture is free. Its `hiddenChanges` record which button is broken.
+ * Plans the changes that mark `brokenButtonId` as broken and move what it does to free gestures.
+ * `assignments` has { binding, target, isExisting } for each action, with no target if no gesture is free.
+ * The first action can have any of `freeTargets`, and has `preferredTarget` if that is one of them.
  */
-export function planReplacement(config, { brokenButtonId, preferredTarget, shouldDisable }) {
-  const existingTarget = findExistingReplacement(config, brokenButtonId);
-  const freeTargets = existingTarget ? [] : listFreeTargets(config, brokenButtonId);
-  const target =
-    existingTarget ?? freeTargets.find((freeTarget) => isEqual(freeTarget, preferredTarget)) ?? freeTargets[0];
+export function planReplacement(config, { brokenButtonId, preferredTarget, shouldDisable = false }) {
+  const hasMark = brokenButtonId !== POWER_BUTTON_ID;
+  const markedConfig = hasMark ? setButtonFields(config, brokenButtonId, { isBroken: true }) : config;
 
-  let nextConfig = config;
-  if (target && !existingTarget) nextConfig = setBinding(nextConfig, target, REPLACEMENT_BINDINGS[brokenButtonId]);
-  if (shouldDisable) nextConfig = disableButton(nextConfig, brokenButtonId);
-  if (target || shouldDisable) nextConfig = setSettings(nextConfig, { mappingEnabled: true });
+  let nextConfig = markedConfig;
+  const assignments = [];
+  for (const binding of listDisplacedBindings(markedConfig, brokenButtonId)) {
+    const existingTarget = findExistingTarget(nextConfig, binding);
+    const freeTargets = listFreeTargets(nextConfig, brokenButtonId);
+    const target = existingTarget ?? freeTargets.find((free) => isEqual(free, preferredTarget)) ?? freeTargets[0];
+    assignments.push({ binding, target, isExisting: existingTarget !== undefined });
+    if (target) nextConfig = moveBinding(nextConfig, brokenButtonId, { binding, target });
+  }
 
-  const isAlreadyReplaced = existingTarget !== undefined && config.settings.mappingEnabled;
-  const hiddenChanges = [
-    { buttonId: brokenButtonId, field: 'isBroken', before: config.buttons[brokenButtonId].isBroken, after: true },
-  ];
-  return { changes: listChanges(config, nextConfig), hiddenChanges, target, freeTargets, isAlreadyReplaced };
+  // Only a button that was already suppressed is enabled again. One that the user disabled by hand stays so.
+  if (shouldDisable || (hasMark && isButtonSuppressed(config.buttons[brokenButtonId]))) {
+    nextConfig = setButtonDisabled(nextConfig, brokenButtonId, shouldDisable);
+  }
+  if (shouldDisable || assignments.some(({ target }) => target)) {
+    nextConfig = setSettings(nextConfig, { mappingEnabled: true });
+  }
+
+  return {
+    changes: listChanges(config, nextConfig),
+    assignments,
+    freeTargets: assignments[0]?.isExisting === false ? listFreeTargets(markedConfig, brokenButtonId) : [],
+    workingButtonIds: listWorkingButtonIds(markedConfig),
+    uncheckedButtonIds: listUncheckedButtonIds(markedConfig),
+  };
 }

@@ -4,7 +4,14 @@ import { createBinding } from '../configuration/bindings';
 import { GESTURES, getKeyDetection, listBindings, VOLUME_BUTTON_IDS } from '../configuration/buttons';
 import { getConditionKey } from '../configuration/conditions';
 import { setSettings } from '../configuration/configUpdates';
-import { ESSENTIAL_JOB_IDS, isDetachable, isJobPerformed, isSameAction, JOB_BINDINGS } from './jobs';
+import {
+  ESSENTIAL_JOB_IDS,
+  isDetachable,
+  isJobPerformed,
+  isSameAction,
+  JOB_BINDINGS,
+  listDistinctConditions,
+} from './jobs';
 
 const COMBINABLE_CONDITION_TYPES = ['call', 'app', 'lock_screen', 'media_playing'];
 const DEFAULT_BINDING = createBinding('default');
@@ -14,7 +21,7 @@ const AVAILABILITY = { none: 0, detachable: 1, builtIn: 2 };
 /** Returns the contexts that the overrides of `configs` distinguish, the shortest first. */
 function listContexts(configs) {
   const overrides = configs.flatMap(({ buttons }) => Object.values(buttons).flatMap((button) => button.overrides));
-  const conditions = [...new Map(overrides.map(({ condition }) => [getConditionKey(condition), condition])).values()];
+  const conditions = listDistinctConditions(overrides);
   const listConditions = (type) => conditions.filter((condition) => condition.type === type);
 
   let contexts = [[]];

@@ -1,4 +1,5 @@
-import { formatList, getConditionName } from './bindingTexts';
+import { isBounce } from '../plans/timingSuggestion';
+import { formatList, getBindingLabel, getConditionName } from './bindingTexts';
 
 const MAX_LISTED_CONDITION_COUNT = 3;
 
@@ -16,4 +17,22 @@ export function formatLostJobs(t, lostJobs) {
       ? t(`safety.jobs.${jobId}.lost`)
       : t(`safety.jobs.${jobId}.lostSometimes`, { conditions: formatConditions(t, conditions) });
   return lostJobs.map(formatLostJob).join('\n');
+}
+
+/** Names the action of an assignment, with the condition of its target. */
+export function formatAssignedAction(t, { binding, target }) {
+  const action = getBindingLabel(t, binding);
+  if (!target.condition) return action;
+  return t('plans.conditionalAction', { action, condition: getConditionName(t, target.condition) });
+}
+
+/** Says why a preset leaves out an entry. A chord is never the target of such an entry. */
+export function formatOmissionReason(t, { binding, target, unavailableReason, conflict }) {
+  if (unavailableReason === 'unsupportedAction') return t(`actions.${binding.actionType}.unsupported`);
+  return t(`presets.omissions.${unavailableReason ?? conflict}`, { button: t(`buttons.${target.buttonId}.name`) });
+}
+
+/** Names the gesture of a Test Pad press. */
+export function getPressName(t, press) {
+  return isBounce(press) ? t('testPad.bounce') : t(`gestures.${press.gesture}.name`);
 }

@@ -4,7 +4,7 @@ import { MIN_SAMPLE_COUNT } from '../../utils/plans/timingSuggestion';
 import { Banner } from '../base/Banner';
 import { Button } from '../base/Button';
 
-export function TimingSuggestion({ suggestion, doubleTapMs, onApply }) {
+export function DoubleTapSuggestion({ suggestion, doubleTapMs, onApply }) {
   const { t } = useTranslation();
   const { sampleCount, suggestedMs } = suggestion;
 
