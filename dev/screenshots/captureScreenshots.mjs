@@ -8,10 +8,13 @@ import { ACTIVITY_SCENES } from './scenes/activityScenes.mjs';
 import { BINDING_SCENES } from './scenes/bindingScenes.mjs';
 import { CHOOSER_SCENES } from './scenes/chooserScenes.mjs';
 import { GUIDE_SCENES } from './scenes/guideScenes.mjs';
+import { KEY_DETECTION_SCENES } from './scenes/keyDetectionScenes.mjs';
 import { listLayoutScenes } from './scenes/layoutScenes.mjs';
 import { PICKER_SCENES } from './scenes/pickerScenes.mjs';
+import { PRESET_SCENES } from './scenes/presetScenes.mjs';
 import { SETTINGS_SCENES } from './scenes/settingsScenes.mjs';
 import { STARTUP_SCENES } from './scenes/startupScenes.mjs';
+import { TEST_PAD_SCENES } from './scenes/testPadScenes.mjs';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../build/screenshots');
 const ANIMATION_TIMEOUT_MS = 700;
@@ -23,6 +26,9 @@ const STATE_SCENES = {
   ...ACTIVITY_SCENES,
   ...SETTINGS_SCENES,
   ...GUIDE_SCENES,
+  ...PRESET_SCENES,
+  ...KEY_DETECTION_SCENES,
+  ...TEST_PAD_SCENES,
 };
 
 /** Runs in the app's frame, so that a toast or a key detection check lasts through both captures. */

@@ -19,6 +19,10 @@ const SCENE_NAMES = [
   'test-pad-shorter-window',
   'guide-question',
   'guide-proposal',
+  'guide-power-applied',
+  'preset-conflict',
+  'detection-not-detected',
+  'test-pad-bounce',
   'restore-preview',
   'about-admin-inactive',
 ];
