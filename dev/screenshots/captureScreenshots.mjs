@@ -10,6 +10,8 @@ import { CHOOSER_SCENES } from './scenes/chooserScenes.mjs';
 import { GUIDE_SCENES } from './scenes/guideScenes.mjs';
 import { KEY_DETECTION_SCENES } from './scenes/keyDetectionScenes.mjs';
 import { listLayoutScenes } from './scenes/layoutScenes.mjs';
+import { MORE_BUTTONS_SCENES } from './scenes/moreButtonsScenes.mjs';
+import { OVERRIDE_SCENES } from './scenes/overrideScenes.mjs';
 import { PICKER_SCENES } from './scenes/pickerScenes.mjs';
 import { PRESET_SCENES } from './scenes/presetScenes.mjs';
 import { SETTINGS_SCENES } from './scenes/settingsScenes.mjs';
@@ -21,6 +23,8 @@ const ANIMATION_TIMEOUT_MS = 700;
 const STATE_SCENES = {
   ...STARTUP_SCENES,
   ...BINDING_SCENES,
+  ...OVERRIDE_SCENES,
+  ...MORE_BUTTONS_SCENES,
   ...PICKER_SCENES,
   ...CHOOSER_SCENES,
   ...ACTIVITY_SCENES,

@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { createAppOverride, createConfig } from '../support/createConfig';
 import { pressSystemBack, renderApp } from '../support/renderApp';
 import { MUSIC } from '../support/sampleApps';
-import { getButton, getHeading, getRadio, pressButtons, pressTwice } from '../support/userActions';
+import { getButton, getHeading, getRadio, press, pressButtons, pressTwice } from '../support/userActions';
 
 const CONFIG = createConfig({ volume_up: { overrides: [createAppOverride(MUSIC)] } });
 
@@ -34,6 +36,23 @@ test('a double press on an app to add opens one page', async () => {
   await pressTwice(getRadio('Music'));
 
   await pressSystemBack();
+
+  expect(getHeading('The same in every app')).toBeOnTheScreen();
+});
+
+test('an excluded app is marked', async () => {
+  await openAppBindings({
+    config: { ...CONFIG, settings: { ...CONFIG.settings, excludedPackages: [MUSIC.packageName] } },
+  });
+
+  expect(getButton('Music')).toHaveTextContent(/Excluded, so these actions are paused/);
+});
+
+test('an uninstalled app can be removed from its row', async () => {
+  await openAppBindings({ config: CONFIG, apps: [] });
+  await pressButtons('Remove (App not installed)');
+
+  await press(screen.getByLabelText('Remove'));
 
   expect(getHeading('The same in every app')).toBeOnTheScreen();
 });

@@ -1,10 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
-import { createAppOverride, createConfig } from '../support/createConfig';
+import { createAppLaunchBinding, createVolumeBinding } from '../../src/utils/configuration/bindings';
+import { createAppOverride, createChord, createConfig, createStateOverride } from '../support/createConfig';
 import { pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
 import { APPS, MAPS, MUSIC } from '../support/sampleApps';
-import { getButton, getHeading, getRadio, getSwitch, press, pressButtons, pressTwice } from '../support/userActions';
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  getSwitch,
+  press,
+  pressButtons,
+  pressTwice,
+  queryButton,
+} from '../support/userActions';
+
+const VOLUME_CHORD = createChord(['volume_up', 'volume_down'], 'flashlight');
 
 test('with nothing remapped, six cards have the badge and the guide is offered', async () => {
   await renderApp();
@@ -30,6 +41,45 @@ test.each([
   ['Not detectable on this device', 'Home', { config: createConfig({ keyDetection: { home: 'undetectable' } }) }],
   ['Connect a headset to test', 'Headset', { status: { isHeadsetConnected: false } }],
   ['Different in 1 app', 'Back', { config: createConfig({ back: { overrides: [createAppOverride(MUSIC)] } }) }],
+  [
+    'Not checked yet',
+    'Back',
+    { config: createConfig({ back: { long: 'flashlight' } }), status: { accessibility: 'stalled' } },
+  ],
+  [
+    'Also: triple tap, screen off, 2 apps',
+    'Volume Up',
+    {
+      config: createConfig({
+        volume_up: {
+          triple: 'search',
+          overrides: [
+            createAppOverride(MUSIC),
+            createAppOverride(MAPS),
+            createStateOverride('screen_off', { long: 'next_track' }),
+          ],
+        },
+      }),
+    },
+  ],
+  [
+    'Needs device admin',
+    'Side key',
+    {
+      config: createConfig({ key_side: { overrides: [createStateOverride('call', { triple: 'screen_off' })] } }),
+      status: { deviceAdmin: false },
+    },
+  ],
+  [
+    'No flashlight',
+    'Volume Up + Volume Down',
+    { config: createConfig({ chords: [VOLUME_CHORD] }), status: { hasFlash: false } },
+  ],
+  [
+    'One of these buttons can’t be used',
+    'Volume Up + Volume Down',
+    { config: createConfig({ chords: [VOLUME_CHORD], volume_down: { single: 'none', long: 'none', isBroken: true } }) },
+  ],
 ])('"%s" shows on the %s card', async (text, name, options) => {
   await renderApp(options);
 
@@ -77,6 +127,26 @@ describe('the master switch', () => {
     expect(getSwitch('Remapping')).toBeChecked();
   });
 
+  test('warns before it takes away the replacement of a broken button', async () => {
+    await renderApp({
+      config: createConfig({ volume_down: { isBroken: true }, volume_up: { long: createVolumeBinding('down') } }),
+    });
+
+    await press(getSwitch('Remapping'));
+
+    expect(getButton('Cancel')).toBeOnTheScreen();
+  });
+
+  test('counts learned keys, and no undetectable button', async () => {
+    const bindings = { long: 'flashlight' };
+
+    await renderApp({
+      config: createConfig({ key_side: bindings, home: bindings, keyDetection: { home: 'undetectable' } }),
+    });
+
+    expect(screen.getByText('1 of 7 buttons remapped')).toBeOnTheScreen();
+  });
+
   test('shows a tile change on resume', async () => {
     const { configStore } = await renderApp();
     await pauseApp();
@@ -100,13 +170,47 @@ test('a double press on a card opens one page', async () => {
 test('changing one binding re-renders one card', async () => {
   // Every render of a card creates new elements, so a summary with the same props object was not rendered again.
   const listSummaryProps = () =>
-    screen.getAllByText(/^Tap: /, { includeHiddenElements: true }).map((text) => text.props);
-  await renderApp();
+    screen.getAllByText(/^Tap: |^Volume Down \+ Side key$/, { includeHiddenElements: true }).map((text) => text.props);
+  await renderApp({
+    config: createConfig({ key_side: {}, chords: [createChord(['volume_down', 'key_side'], 'home')] }),
+  });
   await pressButtons('Volume Down', 'Long press');
   const previousProps = listSummaryProps();
 
   await press(getRadio('Flashlight'));
 
   const renderedFlags = listSummaryProps().map((props, index) => props !== previousProps[index]);
-  expect(renderedFlags).toEqual([false, true, false, false, false, false]);
+  expect(renderedFlags).toEqual([false, true, false, false, false, false, false, false]);
+});
+
+test('a button with only the filter counts as remapped', async () => {
+  await renderApp({ config: createConfig({ volume_up: { debounceMs: 40 } }) });
+
+  expect(getButton('Volume Up')).not.toHaveTextContent(/Not remapped/);
+});
+
+test('the check of a bound button is offered once the service runs', async () => {
+  const config = createConfig({ back: { long: 'flashlight' } });
+  const { permissionService, remapService } = await renderApp({ config, status: { accessibility: 'stalled' } });
+  expect(queryButton('Does Back reach Rebutton?')).toBeNull();
+
+  await runAndSettle(() => permissionService.emitStatus({ accessibility: 'running' }));
+  await pressButtons('Does Back reach Rebutton?');
+
+  expect(remapService.keyDetectionButtonId).toBe('back');
+});
+
+test('of 50 learned keys and 100 chords, only the first 10 cards are rendered at the start', async () => {
+  const buttonIds = Array.from({ length: 50 }, (_, index) => `key_${index}`);
+  const buttons = buttonIds.map((buttonId, index) => [
+    buttonId,
+    { label: `Key ${index}`, key: { keyCode: 2000 + index } },
+  ]);
+  const chords = buttonIds.flatMap((buttonId) =>
+    ['volume_up', 'headset'].map((id) => createChord([buttonId, id], 'home')),
+  );
+
+  await renderApp({ config: createConfig({ ...Object.fromEntries(buttons), chords }) });
+
+  expect(screen.getAllByText(/^Key \d/)).toHaveLength(10);
 });

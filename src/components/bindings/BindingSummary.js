@@ -2,12 +2,12 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBindingProblem } from '../../utils/configuration/bindings';
-import { PRIMARY_GESTURES } from '../../utils/configuration/buttons';
+import { GESTURES } from '../../utils/configuration/buttons';
 import { getBindingLabel } from '../../utils/text/bindingTexts';
 import { Text } from '../base/Text';
 
 /** The one-line summary of `bindings`, an object keyed by gesture. It skips the gestures that have no binding. */
-export function BindingSummary({ bindings, status, missingPackages }) {
+export function BindingSummary({ bindings, gestures = GESTURES, status, missingPackages }) {
   const { t } = useTranslation();
 
   function renderAction(binding) {
@@ -24,12 +24,14 @@ export function BindingSummary({ bindings, status, missingPackages }) {
 
   return (
     <Text variant="supporting" color="onSurfaceVariant" numberOfLines={5}>
-      {PRIMARY_GESTURES.filter((gesture) => bindings[gesture]).map((gesture, index) => (
-        <Fragment key={gesture}>
-          {index > 0 && ' · '}
-          {t(`gestures.${gesture}.summaryPrefix`)} {renderAction(bindings[gesture])}
-        </Fragment>
-      ))}
+      {gestures
+        .filter((gesture) => bindings[gesture])
+        .map((gesture, index) => (
+          <Fragment key={gesture}>
+            {index > 0 && ' · '}
+            {t(`gestures.${gesture}.summaryPrefix`)} {renderAction(bindings[gesture])}
+          </Fragment>
+        ))}
     </Text>
   );
 }

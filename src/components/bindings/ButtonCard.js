@@ -1,88 +1,57 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { getBindingProblem } from '../../utils/configuration/bindings';
-import { getButtonIcon, listBindings } from '../../utils/configuration/buttons';
-import { listAppOverrides } from '../../utils/configuration/conditions';
-import { getProblemMessage } from '../../utils/text/bindingTexts';
-import { Badge } from '../base/Badge';
-import { Chevron } from '../base/Chevron';
-import { Icon } from '../base/Icon';
-import { Text } from '../base/Text';
-import { IconTile } from '../base/Tile';
-import { StackedRow } from '../rows/Row';
+import { getButtonIcon, listBindings, PRIMARY_GESTURES } from '../../utils/configuration/buttons';
+import { listAppOverrides, listStateOverrides } from '../../utils/configuration/conditions';
+import { formatAppCount, formatList, getButtonName, listProblemMessages } from '../../utils/text/bindingTexts';
 import { BindingSummary } from './BindingSummary';
+import { Card } from './Card';
 
-function listProblemMessages(t, button, status, missingPackages) {
-  const messages = listBindings(button).flatMap((binding) => {
-    const problem = getBindingProblem(binding, status, missingPackages);
-    return problem ? [getProblemMessage(t, binding, problem, status)] : [];
-  });
-  return [...new Set(messages)];
-}
-
-function listStatusLines(t, button, status, isUndetectable) {
+/** Returns the status line for the bindings that the summary leaves out, or null. */
+function describeOtherBindings(t, button) {
   const appCount = listAppOverrides(button).length;
-  return [
-    button.isBroken && { icon: 'wrench-outline', text: t('buttonCard.broken') },
-    isUndetectable && { icon: 'eye-off-outline', text: t('buttonCard.undetectable') },
-    button.buttonId === 'headset' &&
-      !status.isHeadsetConnected && { icon: 'power-plug-outline', text: t('buttonCard.noHeadset') },
-    appCount > 0 && { icon: 'apps', text: t('buttonCard.appCount', { count: appCount }) },
-    button.debounceMs > 0 && { icon: 'waveform', text: t('buttonCard.debounce') },
-  ].filter(Boolean);
+  const itemIds = listStateOverrides(button).map(({ condition }) => condition.type);
+  if (button.triple.actionType !== 'default') itemIds.unshift('triple');
+  if (itemIds.length === 0) {
+    return appCount > 0 ? { icon: 'apps', text: t('buttonCard.appCount', { count: appCount }) } : null;
+  }
+  const items = itemIds.map((itemId) => t(`buttonCard.alsoItems.${itemId}`));
+  if (appCount > 0) items.push(formatAppCount(t, appCount));
+  return { icon: 'plus-circle-outline', text: t('buttonCard.also', { items: formatList(t, items) }) };
 }
 
 export const ButtonCard = memo(function ButtonCard({
   button,
   isRemapped,
   isUndetectable,
+  isUnchecked,
   status,
   missingPackages,
   onOpen,
 }) {
   const { t } = useTranslation();
   const { buttonId } = button;
-  const problemMessages = listProblemMessages(t, button, status, missingPackages);
+  const isHeadsetMissing = buttonId === 'headset' && !status.isHeadsetConnected;
+  const statusLines = [
+    button.isBroken && { icon: 'wrench-outline', text: t('buttonCard.broken') },
+    isUndetectable && { icon: 'eye-off-outline', text: t('buttonCard.undetectable') },
+    isUnchecked && { icon: 'help-circle-outline', text: t('buttonCard.unchecked') },
+    isHeadsetMissing && { icon: 'power-plug-outline', text: t('buttonCard.noHeadset') },
+    describeOtherBindings(t, button),
+    button.debounceMs > 0 && { icon: 'waveform', text: t('buttonCard.debounce') },
+  ];
 
   return (
-    <StackedRow onPress={() => onOpen(buttonId)}>
-      <View style={styles.header}>
-        <IconTile icon={getButtonIcon(buttonId)} tone={isRemapped ? 'primary' : 'neutral'} size={32} />
-        <View style={styles.heading}>
-          <Text variant="rowTitle" style={styles.name}>
-            {t(`buttons.${buttonId}.name`)}
-          </Text>
-          {!isRemapped && <Badge label={t('buttonCard.notRemapped')} />}
-        </View>
-        <Chevron />
-      </View>
-      <BindingSummary bindings={button} status={status} missingPackages={missingPackages} />
-      {problemMessages.length > 0 && (
-        <View style={styles.problems}>
-          {problemMessages.map((message) => (
-            <Badge key={message} tone="error" icon="alert-circle" label={message} />
-          ))}
-        </View>
-      )}
-      {listStatusLines(t, button, status, isUndetectable).map(({ icon, text }) => (
-        <View key={icon} style={styles.statusLine}>
-          <Icon name={icon} size={16} />
-          <Text variant="supportingStrong" color="onSurfaceVariant" style={styles.statusText}>
-            {text}
-          </Text>
-        </View>
-      ))}
-    </StackedRow>
+    <Card
+      icon={getButtonIcon(buttonId)}
+      name={getButtonName(t, button)}
+      isActive={isRemapped}
+      badgeLabel={isRemapped ? null : t('buttonCard.notRemapped')}
+      problemMessages={listProblemMessages(t, listBindings(button), status, missingPackages)}
+      statusLines={statusLines.filter(Boolean)}
+      onPress={() => onOpen(buttonId)}
+    >
+      <BindingSummary bindings={button} gestures={PRIMARY_GESTURES} status={status} missingPackages={missingPackages} />
+    </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-  name: { flexGrow: 1, flexShrink: 1 },
-  problems: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  statusText: { flex: 1 },
 });

@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-import { BUTTON_IDS } from '../../utils/configuration/buttons';
 import { MIN_TOUCH_SIZE, RADII } from '../../utils/theme';
 import { SwitchIndicator } from '../base/SwitchIndicator';
+import { Touchable } from '../base/Touchable';
 import { Hero, HeroMessage } from '../layout/Hero';
 
-export function MasterSwitch({ isOn, remappedButtonIds, onChange }) {
+export function MasterSwitch({ isOn, remappedButtonIds, buttonCount, onChange }) {
   const { t } = useTranslation();
   const remappedCount = remappedButtonIds.length;
   const countMessage =
     remappedCount === 0
       ? t('master.noneRemapped')
-      : t('master.remappedCount', { count: remappedCount, total: BUTTON_IDS.length });
+      : t('master.remappedCount', { count: remappedCount, total: buttonCount });
 
   return (
     <Hero buttonIds={isOn ? remappedButtonIds : []} phoneHeight={128}>
@@ -22,16 +21,15 @@ export function MasterSwitch({ isOn, remappedButtonIds, onChange }) {
           title={t(isOn ? 'master.on' : 'master.off')}
           message={isOn ? countMessage : t('master.offMessage')}
         />
-        <TouchableRipple
+        <Touchable
           role="switch"
           aria-label={t('master.label')}
           aria-checked={isOn}
-          borderless
           style={styles.switch}
           onPress={() => onChange(!isOn)}
         >
           <SwitchIndicator isOn={isOn} backgroundName="hero" />
-        </TouchableRipple>
+        </Touchable>
       </View>
     </Hero>
   );

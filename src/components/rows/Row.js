@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { RADII } from '../../utils/theme';
+import { Touchable } from '../base/Touchable';
 
 /** One row of a RowGroup. It lays out `children` side by side, and is pressable if `onPress` is given. */
 export function Row({ role = 'button', isHighlighted, style, contentStyle, onPress, children, ...viewProps }) {
@@ -17,9 +18,9 @@ export function Row({ role = 'button', isHighlighted, style, contentStyle, onPre
     );
   }
   return (
-    <TouchableRipple role={role} borderless style={rowStyle} onPress={onPress} {...viewProps}>
+    <Touchable role={role} style={rowStyle} onPress={onPress} {...viewProps}>
       {content}
-    </TouchableRipple>
+    </Touchable>
   );
 }
 

@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../utils/theme';
 import { Text } from '../base/Text';
 
+export function RowGroupTitle({ children }) {
+  return (
+    <Text variant="label" color="primary" role="heading" style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
 export function RowGroup({ title, role, children }) {
   return (
     <View>
-      {title && (
-        <Text variant="label" color="primary" role="heading" style={styles.title}>
-          {title}
-        </Text>
-      )}
+      {title && <RowGroupTitle>{title}</RowGroupTitle>}
       <View role={role} style={styles.rows}>
         {children}
       </View>

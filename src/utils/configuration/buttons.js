@@ -53,16 +53,21 @@ export function getKeyDetection(config, buttonId) {
   return config.keyDetection[buttonId] ?? 'detected';
 }
 
+/** Returns false if no press of `buttonId` can start a gesture or a chord. */
+export function isButtonUsable(config, buttonId) {
+  return getKeyDetection(config, buttonId) !== 'undetectable' && !isButtonSuppressed(config.buttons[buttonId]);
+}
+
 /** Returns true if the configuration changes what `buttonId` does, and a press of it can reach the service. */
 export function isButtonRemapped(config, buttonId) {
   if (getKeyDetection(config, buttonId) === 'undetectable') return false;
   const button = config.buttons[buttonId];
-  const isUsable = (chordButtonId) => !isButtonSuppressed(config.buttons[chordButtonId]);
+  const isNotSuppressed = (id) => !isButtonSuppressed(config.buttons[id]);
   return (
     button.debounceMs > 0 ||
     hasCustomBinding(button) ||
     button.overrides.some(hasCustomBinding) ||
-    config.chords.some(({ buttonIds }) => buttonIds.includes(buttonId) && buttonIds.every(isUsable))
+    config.chords.some(({ buttonIds }) => buttonIds.includes(buttonId) && buttonIds.every(isNotSuppressed))
   );
 }
 

@@ -1,3 +1,5 @@
+export const CHORD_ICON = 'set-center';
+
 /** Returns a string that is equal for the same two buttons in either order. */
 export function getChordKey(buttonIds) {
   return [...buttonIds].sort().join('+');

@@ -1,4 +1,4 @@
-import { VOLUME_BUTTON_IDS } from './buttons';
+import { hasCustomBinding, VOLUME_BUTTON_IDS } from './buttons';
 
 /** The conditions other than an app, in the order of the screens. `buttonIds` limits one to those buttons. */
 export const STATE_CONDITIONS = {
@@ -19,6 +19,10 @@ export function getConditionKey({ type, packageName }) {
   return type === 'app' ? `app:${packageName}` : type;
 }
 
+export function getConditionIcon({ type }) {
+  return type === 'app' ? 'apps' : STATE_CONDITIONS[type].icon;
+}
+
 export function canButtonHaveCondition(buttonId, conditionType) {
   return STATE_CONDITIONS[conditionType]?.buttonIds?.includes(buttonId) ?? true;
 }
@@ -34,4 +38,16 @@ export function findOverride(button, condition) {
 
 export function listAppOverrides(button) {
   return button.overrides.filter(({ condition }) => condition.type === 'app');
+}
+
+/** Returns the overrides of `button` for conditions other than an app, in the order of the screens. */
+export function listStateOverrides(button) {
+  return STATE_CONDITION_TYPES.map((type) => findOverride(button, { type })).filter(Boolean);
+}
+
+export function hasScreenOffBinding(config) {
+  return VOLUME_BUTTON_IDS.some((buttonId) => {
+    const override = findOverride(config.buttons[buttonId], { type: 'screen_off' });
+    return override !== undefined && hasCustomBinding(override);
+  });
 }

@@ -82,19 +82,24 @@ export function getBinding(config, { buttonId, gesture, condition, buttonIds }) 
   return condition ? findOverride(button, condition)?.[gesture] : button[gesture];
 }
 
+function listSourceBindings(source, target) {
+  return GESTURES.filter((gesture) => source[gesture]).map((gesture) => ({
+    target: { ...target, gesture },
+    binding: source[gesture],
+  }));
+}
+
+/** Returns { target, binding } for every binding of `overrides`, which belong to `buttonId`. */
+export function listOverrideBindings(buttonId, overrides) {
+  return overrides.flatMap((override) => listSourceBindings(override, { buttonId, condition: override.condition }));
+}
+
 /** Returns { target, binding } for every binding of `config`, Default ones included. */
 export function listTargetBindings(config) {
-  const listEntries = (source, target) =>
-    GESTURES.filter((gesture) => source[gesture]).map((gesture) => ({
-      target: { ...target, gesture },
-      binding: source[gesture],
-    }));
   return [
     ...Object.values(config.buttons).flatMap((button) => [
-      ...listEntries(button, { buttonId: button.buttonId }),
-      ...button.overrides.flatMap((override) =>
-        listEntries(override, { buttonId: button.buttonId, condition: override.condition }),
-      ),
+      ...listSourceBindings(button, { buttonId: button.buttonId }),
+      ...listOverrideBindings(button.buttonId, button.overrides),
     ]),
     ...config.chords.map(({ buttonIds, binding }) => ({ target: { buttonIds }, binding })),
   ];

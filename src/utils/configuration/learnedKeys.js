@@ -15,6 +15,11 @@ const TYPING_KEY_CODE_RANGES = [
   [216, 217],
 ];
 
+/** An ID is never used twice, so that a backup or a report of a removed key cannot name a later one. */
+export function createLearnedKeyId() {
+  return `key_${Date.now().toString(36)}`;
+}
+
 export function isLearnedKey(buttonId) {
   return buttonId.startsWith('key_');
 }

@@ -1,5 +1,6 @@
 import { getMissingPermission } from '../configuration/actionCatalog';
-import { getLaunchedPackage, getLinkHost } from '../configuration/bindings';
+import { getBindingProblem, getLaunchedPackage, getLinkHost } from '../configuration/bindings';
+import { listStateOverrides } from '../configuration/conditions';
 import { isLearnedKey } from '../configuration/learnedKeys';
 
 /** `button` is an entry of `config.buttons`. */
@@ -37,6 +38,15 @@ export function getProblemMessage(t, binding, problem, status) {
   return t('problems.notInstalled');
 }
 
+/** Returns each distinct reason why one of `bindings` cannot run. */
+export function listProblemMessages(t, bindings, status, missingPackages) {
+  const messages = bindings.flatMap((binding) => {
+    const problem = getBindingProblem(binding, status, missingPackages);
+    return problem ? [getProblemMessage(t, binding, problem, status)] : [];
+  });
+  return [...new Set(messages)];
+}
+
 /** Returns an instruction such as "Hold Volume Down". It does not name the target's condition. */
 export function formatTarget(t, buttons, { buttonId, gesture, buttonIds }) {
   if (!buttonIds) return t(`gestures.${gesture}.instruction`, { button: getButtonName(t, buttons[buttonId]) });
@@ -57,4 +67,10 @@ export function formatList(t, items) {
 
 export function formatAppCount(t, appCount) {
   return appCount > 0 ? t('common.appCount', { count: appCount }) : t('common.none');
+}
+
+/** Names the conditions other than an app under which `button` has bindings of its own. */
+export function formatStateConditions(t, button) {
+  const names = listStateOverrides(button).map(({ condition }) => getConditionName(t, condition));
+  return names.length > 0 ? formatList(t, names) : t('common.none');
 }

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../../utils/theme';
+import { RowGroupTitle } from '../rows/RowGroup';
+
+// Screens of rows that stay mounted, the visible one included.
+const WINDOW_SIZE = 5;
+
+/** A scrolling page whose group "More buttons" is virtualized. `rows` are Row elements with keys. */
+export function MoreButtonsList({ header, rows, footer }) {
+  const { t } = useTranslation();
+  return (
+    <FlatList
+      data={rows}
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <RowGroupTitle>{t('moreButtons.title')}</RowGroupTitle>
+        </View>
+      }
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      renderItem={({ item, index }) => (
+        <View style={[styles.cell, index === 0 && styles.firstCell, index === rows.length - 1 && styles.lastCell]}>
+          {item}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.page, paddingTop: 8, paddingBottom: 24 },
+  header: { gap: SPACING.group },
+  footer: { marginTop: SPACING.group },
+  cell: { marginBottom: SPACING.row, overflow: 'hidden' },
+  firstCell: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
+  lastCell: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
+});

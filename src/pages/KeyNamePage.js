@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '../components/base/TextField';
+import { PageFooter } from '../components/layout/PageFooter';
+import { StackPage } from '../components/layout/StackPage';
+import { useUnsavedChanges } from '../stores/useUnsavedChanges';
+import { MAX_LABEL_LENGTH } from '../utils/configuration/labels';
+import { findKeyNameError, normalizeKeyName } from '../utils/text/keyNames';
+
+/** The form for a learned key's name, below `children`. It closes its route once `onSave(label)` resolves to true. */
+export function KeyNamePage({ title, initialName, usedNames, saveLabel, secondary, onSave, onBack, children }) {
+  const { t } = useTranslation();
+  // A pending save adds the typed name to `usedNames`.
+  const [otherNames] = useState(usedNames);
+  const { control, handleSubmit } = useForm({ defaultValues: { name: initialName } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'name',
+    rules: { validate: (name) => findKeyNameError(t, name, otherNames) },
+  });
+  const { isSaving, saveAndClose } = useUnsavedChanges(fieldState.isDirty, t('learnedKeys.discardMessage'));
+  const submitName = handleSubmit(({ name }) => saveAndClose(() => onSave(normalizeKeyName(name))));
+  const primary = { label: saveLabel, isDisabled: isSaving, onPress: submitName };
+
+  return (
+    <StackPage title={title} footer={<PageFooter primary={primary} secondary={secondary} />} onBack={onBack}>
+      {children}
+      <TextField
+        label={t('learnedKeys.name')}
+        value={field.value}
+        error={fieldState.error?.message}
+        maxLength={MAX_LABEL_LENGTH}
+        enterKeyHint="done"
+        selectTextOnFocus
+        onChangeText={field.onChange}
+        onSubmitEditing={submitName}
+      />
+    </StackPage>
+  );
+}

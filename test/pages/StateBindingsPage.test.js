@@ -1,0 +1,40 @@
+import { createConfig, createStateOverride } from '../support/createConfig';
+import { renderApp } from '../support/renderApp';
+import { getButton, pressButtons, queryButton } from '../support/userActions';
+
+async function openStateBindings(buttonName, options) {
+  const services = await renderApp(options);
+  await pressButtons(buttonName, 'Different at some times');
+  return services;
+}
+
+test('a state shows with its bindings', async () => {
+  const overrides = [createStateOverride('media_playing', { triple: 'prev_track', long: 'next_track' })];
+
+  await openStateBindings('Volume Up', { config: createConfig({ volume_up: { overrides } }) });
+
+  expect(getButton('While music plays')).toHaveTextContent(/Triple: Previous track · Long: Next track/);
+});
+
+test('only a volume key has the Screen off row', async () => {
+  await openStateBindings('Headset');
+
+  expect(getButton('Lock screen')).toBeOnTheScreen();
+  expect(queryButton('Screen off')).toBeNull();
+});
+
+test('below API 26 the Screen off row is disabled, with the reason', async () => {
+  await openStateBindings('Volume Up', { status: { apiLevel: 25 } });
+
+  expect(getButton('Screen off')).toBeDisabled();
+  expect(getButton('Screen off')).toHaveTextContent(/Needs Android 8 or later/);
+});
+
+test('a row with a problem requests the missing permission', async () => {
+  const config = createConfig({ volume_up: { overrides: [createStateOverride('call', { long: 'screen_off' })] } });
+  const { permissionService } = await openStateBindings('Volume Up', { config, status: { deviceAdmin: false } });
+
+  await pressButtons('Allow (Turn screen off: Needs device admin)');
+
+  expect(permissionService.openedScreenIds).toEqual(['deviceAdmin']);
+});
