@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createConfig } from '../support/createConfig';
-import { pressSystemBack, renderApp } from '../support/renderApp';
+import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
 import { MAPS, MUSIC } from '../support/sampleApps';
 import { getButton, getHeading, openTab, press, pressButtons, typeQuery } from '../support/userActions';
 
@@ -68,4 +68,32 @@ describe('system Back with an unsaved selection', () => {
 
     expect(getButton('Excluded apps')).toHaveTextContent(/None/);
   });
+});
+
+describe('while a save is pending that later fails', () => {
+  test.each([
+    ['a second Done', () => pressButtons(/^Done/)],
+    ['system Back', pressSystemBack],
+  ])('%s does not lose the selection', async (_, leavePage) => {
+    const { configStore } = await openExcludedApps();
+    configStore.failingMethods.add('save');
+    configStore.saveGate.close();
+    await press(getCheckbox('Maps'));
+    await pressButtons(/^Done/);
+
+    await leavePage();
+    await runAndSettle(configStore.saveGate.open);
+
+    expect(getCheckbox('Maps')).toBeChecked();
+  });
+});
+
+test('the list survives an uninstall just after the search is cleared', async () => {
+  const { packageService } = await openExcludedApps();
+  await typeQuery('zzz');
+
+  fireEvent.press(getButton('Clear search'));
+  await runAndSettle(() => packageService.emitApps([MAPS, MUSIC]));
+
+  expect(screen.getAllByRole('checkbox')).toEqual(['Maps', 'Music'].map(getCheckbox));
 });

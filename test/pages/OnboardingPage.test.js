@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createConfig } from '../support/createConfig';
 import { createFakeServices } from '../support/createFakeServices';
@@ -8,6 +9,7 @@ import {
   renderApp,
   renderAppWith,
   runAndSettle,
+  setWindow,
 } from '../support/renderApp';
 import { getButton, getHeading, pressButtons, pressTwice, queryButton } from '../support/userActions';
 
@@ -50,6 +52,24 @@ describe('on the first launch', () => {
     await pressButtons('Agree and open settings');
 
     expect(permissionService.openedScreenIds).toEqual(['accessibility']);
+  });
+
+  test('the headline is one sentence', async () => {
+    await launchFirstTime(OFF);
+
+    expect(getHeading('Give your buttons new jobs')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['at 200% text', { width: 360, height: 800, fontScale: 2 }],
+    ['in landscape', { width: 800, height: 360, fontScale: 1 }],
+  ])('the request stays outside the scrolling content %s', async (_, window) => {
+    setWindow(window);
+
+    await launchFirstTime(OFF);
+
+    const scrollingButtons = within(screen.UNSAFE_getByType(ScrollView)).getAllByRole('button');
+    expect(scrollingButtons.includes(getButton('Agree and open settings'))).toBe(false);
   });
 
   test('a missing settings screen is reported', async () => {

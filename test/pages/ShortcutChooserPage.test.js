@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../support/createFakeServices';
-import { renderAppWith, runAndSettle } from '../support/renderApp';
+import { createGate } from '../support/fakes/createGate';
+import { pressSystemBack, renderAppWith, runAndSettle } from '../support/renderApp';
 import { ROUTE_PROVIDER, ROUTE_SHORTCUT } from '../support/sampleApps';
 import { getButton, getHeading, getRadio, press, pressButtons, pressTwice } from '../support/userActions';
 
@@ -59,4 +60,32 @@ test('a double press opens the provider once', async () => {
   await pressTwice(getButton('Directions'));
 
   expect(packageService.requestedProviderIds).toEqual([ROUTE_PROVIDER.providerId]);
+});
+
+describe('while the app has not answered', () => {
+  async function requestShortcut() {
+    const services = await openChooser();
+    const gate = createGate();
+    gate.close();
+    services.packageService.shortcutResult = gate.waitUntilOpen().then(() => ({ ok: true, shortcut: ROUTE_SHORTCUT }));
+    await pressButtons('Directions');
+    return { ...services, deliverShortcut: gate.open };
+  }
+
+  test('its row shows progress', async () => {
+    await requestShortcut();
+
+    expect(getButton('Directions')).toHaveTextContent(/Waiting for Maps/);
+  });
+
+  test('a choice made after leaving the chooser outlasts the late shortcut', async () => {
+    const { configStore, deliverShortcut } = await requestShortcut();
+    await pressSystemBack();
+    await pressButtons('Long press');
+    await press(getRadio('Flashlight'));
+
+    await runAndSettle(deliverShortcut);
+
+    expect(configStore.getStoredConfig().buttons.volume_up.long.actionType).toBe('flashlight');
+  });
 });

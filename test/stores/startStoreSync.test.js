@@ -59,3 +59,22 @@ test('a failed package check marks no app as missing', async () => {
 
   expect(packages.getState().missingPackages).toEqual(new Set());
 });
+
+test('the notification service learns of the first binding', async () => {
+  const { config, services } = await startStores({ status: { accessibility: 'off' } });
+  const syncWithStatus = jest.spyOn(services.notificationService, 'syncWithStatus');
+
+  await config.getState().updateConfig(() => createConfig({ back: { long: 'search' } }));
+
+  expect(syncWithStatus).toHaveBeenLastCalledWith(expect.objectContaining({ accessibility: 'off' }), true);
+});
+
+test('the notification service learns that nothing is remapped', async () => {
+  const { services } = await startStores({ status: { accessibility: 'off' } });
+  const syncWithStatus = jest.spyOn(services.notificationService, 'syncWithStatus');
+
+  emitAppState('active');
+  await waitForPendingPromises();
+
+  expect(syncWithStatus).toHaveBeenLastCalledWith(expect.anything(), false);
+});

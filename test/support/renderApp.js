@@ -2,7 +2,7 @@ import '@shopify/flash-list/jestSetup';
 
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Modal } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Modal } from 'react-native';
 import Dialog from 'react-native-dialog';
 
 import App from '../../src/App';
@@ -16,7 +16,21 @@ const HANDLE_LAYOUT = { ...SCREEN_LAYOUT, height: 28 };
 
 jest.useFakeTimers();
 const emitAppState = installFakeAppState();
+const INITIAL_WINDOW = Dimensions.get('window');
 let services;
+let navigationRef;
+
+beforeEach(() => Dimensions.set({ window: INITIAL_WINDOW }));
+
+function ObservedNavigationContainer(props) {
+  navigationRef = props.ref;
+  return <NavigationContainer {...props} />;
+}
+
+/** Sets `width`, `height` or `fontScale` for the current test. Call it before renderApp. */
+export function setWindow(fields) {
+  Dimensions.set({ window: { ...INITIAL_WINDOW, ...fields } });
+}
 
 // The test renderer has no layout pass, and the bottom sheet neither opens nor closes until it has been measured.
 function measureSheet() {
@@ -44,7 +58,9 @@ export async function runAndSettle(action) {
 /** Renders the real app on `fakeServices`, and returns them. */
 export async function renderAppWith(fakeServices) {
   services = fakeServices;
-  render(<App services={services} DialogContainer={Dialog.Container} NavigationContainer={NavigationContainer} />);
+  render(
+    <App services={services} DialogContainer={Dialog.Container} NavigationContainer={ObservedNavigationContainer} />,
+  );
   await runAndSettle(() => {});
   return services;
 }
@@ -52,6 +68,11 @@ export async function renderAppWith(fakeServices) {
 /** `options` are those of createFakeServices. */
 export function renderApp(options) {
   return renderAppWith(createFakeServices(options));
+}
+
+/** Opens a route directly, for a test whose subject is not the way there. */
+export function openRoute(name, params) {
+  return runAndSettle(() => navigationRef.navigate(name, params));
 }
 
 /** Android gives Back to an open dialog's own window, and otherwise to the activity. */

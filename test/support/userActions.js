@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { runAndSettle } from './renderApp';
+import { advanceTime, runAndSettle } from './renderApp';
 
 export const getButton = (name) => screen.getByRole('button', { name });
 export const queryButton = (name) => screen.queryByRole('button', { name });
@@ -13,7 +13,13 @@ export function press(element) {
   return runAndSettle(() => fireEvent.press(element));
 }
 
-/** Presses twice, with a render in between but no response from a service and no end of a transition. */
+/** Presses `element` with a finger at the height `pageY`, and lets `durationMs` pass. */
+export function tapAt(element, pageY, durationMs) {
+  fireEvent.press(element, { nativeEvent: { pageX: 200, pageY }, timeStamp: Date.now() });
+  return advanceTime(durationMs);
+}
+
+/** Presses twice as TalkBack does, with a render in between but no response from a service. */
 export function pressTwice(element) {
   fireEvent.press(element);
   return press(element);

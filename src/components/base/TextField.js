@@ -38,7 +38,7 @@ export function TextField({ label, hint, error, ...inputProps }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: 6, paddingBottom: 8 },
   text: { paddingHorizontal: 16 },
   input: { minHeight: 56, borderWidth: 2, borderRadius: RADII.group, paddingHorizontal: 14, fontSize: 16 },
 });

@@ -39,7 +39,10 @@ export function Sheet({ isShort, onOpen, onDismiss, children }) {
   // The library can mount the sheet off screen: https://github.com/gorhom/react-native-bottom-sheet/issues/2721
   useEffect(() => {
     if (isOpen) return undefined;
-    const timeoutId = setTimeout(() => sheetRef.current.snapToIndex(0), OPEN_TIMEOUT_MS);
+    let timeoutId = setTimeout(function reopenSheet() {
+      sheetRef.current.snapToIndex(0);
+      timeoutId = setTimeout(reopenSheet, OPEN_TIMEOUT_MS);
+    }, OPEN_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
   }, [isOpen]);
 

@@ -5,6 +5,7 @@ import { Text } from '../base/Text';
 import { Hero } from '../layout/Hero';
 
 const ILLUSTRATED_BUTTON_IDS = ['volume_up', 'volume_down', 'back'];
+const HEADLINE_KEY = 'onboarding.headline';
 
 /** It renders nothing in a short window, where the disclosure needs the height. */
 export function OnboardingHero() {
@@ -14,7 +15,7 @@ export function OnboardingHero() {
   return (
     <Hero buttonIds={ILLUSTRATED_BUTTON_IDS}>
       <Text variant="heroTitle" color="onHero" role="heading" maxFontSizeMultiplier={1.5}>
-        <Trans defaults={t('onboarding.headline')} components={{ highlight }} />
+        <Trans t={t} i18nKey={HEADLINE_KEY} components={{ highlight }} />
       </Text>
     </Hero>
   );

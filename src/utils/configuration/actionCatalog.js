@@ -16,8 +16,8 @@ export const ACTIONS = {
   all_apps: { group: 'navigation', icon: 'dots-grid', isSupported: (status) => status.hasAllAppsAction },
   scroll_up: { group: 'navigation', icon: 'chevron-double-up' },
   scroll_down: { group: 'navigation', icon: 'chevron-double-down' },
-  next_page: { group: 'navigation', icon: 'book-arrow-right-outline' },
-  previous_page: { group: 'navigation', icon: 'book-arrow-left-outline' },
+  next_page: { group: 'navigation', icon: 'page-next-outline' },
+  previous_page: { group: 'navigation', icon: 'page-previous-outline' },
 
   flashlight: {
     group: 'system',

@@ -1,5 +1,5 @@
 // Turns typed text into the parameter of "open_link" or "send_broadcast". Each parser returns { param } or { error }.
-import { broadcastActionSchema, linkSchema } from './configSchema';
+import { broadcastActionSchema, linkSchema, RESERVED_BROADCAST_PATTERN } from './configSchema';
 
 const WEB_SCHEME = /^https?:\/\//i;
 const HOST_WITH_DOT = /^[^/?#:]+\.[^/?#:]/;
@@ -7,7 +7,6 @@ const ORIGIN_AND_PATH = /^(https?:\/\/[^/?#]*)(.*)$/is;
 // A lone surrogate, on which encodeURIComponent throws, stays in the text for the schema to refuse.
 const UNENCODED_CHARACTERS = /[^!-~\ud800-\udfff]+/gu;
 const NON_ASCII_CHARACTER = /[^ -~]/;
-const RESERVED_BROADCAST_PATTERN = /^(android|com\.android|app\.rebutton)\./;
 
 function validateParameter(schema, param) {
   const { success, error } = schema.safeParse(param);
