@@ -125,11 +125,11 @@ test('without the service, nothing is learned', async () => {
 
 test('a 51st key is refused', async () => {
   const buttons = Array.from({ length: 50 }, (_, index) => [`key_${index}`, { key: { keyCode: 2000 + index } }]);
-  const { remapService } = await renderApp({ config: createConfig(Object.fromEntries(buttons)) });
-  const [list] = screen.UNSAFE_root.findAll((node) => node.props?.rows);
+  // The keys arrive after the page opened, because a virtualized list renders no late rows without a layout pass.
+  const { configStore, remapService } = await openAddButton();
+  configStore.text = JSON.stringify(createConfig(Object.fromEntries(buttons)));
 
-  // The test renderer has no layout pass, so the virtualized list never renders its last rows.
-  await runAndSettle(list.props.rows.find(({ key }) => key === 'addButton').props.onPress);
+  await runAndSettle(() => configStore.emitChange());
 
   expect(screen.getByText('You can add up to 50 buttons. Remove one first.')).toBeOnTheScreen();
   expect(remapService.isLearningKey).toBe(false);

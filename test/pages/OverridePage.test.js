@@ -68,7 +68,7 @@ test('a label with template syntax appears verbatim in nested sentences', async 
 
   await pressButtons('Single tap');
 
-  expect(screen.getByText(`Volume Up in ${app.label} · Now: ${app.label}`)).toBeOnTheScreen();
+  expect(screen.getByText(`Volume Up · In ${app.label} · Now: ${app.label}`)).toBeOnTheScreen();
 });
 
 test('the headline says so while remapping is off', async () => {

@@ -1,11 +1,14 @@
 // A headline is the { icon, title, message, fix } that a hero shows: what a press really does.
 import { ACTIONS } from '../configuration/actionCatalog';
 import { getLaunchedPackage, getLinkHost } from '../configuration/bindings';
-import { GESTURES, getButtonIcon, hasCustomBinding, isButtonDisabled } from '../configuration/buttons';
+import { getButtonIcon, hasCustomBinding, isButtonDisabled, PRIMARY_GESTURES } from '../configuration/buttons';
 import { listButtonChords } from '../configuration/chords';
 import { listAppOverrides } from '../configuration/conditions';
 import { isLearnedKey } from '../configuration/learnedKeys';
 import { formatTarget, getBindingLabel } from './bindingTexts';
+
+// The first of these with an action gives the headline.
+const HEADLINE_GESTURES = [...PRIMARY_GESTURES, 'triple'];
 
 function formatGestureTitle(t, gesture, binding) {
   const action = getBindingLabel(t, binding);
@@ -57,7 +60,7 @@ export function createButtonHeadline(t, config, buttonId, getProblemFix) {
     return { icon: 'cancel', title: t('buttonDetail.hero.disabledTitle'), message };
   }
 
-  const gestures = GESTURES.filter((gesture) => !['default', 'none'].includes(button[gesture].actionType));
+  const gestures = HEADLINE_GESTURES.filter((gesture) => !['default', 'none'].includes(button[gesture].actionType));
   for (const gesture of gestures) {
     const fix = getProblemFix({ buttonId, gesture }, button[gesture]);
     if (fix) return createProblemHeadline(t, button[gesture], fix);
