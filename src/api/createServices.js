@@ -1,6 +1,7 @@
 import { getVersion } from 'react-native-device-info';
 import { createBackupService } from './backupService';
-import { createConfigStore } from './configStore';
+import { createNativeConfigStore } from './configStore';
+import { createLocaleService } from './localeService';
 import { createNotificationService } from './notificationService';
 import { createPackageService } from './packageService';
 import { createPermissionService } from './permissionService';
@@ -13,7 +14,8 @@ export function createServices() {
   return {
     appInfo: { version: getVersion() },
     backupService: createBackupService(),
-    configStore: createConfigStore(),
+    configStore: createNativeConfigStore(),
+    localeService: createLocaleService(),
     notificationService: createNotificationService(permissionService),
     packageService: createPackageService(),
     permissionService,

@@ -1,5 +1,5 @@
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
-import { isPermissionGranted } from '../utils/permissions';
+import { isPermissionGranted, isServiceRunning } from '../utils/permissions';
 import { i18n } from '../utils/text/i18n';
 import { toResult } from './toResult';
 
@@ -28,6 +28,8 @@ async function displayNotification(permissionId) {
       importance: AndroidImportance.HIGH,
       ongoing: isPersistent,
       autoCancel: !isPersistent,
+      // Each status read posts the persistent notification again.
+      onlyAlertOnce: isPersistent,
       pressAction: { id: 'default', launchActivity: 'default' },
     },
   });
@@ -67,16 +69,26 @@ export function createNotificationService(permissionService) {
     };
   }
 
-  async function syncWithStatus(status) {
-    const grantedIds = PERMISSION_IDS.filter((permissionId) => isPermissionGranted(status, permissionId));
-    await Promise.all(grantedIds.map((permissionId) => toResult(notifee.cancelDisplayedNotification(permissionId))));
+  async function isGrantedNow(permissionId) {
+    return isPermissionGranted(await permissionService.getStatus(), permissionId);
   }
 
-  /** The Headless JS task. It reads the status again, because the permission can change while JavaScript starts. */
+  /**
+   * The Headless JS task. The service can bind while JavaScript starts and while the notification is posted, when it
+   * finds nothing to cancel, so the status is read before and after.
+   */
   async function updateNotification({ permissionId }) {
-    const status = await permissionService.getStatus();
-    if (isPermissionGranted(status, permissionId)) await notifee.cancelDisplayedNotification(permissionId);
-    else await displayNotification(permissionId);
+    if (!(await isGrantedNow(permissionId))) await displayNotification(permissionId);
+    if (await isGrantedNow(permissionId)) await notifee.cancelDisplayedNotification(permissionId);
+  }
+
+  /** Cancels the obsolete notifications, and posts the accessibility one if a remapped button cannot work. */
+  async function syncWithStatus(status, isAnythingRemapped) {
+    const grantedIds = PERMISSION_IDS.filter((permissionId) => isPermissionGranted(status, permissionId));
+    await Promise.all(grantedIds.map((permissionId) => toResult(notifee.cancelDisplayedNotification(permissionId))));
+    if (isAnythingRemapped && !isServiceRunning(status)) {
+      await toResult(updateNotification({ permissionId: 'accessibility' }));
+    }
   }
 
   notifee.onForegroundEvent(receiveEvent);

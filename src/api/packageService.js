@@ -6,16 +6,17 @@ import { toResult } from './toResult';
 export function createPackageService() {
   const { RebuttonPackages } = NativeModules;
   return {
-    listApps: () => toResult(RebuttonPackages.listApps(), { valueKey: 'apps' }),
+    listApps: () => toResult(RebuttonPackages.listApps().then(JSON.parse), { valueKey: 'apps' }),
     findMissingPackages: (packageNames) =>
       toResult(RebuttonPackages.findMissingPackages(packageNames), { valueKey: 'packageNames' }),
-    listShortcutProviders: () => toResult(RebuttonPackages.listShortcutProviders(), { valueKey: 'providers' }),
+    listShortcutProviders: () =>
+      toResult(RebuttonPackages.listShortcutProviders().then(JSON.parse), { valueKey: 'providers' }),
     createShortcut: (providerId) =>
-      toResult(RebuttonPackages.createShortcut(providerId), {
+      toResult(RebuttonPackages.createShortcut(providerId).then(JSON.parse), {
         valueKey: 'shortcut',
         reasons: ['canceled', 'empty'],
         defaultReason: 'unsupported',
       }),
-    subscribe: (listener) => subscribeToNativeEvent('rebutton.packagesChanged', () => listener()),
+    subscribe: (listener) => subscribeToNativeEvent('rebutton.packagesChanged', listener),
   };
 }

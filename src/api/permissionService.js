@@ -23,7 +23,7 @@ export function createPermissionService() {
 
   async function getStatus() {
     const [status, hasFlash, hasTelephony] = await Promise.all([
-      RebuttonPermissions.getStatus(),
+      RebuttonPermissions.getStatus().then(JSON.parse),
       hasSystemFeature('android.hardware.camera.flash'),
       hasSystemFeature('android.hardware.telephony'),
     ]);
@@ -36,7 +36,7 @@ export function createPermissionService() {
 
   async function requestPermission(permissionId) {
     if (permissionId === 'notifications') {
-      const { notifications: isGranted } = await RebuttonPermissions.getStatus();
+      const { notifications: isGranted } = await getStatus();
       // A granted permission shows no prompt, so the user manages it in settings.
       if (!isGranted && (await showNotificationPrompt())) return { ok: true };
     }
@@ -51,6 +51,6 @@ export function createPermissionService() {
       await showNotificationPrompt();
     },
     deactivateDeviceAdmin: () => toResult(RebuttonPermissions.deactivateDeviceAdmin()),
-    subscribe: (listener) => subscribeToNativeEvent('rebutton.statusChanged', () => listener()),
+    subscribe: (listener) => subscribeToNativeEvent('rebutton.statusChanged', listener),
   };
 }

@@ -6,6 +6,7 @@ import App from '../../src/App';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent').mockReturnValue();
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockReturnValue();
@@ -28,6 +29,7 @@ test('the app receives every service', () => {
     'appInfo',
     'backupService',
     'configStore',
+    'localeService',
     'notificationService',
     'packageService',
     'permissionService',

@@ -32,7 +32,7 @@ describe('the Headless JS task', () => {
   });
 
   test.each([
-    ['accessibility', { ongoing: true, autoCancel: false }],
+    ['accessibility', { ongoing: true, autoCancel: false, onlyAlertOnce: true }],
     ['deviceAdmin', { ongoing: false, autoCancel: true }],
   ])('posts the %s notification with %j', async (permissionId, expectedOptions) => {
     await createService().updateNotification({ permissionId });
@@ -54,6 +54,38 @@ test('a status read cancels only the notifications of granted permissions', asyn
   await createService().syncWithStatus({ ...NOTHING_GRANTED, deviceAdmin: true });
 
   expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([['deviceAdmin']]);
+});
+
+describe('a status read', () => {
+  test.each(['off', 'stalled'])('posts a notification if the service is %s and a button is remapped', async (state) => {
+    const status = { ...NOTHING_GRANTED, accessibility: state };
+
+    await createService(status).syncWithStatus(status, true);
+
+    expect(notifee.displayNotification.mock.calls).toEqual([[expect.objectContaining({ id: 'accessibility' })]]);
+  });
+
+  test.each([
+    ['nothing is remapped', 'off', false],
+    ['the service runs', 'running', true],
+  ])('posts nothing if %s', async (_, accessibility, isAnythingRemapped) => {
+    const status = { ...NOTHING_GRANTED, accessibility };
+
+    await createService(status).syncWithStatus(status, isAnythingRemapped);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
+  test('leaves no notification if the service binds while it is posted', async () => {
+    const status = { ...NOTHING_GRANTED, accessibility: 'stalled' };
+    notifee.displayNotification.mockImplementationOnce(async () => {
+      status.accessibility = 'running';
+    });
+
+    await createService(status).syncWithStatus(status, true);
+
+    expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([['accessibility']]);
+  });
 });
 
 describe('a tap', () => {

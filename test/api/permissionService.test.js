@@ -10,7 +10,7 @@ function setUpService({ apiLevel = 36, promptResult = 'granted', nativeStatus = 
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
   const showPrompt = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(promptResult);
   const { openSettings } = installNativeModule('RebuttonPermissions', {
-    getStatus: async () => ({ notifications: false, ...nativeStatus }),
+    getStatus: async () => JSON.stringify({ notifications: false, ...nativeStatus }),
     openSettings: jest.fn(async () => null),
     ...nativeMethods,
   });

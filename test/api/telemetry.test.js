@@ -31,6 +31,14 @@ test('queues an event with its enumerated properties', async () => {
   expect(await readEvents()).toEqual([{ name: 'binding_saved', properties, timestamp: expect.any(Number) }]);
 });
 
+test('an event about a learned key omits its ID', async () => {
+  const { telemetry, readEvents } = setUpTelemetry();
+
+  telemetry.recordEvent('button_reset', { buttonId: 'key_1015' });
+
+  expect(await readEvents()).toEqual([{ name: 'button_reset', properties: {}, timestamp: expect.any(Number) }]);
+});
+
 test('queues nothing without the opt-in', async () => {
   const { telemetry, readEvents } = setUpTelemetry({ isEnabled: false });
 

@@ -3,7 +3,7 @@
     <string name="app_name" translatable="false">Rebutton</string>
 
     <string name="accessibility_service_summary">Gives your buttons new jobs</string>
-    <string name="accessibility_service_description">Rebutton sees which button you press and which app is open, so that it can run the action you chose. It never reads what you type or what’s on screen, and nothing leaves your phone.</string>
+    <string name="accessibility_service_description">Rebutton sees which button you press and which app is open, so that it can run the action you chose. It ignores all other keys, except while you add a button. It swipes the screen only for a scroll or page action that you chose. It never records what you type and can’t read what’s on screen. Nothing leaves your phone.</string>
     <string name="device_admin_explanation">Rebutton uses this only to turn the screen off when you press a button you set up for it.</string>
 
     <string name="toast_app_not_installed">App not installed</string>

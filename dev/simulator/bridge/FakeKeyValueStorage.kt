@@ -1,4 +1,6 @@
-package app.rebutton.engine.platform
+package app.rebutton.simulator.bridge
+
+import app.rebutton.engine.platform.KeyValueStorage
 
 /** Like `SharedPreferences`, it changes [memory] even when the write to [disk] fails. */
 class FakeKeyValueStorage : KeyValueStorage {

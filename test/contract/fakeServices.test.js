@@ -1,0 +1,4 @@
+import { createFakePhone } from './phones/createFakePhone';
+import { defineServiceContract } from './defineServiceContract';
+
+defineServiceContract(createFakePhone);
