@@ -15,8 +15,9 @@ export function AdvancedPage({ navigation }) {
   const { t } = useTranslation();
   const status = useStatus();
   const settings = useConfigStore((state) => state.config.settings);
+  const hasRejectedText = useConfigStore((state) => state.rejectedText !== null);
   const updateSettings = useConfigStore((state) => state.updateSettings);
-  const { saveBackup, openBackup } = useCommands();
+  const { saveBackup, openBackup, saveRejectedText, discardRejectedText } = useCommands();
   const { excludedPackages, ...formValues } = settings;
   // The form follows the store, so a field returns to its stored value when a save fails.
   const { control } = useForm({ values: formValues });
@@ -68,6 +69,17 @@ export function AdvancedPage({ navigation }) {
 
   return (
     <TabPage title={t('tabs.Advanced')}>
+      {hasRejectedText && (
+        <RowGroup title={t('damagedSettings.title')}>
+          <LinkRow
+            icon="file-alert-outline"
+            title={t('damagedSettings.save')}
+            description={t('damagedSettings.saveDescription')}
+            onPress={saveRejectedText}
+          />
+          <LinkRow icon="delete-outline" title={t('damagedSettings.discard')} onPress={discardRejectedText} />
+        </RowGroup>
+      )}
       <RowGroup title={t('advanced.timing')}>
         {renderTiming('longPressMs', 'long')}
         {renderTiming('doubleTapMs', 'double')}
@@ -88,8 +100,17 @@ export function AdvancedPage({ navigation }) {
           onPress={() => navigation.navigate('ExcludedApps')}
         />
       </RowGroup>
+      <Note icon="wrench-outline">{t('advanced.pauseExceptions')}</Note>
       <Note icon="tune-variant">{t('advanced.tileHint')}</Note>
-      <RowGroup title={t('advanced.feedback')}>{renderSwitch('vibrationEnabled', 'vibrate')}</RowGroup>
+      <RowGroup title={t('advanced.feedback')}>
+        {renderSwitch('vibrationEnabled', 'vibrate')}
+        <LinkRow
+          icon="history"
+          title={t('recentActivity.title')}
+          description={t('recentActivity.description')}
+          onPress={() => navigation.navigate('RecentActivity')}
+        />
+      </RowGroup>
       <RowGroup title={t('backup.groupTitle')}>
         <LinkRow
           icon="tray-arrow-up"

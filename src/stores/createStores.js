@@ -46,7 +46,7 @@ export function createStores(services) {
     commands: {
       ...baseCommands,
       ...createBindingCommands(stores, baseCommands, services.telemetry),
-      ...createBackupCommands(stores, services.backupService, services.telemetry),
+      ...createBackupCommands(stores, services),
     },
   };
 }

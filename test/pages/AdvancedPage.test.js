@@ -2,8 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '../../src/utils/configuration/backupFile';
 import { createConfig } from '../support/createConfig';
-import { renderApp, runAndSettle } from '../support/renderApp';
-import { getButton, getSwitch, openTab, press, pressButtons } from '../support/userActions';
+import { createFakeServices } from '../support/createFakeServices';
+import { readFixture } from '../support/fixtures';
+import { renderApp, renderAppWith, runAndSettle } from '../support/renderApp';
+import { getButton, getHeading, getSwitch, openTab, press, pressButtons, queryButton } from '../support/userActions';
 
 async function openAdvanced(options) {
   const services = await renderApp(options);
@@ -101,4 +103,57 @@ test('Save a backup writes the configuration to a file', async () => {
     { fileName: expect.stringMatching(/\.json$/), text: serializeBackup(config) },
   ]);
   expect(screen.getByText('Backup saved')).toBeOnTheScreen();
+});
+
+test('Recent activity opens its page', async () => {
+  await openAdvanced();
+
+  await pressButtons('Recent activity');
+
+  expect(getHeading('Recent activity')).toBeOnTheScreen();
+});
+
+describe('damaged settings', () => {
+  const DAMAGED_TEXT = readFixture('damaged-config/timing-off-step.json');
+
+  async function startWithText(text) {
+    const services = createFakeServices();
+    services.configStore.text = text;
+    return renderAppWith(services);
+  }
+
+  test.each([
+    [DAMAGED_TEXT, /^Some settings were damaged, so Rebutton reset only those/],
+    ['{"settings":', /^Your settings were damaged, so Rebutton reset them to the defaults/],
+  ])('are announced with their extent (%#)', async (text, expectedMessage) => {
+    await startWithText(text);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('have no rows while there are none', async () => {
+    await openAdvanced();
+
+    expect(queryButton('Save the original')).toBeNull();
+  });
+
+  test('can be saved as a file, unchanged', async () => {
+    const { backupService } = await startWithText(DAMAGED_TEXT);
+    await openTab('Advanced');
+
+    await pressButtons('Save the original');
+
+    expect(backupService.savedFiles).toEqual([
+      { fileName: expect.stringMatching(/^rebutton-damaged-settings-/), text: DAMAGED_TEXT },
+    ]);
+  });
+
+  test('can be discarded', async () => {
+    const { configStore } = await startWithText(DAMAGED_TEXT);
+    await openTab('Advanced');
+
+    await pressButtons('Discard the original', 'Discard');
+
+    expect([configStore.rejectedText, queryButton('Save the original')]).toEqual([null, null]);
+  });
 });

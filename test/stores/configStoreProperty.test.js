@@ -1,53 +1,50 @@
 import fc from 'fast-check';
 
-import { createDefaultConfig } from '../../src/utils/configuration/configDefaults';
-import { configSchema } from '../../src/utils/configuration/configSchema';
 import { configArbitrary } from '../support/configArbitrary';
 import { createConfigStoreOnFake } from '../support/createConfigStoreOnFake';
+import { createDamagedTextArbitrary, validTextArbitrary } from '../support/damagedTextArbitrary';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
-const validText = configArbitrary.map((config) => JSON.stringify(config));
+const storedText = fc.oneof(
+  fc.string({ unit: 'binary' }),
+  fc.json(),
+  validTextArbitrary.chain(createDamagedTextArbitrary),
+);
 
-const splicedText = fc
-  .tuple(validText, fc.nat(), fc.nat(20), fc.string({ maxLength: 3 }))
-  .map(([text, offset, length, insertion]) => {
-    const index = offset % text.length;
-    return text.slice(0, index) + insertion + text.slice(index + length);
-  });
+async function loadStore(text, mappingEnabled = null) {
+  const store = createConfigStoreOnFake(text);
+  store.storage.mappingEnabled = mappingEnabled;
+  await store.getState().loadConfig();
+  return store;
+}
 
-const textWithReplacedValue = fc
-  .tuple(configArbitrary, fc.nat(150), fc.jsonValue())
-  .map(([config, valueIndex, replacement]) => {
-    let index = 0;
-    return JSON.stringify(config, (key, value) => (index++ === valueIndex ? replacement : value));
-  });
-
-test('any stored text gives a valid configuration, or a reset that keeps the text', () => {
-  const storedText = fc.oneof(fc.string({ unit: 'binary' }), fc.json(), validText, splicedText, textWithReplacedValue);
+test('any stored text stays as it is, or is kept while the user is told', () => {
   const property = fc.asyncProperty(storedText, async (text) => {
-    const { storage, reports, getState } = createConfigStoreOnFake(text);
+    const { storage, reports } = await loadStore(text);
 
-    await getState().loadConfig();
+    expect(reports.length > 0 ? storage.rejectedText : storage.text).toBe(text);
+  });
+  return fc.assert(property, PROPERTY_OPTIONS);
+});
 
-    const outcome = { config: getState().config, reports, text: storage.text, rejectedText: storage.rejectedText };
-    expect(outcome).toEqual(
-      reports.length > 0
-        ? { config: createDefaultConfig(), reports: ['reset'], text: null, rejectedText: text }
-        : { config: configSchema.parse(JSON.parse(text)), reports: [], text, rejectedText: null },
-    );
+test('any stored text gives the same configuration at the next start, with no report', () => {
+  const property = fc.asyncProperty(storedText, async (text) => {
+    const { storage, getState } = await loadStore(text);
+
+    const restarted = await loadStore(storage.text, storage.mappingEnabled);
+
+    expect([restarted.getState().config, restarted.reports]).toEqual([getState().config, []]);
   });
   return fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('every valid configuration survives save and load', () => {
   const property = fc.asyncProperty(configArbitrary, async (config) => {
-    const writer = createConfigStoreOnFake(null);
-    await writer.getState().loadConfig();
-    await writer.getState().updateConfig(() => config);
-    // The round trip through UTF-8 is that of the bridge and the preferences file.
-    const reader = createConfigStoreOnFake(Buffer.from(writer.storage.text).toString());
+    const { storage, getState } = await loadStore(null);
+    await getState().updateConfig(() => config);
 
-    await reader.getState().loadConfig();
+    // The round trip through UTF-8 is that of the bridge and the preferences file.
+    const reader = await loadStore(Buffer.from(storage.text).toString(), storage.mappingEnabled);
 
     expect(reader.getState().config).toEqual(config);
   });

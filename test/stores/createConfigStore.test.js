@@ -1,6 +1,7 @@
 import { createDefaultConfig } from '../../src/utils/configuration/configDefaults';
 import { createConfig } from '../support/createConfig';
 import { createConfigStoreOnFake } from '../support/createConfigStoreOnFake';
+import { readFixture } from '../support/fixtures';
 import { waitForPendingPromises } from '../support/startStores';
 
 const STORED_CONFIG = createConfig({ back: { long: 'search' } });
@@ -40,14 +41,96 @@ describe('loading', () => {
     expect(getState()).toMatchObject({ config: STORED_CONFIG, hasLoadFailed: false });
   });
 
-  test('an invalid text that cannot be kept is not replaced', async () => {
-    const { getState, storage } = createConfigStoreOnFake('{"settings":');
-    storage.failingMethods.add('reset');
+  test('a reload of the same text keeps the identity of the configuration', async () => {
+    const { getState } = await loadStore();
+    const { config } = getState();
 
     await getState().loadConfig();
 
-    expect(getState()).toMatchObject({ config: null, hasLoadFailed: true });
-    expect(storage.text).toBe('{"settings":');
+    expect(getState().config).toBe(config);
+  });
+});
+
+describe('a damaged text', () => {
+  const DAMAGED_TEXT = STORED_TEXT.replace('"longPressMs":500', '"longPressMs":525');
+
+  async function loadWithFailingSave() {
+    const store = createConfigStoreOnFake(DAMAGED_TEXT);
+    store.storage.failingMethods.add('save');
+    await store.getState().loadConfig();
+    return store;
+  }
+
+  test.each([
+    ['part', DAMAGED_TEXT, STORED_CONFIG],
+    ['whole', '{"settings":', createDefaultConfig()],
+  ])('is reset in %s, and kept', async (damage, text, expectedConfig) => {
+    const { storage, reports } = await loadStore(text);
+
+    expect({ reports, config: storage.getStoredConfig(), rejectedText: storage.rejectedText }).toEqual({
+      reports: [`reset ${damage}`],
+      config: expectedConfig,
+      rejectedText: text,
+    });
+  });
+
+  test('is not reported again at the next start', async () => {
+    const { storage } = await loadStore(DAMAGED_TEXT);
+
+    expect((await loadStore(storage.text)).reports).toEqual([]);
+  });
+
+  test('opens even if its repair cannot be written', async () => {
+    const { getState } = await loadWithFailingSave();
+
+    expect(getState()).toMatchObject({ config: STORED_CONFIG, rejectedText: DAMAGED_TEXT, hasLoadFailed: false });
+  });
+
+  test('is reported once while its repair cannot be written', async () => {
+    const { getState, reports } = await loadWithFailingSave();
+
+    await getState().loadConfig();
+
+    expect(reports).toEqual(['reset part']);
+  });
+
+  test('is kept by the first save that succeeds', async () => {
+    const { getState, storage } = await loadWithFailingSave();
+    storage.failingMethods.clear();
+
+    await getState().updateSettings({ doubleTapMs: 200 });
+
+    expect(storage.rejectedText).toBe(DAMAGED_TEXT);
+  });
+
+  test('stays on offer if it cannot be discarded', async () => {
+    const { getState, storage } = await loadStore(DAMAGED_TEXT);
+    storage.failingMethods.add('save');
+
+    await getState().discardRejectedText();
+
+    expect(getState().rejectedText).toBe(DAMAGED_TEXT);
+  });
+});
+
+describe('the master switch of format 1', () => {
+  const TEXT = readFixture('config/v1-complete.json').replace('"mappingEnabled": true', '"mappingEnabled": false');
+
+  test('moves to its own key with the first save', async () => {
+    const { getState, storage } = await loadStore(TEXT);
+
+    await getState().updateSettings({ doubleTapMs: 200 });
+
+    expect(storage.mappingEnabled).toBe(false);
+  });
+
+  test('gives way to its own key', async () => {
+    const { getState, storage } = createConfigStoreOnFake(TEXT);
+    storage.writeFromTile(true);
+
+    await getState().loadConfig();
+
+    expect(getState().config.settings.mappingEnabled).toBe(true);
   });
 });
 
@@ -61,9 +144,9 @@ describe('saving', () => {
     expect(getState().config.settings.longPressMs).toBe(800);
   });
 
-  test.each(['save', 'load'])('when %s fails, the update is reported and rolled back', async (methodName) => {
+  test('a failed save is reported and rolled back', async () => {
     const { getState, storage, reports } = await loadStore();
-    storage.failingMethods.add(methodName);
+    storage.failingMethods.add('save');
 
     const isSaved = await getState().updateSettings({ longPressMs: 800 });
 

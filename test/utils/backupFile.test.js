@@ -1,10 +1,10 @@
-import { createBackupFileName, parseBackup, serializeBackup } from '../../src/utils/configuration/backupFile';
+import { createFileName, parseBackup, serializeBackup } from '../../src/utils/configuration/backupFile';
+import { parseConfig } from '../../src/utils/configuration/configText';
 import { listChanges } from '../../src/utils/plans/configChanges';
-import { describeChange } from '../../src/utils/text/describeChange';
-import { i18n } from '../../src/utils/text/i18n';
-import COMPLETE_CONFIG from '../fixtures/config/v1-complete.json';
 import { createConfig } from '../support/createConfig';
+import { readFixture } from '../support/fixtures';
 
+const COMPLETE_CONFIG = parseConfig(readFixture('config/v2-complete.json')).config;
 const TEXT = serializeBackup(COMPLETE_CONFIG);
 
 function editBackup(edit) {
@@ -19,7 +19,7 @@ function reverseKeys(key, value) {
 }
 
 test('the file name holds the local date', () => {
-  expect(createBackupFileName(new Date(2027, 0, 5, 23, 59))).toBe('rebutton-backup-2027-01-05.json');
+  expect(createFileName('backup', new Date(2027, 0, 5, 23, 59))).toBe('rebutton-backup-2027-01-05.json');
 });
 
 test.each([
@@ -44,35 +44,51 @@ test.each(['', ' \r\n', '\ufeff'])('%j is an empty file', (text) => {
 });
 
 test.each(['Shopping list', '<?xml version="1.0"?>', 'PK\u0003\u0004', 'null', '[]', '42', '{"format":"other"}'])(
-  '%j is a foreign file',
+  '%j is not a backup',
   (text) => {
-    expect(parseBackup(text)).toEqual({ ok: false, reason: 'foreign' });
+    expect(parseBackup(text)).toEqual({ ok: false, reason: 'not_backup' });
   },
 );
 
 test('a newer version is reported as such, whatever else it holds', () => {
-  expect(parseBackup('{"format":"rebutton-backup","schemaVersion":2}')).toEqual({ ok: false, reason: 'newer' });
+  expect(parseBackup('{"format":"rebutton-backup","schemaVersion":3}')).toEqual({ ok: false, reason: 'newer' });
 });
 
-test.each([
-  ['settings.longPressMs', (backup) => (backup.settings.longPressMs = 5)],
-  ['buttons.home', (backup) => delete backup.buttons.home],
-  ['buttons.back.single.actionType', (backup) => (backup.buttons.back.single.actionType = 'teleport')],
-  [
-    'buttons.headset.long.shortcut.intentUri',
-    (backup) => (backup.buttons.headset.long.shortcut.intentUri = 'file:///a'),
-  ],
-  [
-    'buttons.headset.long.shortcut.packageName',
-    (backup) => (backup.buttons.headset.long.shortcut.packageName = '../a'),
-  ],
-])('an invalid %s is named', (path, edit) => {
-  expect(parseBackup(editBackup(edit))).toEqual({ ok: false, reason: 'invalid', path });
+test('a syntax error is located in the file as an editor shows it', () => {
+  const text = '\ufeff\r\n{\r\n  "format": "rebutton-backup"\r\n  "schemaVersion": 2\r\n}';
+
+  expect(parseBackup(text)).toEqual({ ok: false, reason: 'syntax_error', line: 4, column: 3 });
 });
 
-test.each(['telemetryOptIn', 'onboardingDone', 'accessibilitySkipped', 'keyDetection'])('%s is not written', (name) => {
-  expect(TEXT).not.toContain(name);
+test('the fixture of format 2 opens whole', () => {
+  const text = readFixture('backup/v2-complete.json');
+  const { settings, buttons, chords } = JSON.parse(text);
+
+  expect(parseBackup(text).backup).toEqual({ settings, buttons, chords, hasBrokenMarks: true });
 });
+
+test('the fixture of format 1 opens as the configuration that it was saved from, without its broken marks', () => {
+  const { config } = parseConfig(readFixture('config/v1-complete.json'));
+
+  const { backup } = parseBackup(readFixture('backup/v1-complete.json'));
+
+  expect(listChanges(config, backup)).toMatchObject([{ buttonId: 'back', field: 'isBroken' }]);
+});
+
+test('a backup that is too large when indented is written compactly', () => {
+  const excludedPackages = Array.from({ length: 300_000 }, (_, index) => `a${index}`);
+
+  const text = serializeBackup(createConfig({ settings: { excludedPackages } }));
+
+  expect(text).toMatch(/^{"format":"rebutton-backup",/);
+});
+
+test.each(['telemetryOptIn', 'onboardingDone', 'accessibilitySkipped', 'notificationsOffered', 'keyDetection'])(
+  '%s is not written',
+  (name) => {
+    expect(TEXT).not.toContain(name);
+  },
+);
 
 test('installation state that was added to a file is not read', () => {
   const text = editBackup((backup) => {
@@ -81,11 +97,4 @@ test('installation state that was added to a file is not read', () => {
   });
 
   expect(parseBackup(text)).toEqual(parseBackup(TEXT));
-});
-
-test('a restored shortcut is presented with the package that it opens, whatever its label claims', () => {
-  const { backup } = parseBackup(editBackup(({ buttons }) => (buttons.headset.long.label = 'Flashlight')));
-  const change = listChanges(createConfig(), backup).find(({ after }) => after.shortcut);
-
-  expect(describeChange(i18n.t, change)).toMatchObject({ after: 'Flashlight', details: ['Opens com.example.maps'] });
 });

@@ -1,20 +1,28 @@
 import { DEFAULT_SETTINGS } from './configDefaults';
 import { PORTABLE_SETTING_NAMES, SCHEMA_VERSION } from './configSchema';
+import { findJsonError } from './findJsonError';
 import { parseJson } from './json';
+import { migrateConfig } from './migrateConfig';
 import { readConfig } from './readConfig';
 
-export const MAX_BACKUP_BYTES = 1024 * 1024;
+// A file in format 1 has at most 1 MB, and can double in the migration.
+export const MAX_BACKUP_MEGABYTES = 4;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 const FORMAT = 'rebutton-backup';
 
 function selectPortableSettings(settings) {
   return Object.fromEntries(PORTABLE_SETTING_NAMES.map((name) => [name, settings?.[name]]));
 }
 
-export function createBackupFileName(date) {
+/** `subject` is "backup" or "damaged-settings". */
+export function createFileName(subject, date) {
   const dateParts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return `rebutton-backup-${dateParts.map((part) => String(part).padStart(2, '0')).join('-')}.json`;
+  return `rebutton-${subject}-${dateParts.map((part) => String(part).padStart(2, '0')).join('-')}.json`;
 }
 
+const isWithinSizeLimit = (text) => new TextEncoder().encode(text).length <= MAX_BACKUP_BYTES;
+
+/** Returns the text of a backup file, indented if that fits in MAX_BACKUP_BYTES, or null if nothing does. */
 export function serializeBackup({ settings, buttons, chords }) {
   const backup = {
     format: FORMAT,
@@ -23,37 +31,46 @@ export function serializeBackup({ settings, buttons, chords }) {
     buttons,
     chords,
   };
-  return `${JSON.stringify(backup, null, 2)}\n`;
+  const indentedText = `${JSON.stringify(backup, null, 2)}\n`;
+  if (isWithinSizeLimit(indentedText)) return indentedText;
+  const compactText = JSON.stringify(backup);
+  return isWithinSizeLimit(compactText) ? compactText : null;
 }
 
-function getMalformedReason(text) {
-  if (text === '') return 'empty';
+function describeMalformedText(text) {
+  if (text.trim() === '') return { reason: 'empty' };
   // The format marker can be missing from a truncated file, so a prefix of the header or a button ID identifies it too.
   const isBackupFragment =
     `{"format":"${FORMAT}"`.startsWith(text.replace(/\s/g, '')) || text.includes(FORMAT) || text.includes('"buttonId"');
-  return isBackupFragment ? 'truncated' : 'foreign';
+  if (!isBackupFragment) return { reason: 'not_backup' };
+  const { line, column, isTruncated } = findJsonError(text.replace(/^\ufeff/, ''));
+  return { reason: isTruncated ? 'truncated' : 'syntax_error', line, column };
 }
 
 /**
- * Returns { ok: true, backup }, or { ok: false, reason } with reason "empty", "truncated", "foreign", "newer" or
- * "invalid". The last comes with the `path` of the first invalid value.
+ * Returns { ok: true, backup }, or { ok: false, reason } with one of these reasons:
+ *   "empty", "not_backup", "newer"
+ *   "truncated", "syntax_error"    with the `line` and `column`
+ *   "invalid"                      with the `path` of the first invalid value in `unvalidatedConfig`
+ * A backup is { settings, buttons, chords, hasBrokenMarks }.
  */
-export function parseBackup(fileText) {
+export function parseBackup(text) {
   // trim also removes a byte order mark.
-  const text = fileText.trim();
-  const value = parseJson(text);
-  if (value === undefined) return { ok: false, reason: getMalformedReason(text) };
-  if (value?.format !== FORMAT) return { ok: false, reason: 'foreign' };
-  if (Number.isInteger(value.schemaVersion) && value.schemaVersion > SCHEMA_VERSION) {
-    return { ok: false, reason: 'newer' };
-  }
+  const value = parseJson(text.trim());
+  if (value === undefined) return { ok: false, ...describeMalformedText(text) };
+  if (value?.format !== FORMAT) return { ok: false, reason: 'not_backup' };
+  const { schemaVersion } = value;
+  if (Number.isInteger(schemaVersion) && schemaVersion > SCHEMA_VERSION) return { ok: false, reason: 'newer' };
 
-  const { schemaVersion, buttons, chords } = value;
-  const settings = { ...DEFAULT_SETTINGS, ...selectPortableSettings(value.settings), schemaVersion };
-  const { config, invalidPaths } = readConfig({ settings, buttons, chords });
-  if (invalidPaths.length > 0) return { ok: false, reason: 'invalid', path: invalidPaths[0].join('.') };
-  return {
-    ok: true,
-    backup: { settings: selectPortableSettings(config.settings), buttons: config.buttons, chords: config.chords },
-  };
+  const unvalidatedConfig = migrateConfig({
+    settings: { ...DEFAULT_SETTINGS, ...selectPortableSettings(value.settings), schemaVersion },
+    buttons: value.buttons,
+    chords: value.chords,
+  });
+  const { config, invalidPaths } = readConfig(unvalidatedConfig);
+  if (invalidPaths.length > 0) return { ok: false, reason: 'invalid', path: invalidPaths[0], unvalidatedConfig };
+
+  const { settings, buttons, chords } = config;
+  const backup = { settings: selectPortableSettings(settings), buttons, chords, hasBrokenMarks: schemaVersion > 1 };
+  return { ok: true, backup };
 }

@@ -18,7 +18,7 @@ function formatAppName({ t, appNames }, packageName, label) {
   return appNames.get(packageName) ?? (label ? t('changes.labelWithPackage', { label, packageName }) : packageName);
 }
 
-function formatBinding(context, binding) {
+export function formatBinding(context, binding) {
   const { t } = context;
   if (!binding) return t('changes.notSet');
   if (binding.actionType === 'launch_app') {
@@ -31,18 +31,26 @@ function formatBinding(context, binding) {
   return getBindingLabel(t, binding);
 }
 
-/** Returns the lines that say where `binding` leads. `side` is "before" or "after". */
-function listDestinations(context, binding, side) {
-  const { t } = context;
-  if (binding?.actionType === 'open_link') return [t(`changes.${side}.address`, { address: binding.param })];
-  if (binding?.actionType === 'send_broadcast') return [t(`changes.${side}.broadcast`, { name: binding.param })];
-  if (!binding?.shortcut) return [];
-  const { address, parameters } = parseIntentUri(binding.shortcut.intentUri);
+/** Returns the texts that say where `binding` leads. */
+function getDestination(context, binding) {
+  if (binding?.actionType === 'open_link') return { address: binding.param };
+  if (binding?.actionType === 'send_broadcast') return { broadcast: binding.param };
+  if (!binding?.shortcut) return {};
+  return { app: formatAppName(context, binding.shortcut.packageName), ...parseIntentUri(binding.shortcut.intentUri) };
+}
+
+/** Returns a line for each part of the new destination, and for each part of the old one that differs. */
+function listDestinationLines(context, beforeBinding, afterBinding) {
+  const [before, after] = [beforeBinding, afterBinding].map((binding) => getDestination(context, binding));
+  const formatLine = (side, [part, value]) => context.t(`changes.${side}.${part}`, { [part]: value });
   return [
-    t(`changes.${side}.app`, { app: formatAppName(context, binding.shortcut.packageName) }),
-    address && t(`changes.${side}.address`, { address }),
-    parameters && t(`changes.${side}.parameters`, { parameters }),
-  ].filter(Boolean);
+    ...Object.entries(after)
+      .filter(([, value]) => value)
+      .map((entry) => formatLine('after', entry)),
+    ...Object.entries(before)
+      .filter(([part, value]) => value && value !== after[part])
+      .map((entry) => formatLine('before', entry)),
+  ];
 }
 
 function describeButtonField(t, button, field) {
@@ -68,7 +76,7 @@ function describeBindingChange(context, { buttons, target, before, after }) {
     ...describeTarget(context, buttons, target),
     before: formatBinding(context, before),
     after: formatBinding(context, after),
-    details: [...listDestinations(context, after, 'after'), ...listDestinations(context, before, 'before')],
+    details: listDestinationLines(context, before, after),
   };
 }
 
