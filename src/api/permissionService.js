@@ -47,9 +47,6 @@ export function createPermissionService() {
     getStatus,
     requestPermission,
     openSettings,
-    promptForNotifications: async () => {
-      await showNotificationPrompt();
-    },
     deactivateDeviceAdmin: () => toResult(RebuttonPermissions.deactivateDeviceAdmin()),
     subscribe: (listener) => subscribeToNativeEvent('rebutton.statusChanged', listener),
   };

@@ -47,6 +47,14 @@ test('a missing settings screen is a return value', async () => {
   expect(await service.openSettings('battery')).toEqual({ ok: false });
 });
 
+test('requesting notifications shows the prompt of Android', async () => {
+  const { service, showPrompt } = setUpService();
+
+  await service.requestPermission('notifications');
+
+  expect(showPrompt).toHaveBeenCalledWith('android.permission.POST_NOTIFICATIONS');
+});
+
 test.each(['granted', 'denied'])('a notification prompt that ends as %s opens no settings', async (promptResult) => {
   const { service, openSettings } = setUpService({ promptResult });
 
@@ -64,23 +72,6 @@ test.each([
   await service.requestPermission('notifications');
 
   expect(openSettings).toHaveBeenCalledWith('notifications');
-});
-
-test('promptForNotifications shows only the prompt, even after a final denial', async () => {
-  const { service, showPrompt, openSettings } = setUpService({ promptResult: 'never_ask_again' });
-
-  await service.promptForNotifications();
-
-  expect(showPrompt).toHaveBeenCalledWith('android.permission.POST_NOTIFICATIONS');
-  expect(openSettings).not.toHaveBeenCalled();
-});
-
-test('promptForNotifications does nothing before API 33', async () => {
-  const { service, showPrompt } = setUpService({ apiLevel: 32 });
-
-  await service.promptForNotifications();
-
-  expect(showPrompt).not.toHaveBeenCalled();
 });
 
 test('a failed device admin deactivation is a return value', async () => {

@@ -11,14 +11,7 @@ export const METHOD_NAMES_BY_SERVICE = {
   localeService: ['getLanguageTags'],
   notificationService: ['subscribeToOpen', 'syncWithStatus'],
   packageService: ['createShortcut', 'findMissingPackages', 'listApps', 'listShortcutProviders', 'subscribe'],
-  permissionService: [
-    'deactivateDeviceAdmin',
-    'getStatus',
-    'openSettings',
-    'promptForNotifications',
-    'requestPermission',
-    'subscribe',
-  ],
+  permissionService: ['deactivateDeviceAdmin', 'getStatus', 'openSettings', 'requestPermission', 'subscribe'],
   remapService: [
     'getScreenOffCheck',
     'listRecentActivity',

@@ -26,6 +26,22 @@ async function readJson(methodName) {
 
 defineServiceContract(() => createNativePhone(simulator));
 
+test.each([
+  ['homekey', [['home']]],
+  ['recentapps', [['recents']]],
+  ['globalactions', []],
+])('a system broadcast with the reason %s that follows the pause of a check reports %j', async (reason, calls) => {
+  const { services, pauseActivity } = await createNativePhone(simulator);
+  const listener = jest.fn();
+  services.remapService.subscribeToSystemNavigation(listener);
+  services.remapService.setKeyDetectionButton('home');
+
+  await pauseActivity();
+  await simulator.callMethod('phone.closeSystemDialogs', reason);
+
+  expect(listener.mock.calls).toEqual(calls);
+});
+
 test('src/api has no method outside the contract, except the two that index.js registers', () => {
   const unlistedNames = Object.entries(createServices()).flatMap(([serviceName, service]) =>
     Object.keys(service).filter((name) => !METHOD_NAMES_BY_SERVICE[serviceName].includes(name)),

@@ -18,7 +18,6 @@ const DEFAULT_STATUS = {
 
 export class FakePermissionService {
   openedScreenIds = [];
-  notificationPromptCount = 0;
   hasSettingsScreens = true;
   shouldFailStatus = false;
   canDeactivateAdmin = true;
@@ -48,10 +47,6 @@ export class FakePermissionService {
   async openSettings(screenId) {
     if (this.hasSettingsScreens) this.openedScreenIds.push(screenId);
     return { ok: this.hasSettingsScreens };
-  }
-
-  async promptForNotifications() {
-    this.notificationPromptCount += 1;
   }
 
   async deactivateDeviceAdmin() {

@@ -17,6 +17,7 @@ export class FakeRemapService {
   isLearningKey = false;
   screenOffCheck = { isArmed: false, isMediaPlaying: false, ...EMPTY_CHECK_RESULT };
   activityEntries = [];
+  #hasStartedKeyDetection = false;
   #presses = createEmitter();
   #detections = createEmitter();
   #systemNavigations = createEmitter();
@@ -30,6 +31,7 @@ export class FakeRemapService {
 
   setKeyDetectionButton(buttonId) {
     this.keyDetectionButtonId = buttonId;
+    this.#hasStartedKeyDetection ||= buttonId !== null;
   }
 
   setKeyLearning(isOn) {
@@ -80,8 +82,9 @@ export class FakeRemapService {
     if (this.keyDetectionButtonId !== null) this.#detections.emit(buttonId);
   }
 
+  /** As on a phone, the report can follow the pause that ends the check. */
   emitSystemNavigation(buttonId) {
-    if (this.keyDetectionButtonId !== null) this.#systemNavigations.emit(buttonId);
+    if (this.#hasStartedKeyDetection) this.#systemNavigations.emit(buttonId);
   }
 
   emitLearnedKey(fields) {
