@@ -29,6 +29,7 @@ const SCENE_NAMES = [
   'detection-not-detected',
   'test-pad-bounce',
   'restore-preview',
+  'restore-applied',
   'about-admin-inactive',
 ];
 

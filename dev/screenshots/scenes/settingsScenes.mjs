@@ -1,22 +1,41 @@
-import { clickButtons, dragSlider, openTab, pickBackupFile, waitForText } from '../../browser/appSteps.mjs';
+import { clickButtons, dragSlider, openTab, pickBackupFile } from '../../browser/appSteps.mjs';
 import { createBackupText, createBinding } from '../../browser/configText.mjs';
-import { createScene, REMAPPED_CONFIG, SKIPPED_ACCESSIBILITY } from './createScene.mjs';
+import { createScene, REMAPPED_CONFIG } from './createScene.mjs';
 
 const ADMIN_ACTIVE = { device: { deviceAdmin: true }, height: 1250 };
 const SHORTCUT = {
   packageName: 'com.example.maps',
   shortcutId: 'route',
   label: 'Way home',
-  intentUri: 'intent:#Intent;end',
+  intentUri: 'intent://route/home#Intent;scheme=maps;end',
 };
 const BACKUP_TEXT = createBackupText({
   settings: { doubleTapMs: 200, excludedPackages: ['com.example.maps'] },
   buttons: {
     ...REMAPPED_CONFIG.buttons,
     volume_down: { long: createBinding('launch_shortcut', { label: SHORTCUT.label, shortcut: SHORTCUT }) },
-    headset: { double: createBinding('next_track') },
+    headset: {
+      isBroken: true,
+      double: createBinding('dnd_on'),
+      overrides: [
+        {
+          condition: { type: 'app', packageName: 'com.example.music', label: 'Music' },
+          triple: createBinding('launch_app', { label: 'Podcasts', param: 'org.example.podcasts' }),
+        },
+      ],
+    },
+    key_side: {
+      label: 'Side key',
+      key: { keyCode: 1015 },
+      debounceMs: 60,
+      single: createBinding('open_link', { param: 'https://example.org/tickets/2027/season?seat=14&row=F' }),
+    },
   },
+  chords: [
+    { buttonIds: ['volume_up', 'key_side'], binding: createBinding('send_broadcast', { param: 'org.example.LIGHTS' }) },
+  ],
 });
+const MARKS_ONLY_TEXT = createBackupText({ buttons: { ...REMAPPED_CONFIG.buttons, headset: { isBroken: true } } });
 
 function createTabScene(tab, options, prepare) {
   return createScene(options, async (session) => {
@@ -25,53 +44,41 @@ function createTabScene(tab, options, prepare) {
   });
 }
 
-function createTestPadScene(prepare) {
-  return createTabScene('Advanced', {}, async (session) => {
-    await clickButtons(session, 'Test Pad');
-    await waitForText(session, 'Press any button');
+function createRestoreScene(content, options, prepare) {
+  return createTabScene('Advanced', options, async (session) => {
+    await pickBackupFile(session, content);
     await prepare?.(session);
   });
 }
 
-async function doubleTapRepeatedly(session, intervalMs) {
-  for (let index = 0; index < 5; index++) {
-    await session.doubleTapButton('volume_up', intervalMs);
-    await session.page.waitForTimeout(2 * intervalMs);
-  }
-}
-
-const createRestoreScene = (content) => createTabScene('Advanced', {}, (session) => pickBackupFile(session, content));
+const confirmRestore = (session) => session.app.getByRole('button', { name: 'Restore', exact: true }).click();
 const excludePackages = (...excludedPackages) => ({ config: { settings: { excludedPackages } } });
 
 export const SETTINGS_SCENES = {
   'advanced-default': createTabScene('Advanced', excludePackages('com.example.maps', 'com.example.music')),
-  'advanced-full-page': createTabScene('Advanced', { ...excludePackages('com.example.maps'), height: 1300 }),
+  'advanced-full-page': createTabScene('Advanced', { ...excludePackages('com.example.maps'), height: 1450 }),
   'advanced-slider-limits': createTabScene('Advanced', {}, async (session) => {
     await dragSlider(session, 'Long press', 1.05);
     await dragSlider(session, 'Double tap', -0.05);
   }),
 
-  'test-pad-waiting': createTestPadScene(),
-  'test-pad-shorter-window': createTestPadScene(async (session) => {
-    await doubleTapRepeatedly(session, 95);
-    await session.holdButton('volume_down', 610);
-  }),
-  'test-pad-longer-window': createTestPadScene((session) => doubleTapRepeatedly(session, 380)),
-  'test-pad-suggestion-applied': createTestPadScene(async (session) => {
-    await doubleTapRepeatedly(session, 95);
-    await clickButtons(session, 'Use it');
-  }),
-  'test-pad-not-running': createTabScene('Advanced', SKIPPED_ACCESSIBILITY, (session) =>
-    clickButtons(session, 'Test Pad'),
+  'advanced-damaged-settings': createTabScene('Advanced', { device: { rejectedConfigText: '{"settings":' } }),
+  'advanced-discard-confirmation': createTabScene(
+    'Advanced',
+    { device: { rejectedConfigText: '{"settings":' } },
+    (session) => clickButtons(session, 'Discard the original'),
   ),
+  'damaged-settings-toast': createScene({ config: { ...REMAPPED_CONFIG, settings: { longPressMs: 525 } } }),
 
   'restore-preview': createRestoreScene(BACKUP_TEXT),
-  'restore-applied': createTabScene('Advanced', {}, async (session) => {
-    await pickBackupFile(session, BACKUP_TEXT);
-    await session.app.getByRole('button', { name: 'Restore', exact: true }).click();
-  }),
+  'restore-every-kind': createRestoreScene(BACKUP_TEXT, { height: 1900 }),
+  'restore-applied': createRestoreScene(BACKUP_TEXT, {}, confirmRestore),
+  'restore-marks-left-out': createRestoreScene(MARKS_ONLY_TEXT, {}, (session) =>
+    session.app.getByRole('switch', { name: 'Restore broken marks' }).click(),
+  ),
   'restore-identical': createRestoreScene(createBackupText(REMAPPED_CONFIG)),
   'restore-truncated': createRestoreScene(BACKUP_TEXT.slice(0, 300)),
+  'restore-invalid-value': createRestoreScene(BACKUP_TEXT.replace('next_track', 'teleport')),
 
   'about-admin-inactive': createTabScene('About', {}),
   'about-admin-active': createTabScene('About', ADMIN_ACTIVE),

@@ -1,8 +1,8 @@
 import { getButtonIcon } from '../configuration/buttons';
+import { CHORD_ICON } from '../configuration/chords';
 import { parseIntentUri } from '../configuration/shortcutIntent';
 import { formatTarget, getBindingLabel, getButtonName, getConditionName } from './bindingTexts';
 
-const CHORD_ICON = 'gesture-two-tap';
 const SETTING_ICONS = {
   mappingEnabled: 'toggle-switch-outline',
   longPressMs: 'gesture-tap-hold',
