@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../base/EmptyState';
@@ -9,6 +9,19 @@ import { ChooserResults } from './ChooserResults';
 import { LoadingRows } from './LoadingRows';
 
 const EMPTY_ICONS = { apps: 'apps', shortcuts: 'link-variant-off' };
+
+/**
+ * Follows `value` one task later, so that a keystroke updates the search field before the list.
+ * useDeferredValue would let React discard a render of FlashList, which has by then changed its own row indices.
+ */
+function useDelayedValue(value) {
+  const [delayedValue, setDelayedValue] = useState(value);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDelayedValue(value), 0);
+    return () => clearTimeout(timeoutId);
+  }, [value]);
+  return delayedValue;
+}
 
 function ChooserPlaceholder({ kind, loadState, onRetry }) {
   const { t } = useTranslation();
@@ -38,7 +51,7 @@ function ChooserPlaceholder({ kind, loadState, onRetry }) {
 export function Chooser({ kind, loadState, items, explanation, renderRow, onRetry, ...pageProps }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const delayedQuery = useDelayedValue(query);
   const hasItems = loadState === 'ready' && items.length > 0;
   const searchField = (hasItems || loadState === 'loading') && (
     <SearchField label={t(`chooser.${kind}.search`)} query={query} onChangeQuery={setQuery} />
@@ -50,7 +63,7 @@ export function Chooser({ kind, loadState, items, explanation, renderRow, onRetr
         <ChooserResults
           kind={kind}
           items={items}
-          query={deferredQuery}
+          query={delayedQuery}
           explanation={explanation}
           renderRow={renderRow}
           onChangeQuery={setQuery}

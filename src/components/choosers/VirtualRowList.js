@@ -20,8 +20,7 @@ export function VirtualRowList({ ref, items, header, getKey, renderRow }) {
       ListHeaderComponentStyle={styles.header}
       renderItem={({ item, index }) => (
         <View style={[styles.cell, index === 0 && styles.firstCell, index === items.length - 1 && styles.lastCell]}>
-          {/* FlashList renders an index past the end if the data shrinks during its first layout. */}
-          {item && renderRow(item)}
+          {renderRow(item)}
         </View>
       )}
     />

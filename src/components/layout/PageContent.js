@@ -2,17 +2,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../utils/theme';
 
-export const PAGE_CONTENT_STYLE = {
-  flexGrow: 1,
-  gap: SPACING.group,
-  paddingHorizontal: SPACING.page,
-  paddingTop: 8,
-  paddingBottom: 24,
-};
-
 export function PageContent({ children }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={PAGE_CONTENT_STYLE}>
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.content}>
       {children}
     </ScrollView>
   );
@@ -20,4 +12,5 @@ export function PageContent({ children }) {
 
 const styles = StyleSheet.create({
   scroll: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.group, paddingHorizontal: SPACING.page, paddingTop: 8, paddingBottom: 24 },
 });

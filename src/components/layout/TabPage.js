@@ -1,16 +1,6 @@
-import { StyleSheet } from 'react-native';
-
-import { Text } from '../base/Text';
 import { Page } from './Page';
 import { PageContent } from './PageContent';
-
-export function TabTitle({ children }) {
-  return (
-    <Text variant="pageTitle" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
-      {children}
-    </Text>
-  );
-}
+import { TabTitle } from './TabTitle';
 
 export function TabPage({ title, children }) {
   return (
@@ -22,7 +12,3 @@ export function TabPage({ title, children }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { paddingHorizontal: 4, paddingTop: 4 },
-});
