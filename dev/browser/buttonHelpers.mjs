@@ -13,17 +13,7 @@ export function listPressSteps(buttonId, { delayMs = 0, durationMs = TAP_DURATIO
 
 export function createButtonHelpers(page) {
   const waitUntilIdle = () => page.evaluate(() => window.device.waitUntilIdle());
-
-  /** Runs in the page, so that round trips between Playwright and Chromium do not lengthen the intervals. */
-  function sendKeySequence(steps) {
-    return page.evaluate(async (keySteps) => {
-      await window.device.startEngine();
-      for (const { delayMs, keyEvent, buttonId } of keySteps) {
-        if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
-        window.device.sendKey(keyEvent, buttonId);
-      }
-    }, steps);
-  }
+  const sendKeySequence = (steps) => page.evaluate((keySteps) => window.device.sendKeySequence(keySteps), steps);
 
   async function runKeySequence(steps) {
     await waitUntilIdle();

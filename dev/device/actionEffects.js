@@ -1,11 +1,22 @@
-import { CAMERA_PACKAGE, isAppActive, LAUNCHER_PACKAGE } from './deviceStore';
+import { BROWSER_PACKAGE, CAMERA_PACKAGE, isAppActive, LAUNCHER_PACKAGE } from './deviceStore';
 
 export const MAX_VOLUMES = { mediaVolume: 15, callVolume: 7 };
+const SEEK_STEP_SECONDS = 10;
 
 function changeVolume(state, direction) {
   const stream = state.callActive ? 'callVolume' : 'mediaVolume';
   const volume = state[stream] + (direction === 'up' ? 1 : -1);
   return { [stream]: Math.min(Math.max(volume, 0), MAX_VOLUMES[stream]) };
+}
+
+function pressHeadsetHook({ callRinging, callActive, isPlaying }) {
+  if (callRinging) return { callRinging: false, callActive: true };
+  return callActive ? { callActive: false } : { isPlaying: !isPlaying };
+}
+
+/** Returns an effect that adds `step` to a numeric `field`, down to `minimum`. */
+function createCounterEffect(field, step, minimum = 0) {
+  return (state) => ({ [field]: Math.max(state[field] + step, minimum) });
 }
 
 function openPackage(foregroundPackage) {
@@ -26,31 +37,39 @@ const EFFECTS = {
   power_dialog: () => ({ systemOverlay: 'Power menu' }),
   quick_settings: () => ({ systemOverlay: 'Quick Settings' }),
   notifications: () => ({ systemOverlay: 'Notification shade' }),
+  volume_panel: () => ({ systemOverlay: 'Volume slider' }),
+  all_apps: () => ({ ...openPackage(LAUNCHER_PACKAGE), systemOverlay: 'All apps' }),
   search: () => ({ systemOverlay: 'Search' }),
   assistant: () => ({ systemOverlay: 'Assistant' }),
   // The engine runs `home` first, and the killed package shows in the log.
   kill_foreground: () => ({}),
   screen_off: () => ({ isScreenOn: false }),
-  screenshot: (state) => ({ screenshotCount: state.screenshotCount + 1 }),
+  screenshot: createCounterEffect('screenshotCount', 1),
   flashlight: (_state, param) => ({ torchOn: param === 'on' }),
   ringer_toggle: (_state, ringerMode) => ({ ringerMode }),
   mic_mute: (_state, param) => ({ isMicrophoneMuted: param === 'on' }),
   dnd_on: () => ({ isDndOn: true }),
-  rotation_toggle: (_state, orientation) => ({ orientation }),
+  dnd_toggle: (_state, param) => ({ isDndOn: param === 'on' }),
+  rotation_toggle: (_state, orientation) => ({ orientation, isAutoRotateOn: false }),
+  auto_rotate_toggle: (_state, param) => ({ isAutoRotateOn: param === 'on' }),
+  media_mute: (_state, param) => ({ isMediaMuted: param === 'on' }),
   play_pause: (state) => ({ isPlaying: !state.isPlaying }),
-  headset_hook: (state) => (state.callActive ? { callActive: false } : { isPlaying: !state.isPlaying }),
-  next_track: (state) => ({ trackNumber: state.trackNumber + 1 }),
-  prev_track: (state) => ({ trackNumber: Math.max(state.trackNumber - 1, 1) }),
+  headset_hook: pressHeadsetHook,
+  answer_or_end_call: pressHeadsetHook,
+  next_track: createCounterEffect('trackNumber', 1),
+  prev_track: createCounterEffect('trackNumber', -1, 1),
+  fast_forward: createCounterEffect('trackPositionSeconds', SEEK_STEP_SECONDS),
+  rewind: createCounterEffect('trackPositionSeconds', -SEEK_STEP_SECONDS),
+  scroll_down: createCounterEffect('scrollPosition', 1),
+  scroll_up: createCounterEffect('scrollPosition', -1),
+  next_page: createCounterEffect('pageNumber', 1),
+  previous_page: createCounterEffect('pageNumber', -1, 1),
+  open_link: (_state, openedLink) => ({ ...openPackage(BROWSER_PACKAGE), openedLink }),
+  send_broadcast: (_state, sentBroadcast) => ({ sentBroadcast }),
   launch_app: (_state, packageName) => openPackage(packageName),
   launch_shortcut: (_state, packageName) => openPackage(packageName),
   previous_app: (_state, packageName) => openPackage(packageName),
   open_camera: () => openPackage(CAMERA_PACKAGE),
-};
-
-/** What Android itself does with a key that nothing consumed, and at which event. */
-const SYSTEM_KEY_ACTIONS = {
-  key_down: { volume_up: ['volume', 'up'], volume_down: ['volume', 'down'] },
-  key_up: { back: ['back'], home: ['home'], recents: ['recents'], headset: ['headset_hook'] },
 };
 
 export function applyAction({ store, events }, actionType, param) {
@@ -63,9 +82,4 @@ export function applyAction({ store, events }, actionType, param) {
   } else {
     store.setState(EFFECTS[actionType](state, param));
   }
-}
-
-export function applySystemKey(device, keyEvent, buttonId) {
-  const action = SYSTEM_KEY_ACTIONS[keyEvent]?.[buttonId];
-  if (action) applyAction(device, ...action);
 }

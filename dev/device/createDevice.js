@@ -1,41 +1,50 @@
-import { NAVIGATION_BUTTON_IDS } from '../../src/utils/configuration/buttons';
-import { applySystemKey } from './actionEffects';
 import { connectEngine } from './connectEngine';
 import { createEventEmitter } from './createEventEmitter';
-import { appendLog, createDeviceStore, isAppActive } from './deviceStore';
+import { createDeviceStore, isAppActive } from './deviceStore';
 import { cancelNotification, postNotification } from './notifications';
+import { routeKeyEvent } from './routeKeyEvent';
 
-function doesKeyReachEngine(state, buttonId) {
-  const isDelivered = state.doNavigationKeysReachService || !NAVIGATION_BUTTON_IDS.includes(buttonId);
-  return isDelivered && state.isScreenOn && state.accessibility === 'running' && state.engineStatus === 'ready';
-}
+const waitForTimeout = (timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs));
 
-/** The simulated phone: its state, its events for the app, and its keys. */
-export function createDevice() {
+/**
+ * The simulated phone: its state, its events for the app, and its keys. `channel` leads to the simulator, and has the
+ * `send` and `on` of Vite's `import.meta.hot`.
+ */
+export function createDevice(channel) {
   const store = createDeviceStore();
   const events = createEventEmitter();
-  const engine = connectEngine({ store, events });
+  const engine = connectEngine({ store, events }, channel);
 
   store.subscribe(isAppActive, (isActive) => {
-    if (!isActive) store.setState({ isTestPadOpen: false, keyDetectionButtonId: null, isKeyLearning: false });
+    if (isActive) return;
+    store.setState({ isTestPadOpen: false, keyDetectionButtonId: null });
+    events.emit('keyLearningRequest', false);
   });
   store.subscribe(
     (state) => state.accessibility !== 'off',
     (isEnabled) => (isEnabled ? cancelNotification(store, 'accessibility') : postNotification(store, 'accessibility')),
   );
+  store.subscribe(
+    (state) => state.callRinging,
+    () => store.setState({ isRingtoneSilenced: false }),
+  );
 
-  function sendKey(keyEvent, buttonId) {
-    const state = store.getState();
-    if (buttonId === 'headset' && !state.isHeadsetConnected) return;
-    if (!doesKeyReachEngine(state, buttonId)) {
-      appendLog(store, `system ${keyEvent} ${buttonId}`);
-      applySystemKey({ store, events }, keyEvent, buttonId);
-      return;
+  const sendKey = (keyEvent, keyName) => routeKeyEvent({ store, events, engine }, keyEvent, keyName);
+
+  /** The engine sees exactly the given delays, because its clock moves only in steps until the sequence ends. */
+  async function sendKeySequence(steps) {
+    await engine.startEngine();
+    try {
+      for (const { delayMs = 0, keyEvent, buttonId } of steps) {
+        await engine.stepClock(delayMs);
+        await waitForTimeout(delayMs);
+        sendKey(keyEvent, buttonId);
+      }
+    } finally {
+      engine.resumeClock();
     }
-    engine.sendLine(`${keyEvent} ${buttonId}`);
-    if (!state.seenButtonIds.includes(buttonId)) store.setState({ seenButtonIds: [...state.seenButtonIds, buttonId] });
   }
 
   if (store.getState().shouldStartEngine) engine.startEngine();
-  return { store, events, sendKey, startEngine: engine.startEngine, waitUntilIdle: engine.waitUntilIdle };
+  return { store, events, sendKey, sendKeySequence, waitUntilIdle: engine.waitUntilIdle };
 }

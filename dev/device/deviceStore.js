@@ -5,6 +5,7 @@ import { SAMPLE_APPS, SAMPLE_SHORTCUT_PROVIDERS } from './sampleApps';
 export const APP_PACKAGE = 'app.rebutton';
 export const LAUNCHER_PACKAGE = 'com.example.launcher';
 export const CAMERA_PACKAGE = 'com.example.camera';
+export const BROWSER_PACKAGE = 'com.example.browser';
 const MAX_LOG_ENTRIES = 100;
 
 /** A fresh install. These fields survive a reload. */
@@ -24,7 +25,11 @@ const PERSISTENT_STATE = {
   isHeadsetConnected: false,
   isAdvancedProtectionOn: false,
   doNavigationKeysReachService: true,
+  doSessionKeysArrive: true,
+  isVolumeKeyDownDelayed: false,
   callActive: false,
+  callRinging: false,
+  alarmActive: false,
   cameraOpen: false,
   keyguardLocked: false,
   screenPinned: false,
@@ -45,7 +50,7 @@ const TRANSIENT_STATE = {
   engineFailure: null,
   isTestPadOpen: false,
   keyDetectionButtonId: null,
-  isKeyLearning: false,
+  isSessionOn: false,
   screenOffCheck: { isArmed: false, hasScreenTurnedOff: false, hasMediaPlayed: false, buttonIds: [] },
   recentActivity: [],
   seenButtonIds: [],
@@ -57,11 +62,19 @@ const TRANSIENT_STATE = {
   mediaVolume: 7,
   callVolume: 3,
   trackNumber: 1,
+  trackPositionSeconds: 30,
   isPlaying: true,
+  isMediaMuted: false,
+  isRingtoneSilenced: false,
   ringerMode: 'normal',
   isMicrophoneMuted: false,
   isDndOn: false,
   orientation: 'portrait',
+  isAutoRotateOn: false,
+  scrollPosition: 5,
+  pageNumber: 5,
+  openedLink: null,
+  sentBroadcast: null,
   vibrationCount: 0,
   screenshotCount: 0,
   toast: null,

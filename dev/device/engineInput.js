@@ -1,5 +1,9 @@
+import { SHUTTER_DEVICE } from './keys';
+
 const DEVICE_FLAGS = [
   'callActive',
+  'callRinging',
+  'alarmActive',
   'cameraOpen',
   'keyguardLocked',
   'screenPinned',
@@ -19,6 +23,10 @@ export const INITIAL_ENGINE_STATE = {
   keyDetectionButtonId: null,
 };
 
+export const START_LINES = [
+  `connect_device ${SHUTTER_DEVICE.deviceId} ${SHUTTER_DEVICE.descriptor} ${SHUTTER_DEVICE.name}`,
+];
+
 function subtractList(list, excludedItems) {
   return list.filter((item) => !excludedItems.includes(item));
 }
@@ -37,7 +45,8 @@ export function listChangeLines(state, previous) {
     lines.push(`set_setting mappingEnabled ${state.mappingEnabled}`);
   }
   if (hasChanged('foregroundPackage')) lines.push(`change_window ${state.foregroundPackage} activity`);
-  if (hasChanged('isScreenOn') && !state.isScreenOn) lines.push('turn_screen_off');
+  if (hasChanged('isPlaying')) lines.push(`set_device_state mediaPlaying ${state.isPlaying}`);
+  if (hasChanged('isScreenOn')) lines.push(state.isScreenOn ? 'turn_screen_on' : 'turn_screen_off');
   if (hasChanged('isTestPadOpen')) lines.push(state.isTestPadOpen ? 'open_test_pad' : 'close_test_pad');
   if (hasChanged('keyDetectionButtonId')) {
     lines.push(state.keyDetectionButtonId ? `start_key_detection ${state.keyDetectionButtonId}` : 'stop_key_detection');

@@ -1,27 +1,34 @@
-import { applyAction, applySystemKey } from './actionEffects';
+import { applyAction } from './actionEffects';
 import { appendLog } from './deviceStore';
 import { showActionFailure } from './notifications';
+import { applySystemKey } from './systemKeys';
 
-const OUTPUT_HANDLERS = {
+/** These lines are logged, and their handlers take the fields. */
+const EFFECT_HANDLERS = {
   pass: applySystemKey,
   run: applyAction,
   fail: ({ store }, actionType, reason) => showActionFailure(store, actionType, reason),
   vibrate: ({ store }) => store.setState((state) => ({ vibrationCount: state.vibrationCount + 1 })),
   detect: ({ events }, buttonId) => events.emit('keyDetection', buttonId),
-  idle: ({ events }, token) => events.emit(`idle ${token}`),
-  report: ({ store, events }, buttonId, gesture, durationMs, keyDownTimeMs) =>
-    events.emit('press', {
-      buttonId,
-      gesture,
-      durationMs: Number(durationMs),
-      foregroundPackage: store.getState().foregroundPackage,
-      timestamp: Number(keyDownTimeMs),
-    }),
+  session: ({ store }, value) => store.setState({ isSessionOn: value === 'on' }),
 };
 
-/** Logs one `TIME KIND FIELD...` line of the simulator and applies it to the device. An `error` is only logged. */
+/** These lines carry one JSON value. */
+const PAYLOAD_HANDLERS = {
+  report: ({ events }, pressEvent) => events.emit('press', pressEvent),
+  learn: ({ events }, learningEvent) => events.emit('keyLearning', learningEvent),
+  screen_off_check: ({ store }, screenOffCheck) => store.setState({ screenOffCheck }),
+  activity: ({ store }, recentActivity) => store.setState({ recentActivity }),
+  done: ({ events }, token) => events.emit(`done ${token}`),
+};
+
+/** Applies one `TIME KIND FIELD...` line of the simulator to the device. An `error` is only logged. */
 export function handleOutputLine(device, line) {
   const [, kind, ...fields] = line.split(' ');
-  if (kind !== 'idle') appendLog(device.store, [kind, ...fields].join(' '));
-  OUTPUT_HANDLERS[kind]?.(device, ...fields);
+  if (PAYLOAD_HANDLERS[kind]) {
+    PAYLOAD_HANDLERS[kind](device, JSON.parse(fields.join(' ')));
+  } else {
+    appendLog(device.store, [kind, ...fields].join(' '));
+    EFFECT_HANDLERS[kind]?.(device, ...fields);
+  }
 }

@@ -3,7 +3,16 @@ import { Section, Select, Switch } from './controls';
 import { QuickSettingsTile } from './QuickSettingsTile';
 
 const ACCESSIBILITY_OPTIONS = Object.entries({ off: 'Off', running: 'Running', stalled: 'Enabled, not running' });
-const ANDROID_OPTIONS = Object.entries({ 24: '7', 28: '9', 33: '13', 34: '14', 35: '15', 36: '16', 37: '17' });
+const ANDROID_OPTIONS = Object.entries({
+  24: '7',
+  28: '9',
+  31: '12',
+  33: '13',
+  34: '14',
+  35: '15',
+  36: '16',
+  37: '17',
+});
 const SIZE_OPTIONS = Object.entries({ '390x844': 'Regular', '320x640': 'Small', '844x390': 'Landscape' });
 const PERMISSION_LABELS = {
   notifications: 'Notifications',
@@ -12,13 +21,22 @@ const PERMISSION_LABELS = {
   writeSettings: 'Write settings',
 };
 const SITUATION_LABELS = {
+  isScreenOn: 'Screen on',
+  isPlaying: 'Music playing',
+  callRinging: 'Phone ringing',
   callActive: 'In a call',
+  alarmActive: 'Alarm sounding',
   cameraOpen: 'Camera open',
   keyguardLocked: 'Keyguard locked',
   screenPinned: 'Screen pinned',
   isHeadsetConnected: 'Headset connected',
 };
-const HARDWARE_LABELS = { hasFlash: 'Has a flash', doNavigationKeysReachService: 'Navigation keys reach the service' };
+const HARDWARE_LABELS = {
+  hasFlash: 'Has a flash',
+  doNavigationKeysReachService: 'Navigation keys reach the service',
+  doSessionKeysArrive: 'Volume keys arrive with the screen off',
+  isVolumeKeyDownDelayed: 'Volume key-downs are 150 ms late',
+};
 
 export function DeviceControls({ device, state, setState }) {
   const toOptions = (packageNames) => packageNames.map((name) => [name, getAppLabel(state, name)]);

@@ -2,17 +2,23 @@ import { useState } from 'react';
 import { Icon, Section } from './controls';
 
 const BUTTONS = [
-  { buttonId: 'volume_up', label: 'Volume Up', icon: 'volume-plus' },
-  { buttonId: 'volume_down', label: 'Volume Down', icon: 'volume-minus' },
-  { buttonId: 'headset', label: 'Headset', icon: 'headset' },
-  { buttonId: 'back', label: 'Back', icon: 'arrow-left' },
-  { buttonId: 'home', label: 'Home', icon: 'circle-outline' },
-  { buttonId: 'recents', label: 'Recents', icon: 'square-rounded-outline' },
+  { keyNames: ['volume_up'], label: 'Volume Up', icon: 'volume-plus' },
+  { keyNames: ['volume_down'], label: 'Volume Down', icon: 'volume-minus' },
+  { keyNames: ['volume_up', 'volume_down'], label: 'Both volumes', icon: 'plus-minus-variant' },
+  { keyNames: ['headset'], label: 'Headset', icon: 'headset' },
+  { keyNames: ['back'], label: 'Back', icon: 'arrow-left' },
+  { keyNames: ['home'], label: 'Home', icon: 'circle-outline' },
+  { keyNames: ['recents'], label: 'Recents', icon: 'square-rounded-outline' },
+  { keyNames: ['digit_key'], label: 'Digit 1', icon: 'dialpad' },
+  { keyNames: ['side_key'], label: 'Side key', icon: 'gesture-tap-button' },
+  { keyNames: ['extra_key'], label: 'Key code 0', icon: 'help-box-outline' },
+  { keyNames: ['shutter'], label: 'Shutter', icon: 'camera-wireless-outline' },
 ];
 const ACTIVATION_KEYS = [' ', 'Enter'];
 
 function HardwareButton({ label, icon, isDisabled, onKeyEvent }) {
   const [isDown, setIsDown] = useState(false);
+  const [isLatched, setIsLatched] = useState(false);
 
   function changeKeyState(shouldBeDown) {
     if (isDisabled || shouldBeDown === isDown) return;
@@ -22,7 +28,9 @@ function HardwareButton({ label, icon, isDisabled, onKeyEvent }) {
 
   function startPointerPress(event) {
     if (event.button !== 0) return;
-    event.currentTarget.setPointerCapture(event.pointerId);
+    // Only a captured pointer releases the button.
+    if (!event.shiftKey) event.currentTarget.setPointerCapture(event.pointerId);
+    setIsLatched(event.shiftKey);
     changeKeyState(true);
   }
 
@@ -34,7 +42,7 @@ function HardwareButton({ label, icon, isDisabled, onKeyEvent }) {
       onLostPointerCapture={() => changeKeyState(false)}
       onKeyDown={(event) => ACTIVATION_KEYS.includes(event.key) && changeKeyState(true)}
       onKeyUp={(event) => ACTIVATION_KEYS.includes(event.key) && changeKeyState(false)}
-      onBlur={() => changeKeyState(false)}
+      onBlur={() => !isLatched && changeKeyState(false)}
     >
       <Icon name={icon} />
       {label}
@@ -46,17 +54,17 @@ export function HardwareButtons({ device, state }) {
   return (
     <Section title="Buttons">
       <div className="hardware-buttons">
-        {BUTTONS.map(({ buttonId, label, icon }) => (
+        {BUTTONS.map(({ keyNames, label, icon }) => (
           <HardwareButton
-            key={buttonId}
+            key={label}
             label={label}
             icon={icon}
-            isDisabled={buttonId === 'headset' && !state.isHeadsetConnected}
-            onKeyEvent={(keyEvent) => device.sendKey(keyEvent, buttonId)}
+            isDisabled={keyNames.includes('headset') && !state.isHeadsetConnected}
+            onKeyEvent={(keyEvent) => keyNames.forEach((keyName) => device.sendKey(keyEvent, keyName))}
           />
         ))}
       </div>
-      <p>Tap, double tap or hold, with the pointer or the Space key.</p>
+      <p>Tap up to three times, or hold. Shift-click keeps a button down until its next click.</p>
     </Section>
   );
 }

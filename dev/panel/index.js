@@ -3,6 +3,6 @@ import { createDevice } from '../device/createDevice';
 import { PreviewPage } from './PreviewPage';
 
 // The phone's iframe and the browser harness reach the device through this property.
-window.device = createDevice();
+window.device = createDevice(import.meta.hot);
 
 createRoot(document.getElementById('root')).render(<PreviewPage device={window.device} />);

@@ -36,7 +36,7 @@ aside {
   flex: 1 1 300px;
   flex-wrap: wrap;
   gap: 10px;
-  max-width: 680px;
+  max-width: 780px;
 }
 
 header {
@@ -124,6 +124,10 @@ section p {
   min-width: 0;
 }
 
+.column:first-of-type {
+  flex-basis: 400px;
+}
+
 .engine-status {
   padding: 4px 12px;
   border-radius: 14px;
@@ -152,7 +156,7 @@ section p {
   align-items: center;
   justify-content: space-between;
   gap: 8px;
-  min-height: 31px;
+  min-height: 28px;
 }
 
 [role='switch'] {
@@ -186,18 +190,18 @@ section p {
 
 .hardware-buttons {
   display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  grid-template-columns: repeat(4, 1fr);
   gap: 6px;
 }
 
 .hardware-buttons button {
   display: grid;
   gap: 4px;
-  padding: 12px 0;
+  padding: 8px 0;
   border-radius: 14px;
   background: var(--primary-container);
   color: var(--on-primary-container);
-  font-size: 13px;
+  font-size: 11px;
   touch-action: none;
   user-select: none;
 }
@@ -220,15 +224,15 @@ section p {
 
 .results {
   display: grid;
-  grid-template-columns: 1fr 1fr;
-  gap: 6px;
+  grid-template-columns: repeat(3, minmax(0, 1fr));
+  gap: 4px;
 }
 
 .result {
   display: grid;
-  grid-template-columns: 28px 1fr;
+  grid-template-columns: 24px minmax(0, 1fr);
   align-items: center;
-  padding: 5px 10px;
+  padding: 4px 6px;
   border-radius: 12px;
   background: var(--background);
   line-height: 17px;
@@ -236,6 +240,14 @@ section p {
 
 .result i {
   grid-row: span 2;
+  font-size: 18px;
+}
+
+.result small,
+.result output {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .result.highlighted {

@@ -17,10 +17,11 @@ export function createRemapService({ store, events }) {
     subscribeToKeyDetection: (listener) => events.subscribe('keyDetection', listener),
     subscribeToSystemNavigation: (listener) => events.subscribe('systemNavigation', listener),
 
-    setKeyLearning: (isKeyLearning) => store.setState({ isKeyLearning }),
+    setKeyLearning: (isOn) => events.emit('keyLearningRequest', isOn),
     subscribeToKeyLearning: (listener) => events.subscribe('keyLearning', listener),
 
     setScreenOffCheck(isArmed) {
+      if (store.getState().accessibility !== 'running') return;
       const screenOffCheck = isArmed ? NEW_SCREEN_OFF_CHECK : { ...store.getState().screenOffCheck, isArmed };
       store.setState({ screenOffCheck });
       events.emit('screenOffCheckRequest', isArmed);

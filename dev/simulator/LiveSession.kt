@@ -1,77 +1,69 @@
 package app.rebutton.simulator
 
-import app.rebutton.engine.Button
-import app.rebutton.engine.ConfigurationCodec
-import app.rebutton.engine.PressEvent
-
-/** The live protocol: the timeline commands without a time, plus the commands that the preview needs. */
+/** The live protocol of docs/preview.md. All times that it takes and returns are on the host's clock. */
 class LiveSession(writeLine: (String) -> Unit) {
-    private val simulation = object : Simulation(writeLine) {
-        override fun vibrate() = writeOutput("vibrate")
-
-        override fun onKeyDetected(button: Button) = writeOutput("detect ${button.id}")
-
-        override fun onGestureReported(event: PressEvent) =
-            writeOutput("report ${event.button.id} ${event.gesture.id} ${event.durationMs} ${event.keyDownTimeMs}")
-    }
+    private val simulation = LiveSimulation(writeLine)
+    private val keyDispatcher = LiveKeyDispatcher(simulation)
+    private val clock = LiveClock()
     private val pendingSyncTokens = mutableListOf<String>()
 
     val nextDeadlineMs: Long?
-        get() = simulation.engine.nextDeadlineMs
+        get() = listOfNotNull(simulation.engine.nextDeadlineMs, keyDispatcher.nextDeadlineMs)
+            .minOrNull()
+            ?.let(clock::toHostTimeMs)
 
-    fun handleLine(line: String, timeMs: Long) {
-        advanceTo(timeMs)
+    fun handleLine(line: String, hostTimeMs: Long) {
+        advanceTo(hostTimeMs)
         if (line.isBlank() || line.trimStart().startsWith("#")) return
         val command = try {
-            parseLine(line)
+            parseLine(line, hostTimeMs)
         } catch (error: IllegalArgumentException) {
             createCommand { writeOutput("error ${error.message}") }
         }
-        simulation.runCommand(command, timeMs)
-        advanceTo(timeMs)
+        simulation.command()
+        advanceTo(hostTimeMs)
     }
 
-    fun advanceTo(timeMs: Long) {
+    fun advanceTo(hostTimeMs: Long) {
+        val timeMs = clock.getTimeMs(hostTimeMs)
+        keyDispatcher.advanceTo(timeMs)
         simulation.advanceTo(timeMs)
-        if (!simulation.engine.isIdle) return
-        pendingSyncTokens.forEach { simulation.writeOutput("idle $it") }
+        if (!simulation.engine.isIdle || keyDispatcher.nextDeadlineMs != null) return
+        pendingSyncTokens.forEach { simulation.writeOutput("done $it") }
         pendingSyncTokens.clear()
     }
 
-    private fun parseLine(line: String): Command {
+    private fun parseLine(line: String, hostTimeMs: Long): Command {
         val fields = FieldReader(line)
         val command = when (val name = fields.readText("command")) {
-            "set_config" -> parseSetConfig(fields)
-            "install_package" -> parseInstallPackage(fields)
-            "start_key_detection" -> parseStartKeyDetection(fields)
-            "stop_key_detection" -> createCommand { engine.setKeyDetectionButton(null, timeMs) }
+            "send_key" -> parseSendKey(fields)
             "sync" -> parseSync(fields)
-            else -> parseTimelineCommand(name, fields)
+            "step_clock" -> parseStepClock(fields, hostTimeMs)
+            "resume_clock" -> createCommand { clock.resume(hostTimeMs) }
+            else -> parseLiveCommand(name, fields)
         }
         fields.requireEnd()
         return command
     }
 
-    private fun parseSetConfig(fields: FieldReader): Command {
-        val configuration = ConfigurationCodec.decode(fields.readRemainingText())
-        return {
-            engine.setConfiguration(configuration, timeMs)
-            if (configuration == null) writeOutput("error Undecodable configuration: every key passes through")
-        }
-    }
-
-    private fun parseInstallPackage(fields: FieldReader): Command {
-        val packageName = fields.readText("package name")
-        return { device.uninstalledPackages -= packageName }
-    }
-
-    private fun parseStartKeyDetection(fields: FieldReader): Command {
-        val button = fields.readButton()
-        return { engine.setKeyDetectionButton(button, timeMs) }
+    private fun parseSendKey(fields: FieldReader): Command {
+        val event = fields.readKeyEvent()
+        val maxDelayMs = fields.readNonNegativeInteger("maxDelayMs")
+        return { keyDispatcher.dispatchEvent(event, maxDelayMs) }
     }
 
     private fun parseSync(fields: FieldReader): Command {
         val token = fields.readText("token")
         return { pendingSyncTokens += token }
+    }
+
+    private fun parseStepClock(fields: FieldReader, hostTimeMs: Long): Command {
+        val durationMs = fields.readNonNegativeInteger("durationMs")
+        val token = fields.readText("token")
+        return {
+            clock.step(durationMs, hostTimeMs)
+            this@LiveSession.advanceTo(hostTimeMs)
+            writeOutput("done $token")
+        }
     }
 }
