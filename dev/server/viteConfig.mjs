@@ -4,6 +4,18 @@ import { transformWithOxc } from 'vite';
 
 const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const EXTENSIONS = ['.web.mjs', '.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const WORKLET_PATTERN = /worklet|react-native-reanimated|react-native-gesture-handler/;
+
+async function compileWorklets(source, filename) {
+  const { code } = await transformAsync(source, {
+    filename,
+    configFile: false,
+    retainLines: true,
+    parserOpts: { plugins: ['jsx'] },
+    plugins: ['react-native-worklets/plugin'],
+  });
+  return code;
+}
 
 /** Compiles the project's JSX and worklets. Dependencies are left out: Babel would make the first load 4 times slower. */
 const compileSourcePlugin = {
@@ -12,13 +24,7 @@ const compileSourcePlugin = {
   transform: {
     filter: { id: { include: /\.js$/, exclude: [/node_modules/, /^\0/] } },
     async handler(source, filename) {
-      const { code } = await transformAsync(source, {
-        filename,
-        configFile: false,
-        retainLines: true,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: ['react-native-worklets/plugin'],
-      });
+      const code = WORKLET_PATTERN.test(source) ? await compileWorklets(source, filename) : source;
       return transformWithOxc(code, filename, { lang: 'jsx', jsx: { runtime: 'automatic' } });
     },
   },

@@ -1,5 +1,8 @@
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
+// React's development build records a stack trace for each element. Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 // These warnings have no cause in the app. Every other warning is printed.
 const LIBRARY_WARNINGS = [
   // @react-navigation/stack reads the deprecated export.
