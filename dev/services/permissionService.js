@@ -1,6 +1,5 @@
 import { shallow } from 'zustand/shallow';
 
-const NOTIFICATION_PROMPT_API_LEVEL = 33;
 const ALL_APPS_API_LEVEL = 31;
 const STATUS_FIELDS = [
   'accessibility',
@@ -34,10 +33,6 @@ export function createPermissionService({ store }) {
     subscribe: (listener) => store.subscribe(selectStatus, () => listener(), { equalityFn: shallow }),
     requestPermission: openSystemScreen,
     openSettings: openSystemScreen,
-    async promptForNotifications() {
-      const { apiLevel, notifications } = store.getState();
-      if (apiLevel >= NOTIFICATION_PROMPT_API_LEVEL && !notifications) await openSystemScreen('notifications');
-    },
     async deactivateDeviceAdmin() {
       store.setState({ deviceAdmin: false });
       return { ok: true };
