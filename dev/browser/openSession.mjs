@@ -7,7 +7,7 @@ const LOAD_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 15_000;
 // Status 504 is not a failure: Vite sends it when it has bundled the dependencies again, then reloads the page.
 const FAILURE_STATUSES = [403, 404, 500];
-const PANEL_WIDTH = 780;
+const PANEL_WIDTH = 860;
 const MIN_PAGE_HEIGHT = 900;
 const PAGE_PADDING = 48;
 const PHONE_ONLY_STYLE = 'body { background: none !important } .phone { box-shadow: none !important }';

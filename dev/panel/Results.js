@@ -21,7 +21,6 @@ function listResults(state) {
     { label: 'Playback', icon: 'play-pause', value: state.isPlaying ? 'playing' : 'paused' },
     { label: 'Track', icon: 'music-note', value: state.trackNumber },
     { label: 'Track position', icon: 'fast-forward', value: `${state.trackPositionSeconds} s` },
-    { label: 'Alarm', icon: 'alarm', value: state.alarmActive ? 'sounding' : 'off', usualValue: 'off' },
     { label: 'Call', icon: 'phone', value: formatCall(state), usualValue: 'none' },
     { label: 'Call volume', icon: 'phone-in-talk', value: `${state.callVolume} / ${MAX_VOLUMES.callVolume}` },
     { label: 'Microphone', icon: 'microphone', value: state.isMicrophoneMuted ? 'muted' : 'on', usualValue: 'on' },

@@ -125,7 +125,7 @@ section p {
 }
 
 .column:first-of-type {
-  flex-basis: 400px;
+  flex-basis: 420px;
 }
 
 .engine-status {

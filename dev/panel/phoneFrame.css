@@ -7,6 +7,14 @@
   box-shadow: 0 0 0 6px var(--bezel);
 }
 
+/* Beside the panel, the phone stays in view while the page scrolls. */
+@media (width >= 1000px) {
+  .phone {
+    position: sticky;
+    top: 24px;
+  }
+}
+
 .phone iframe {
   display: block;
   width: 100%;
