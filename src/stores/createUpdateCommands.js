@@ -3,6 +3,13 @@ import { listLostJobs } from '../utils/plans/safetyCheck';
 import { i18n } from '../utils/text/i18n';
 import { formatLostJobs } from '../utils/text/planTexts';
 
+/** Returns "turnOff" or "turnOn" for a loss that the master switch causes, and otherwise "edit". */
+function getLossCause(config, nextConfig) {
+  if (config.settings.mappingEnabled === nextConfig.settings.mappingEnabled) return 'edit';
+  if (!nextConfig.settings.mappingEnabled) return 'turnOff';
+  return config.buttons === nextConfig.buttons && config.chords === nextConfig.chords ? 'turnOn' : 'edit';
+}
+
 /** The one path by which an edit, a reset, a preset or a restore reaches the storage. */
 export function createUpdateCommands(stores) {
   const { t } = i18n;
@@ -10,9 +17,7 @@ export function createUpdateCommands(stores) {
   const { showDialog } = stores.feedback.getState();
 
   function createSafetyDialog(config, nextConfig, lostJobs) {
-    const isTurningOff = config.settings.mappingEnabled && !nextConfig.settings.mappingEnabled;
-    const isTurningOn = !config.settings.mappingEnabled && nextConfig.settings.mappingEnabled;
-    const cause = (isTurningOff && 'turnOff') || (isTurningOn && 'turnOn') || 'edit';
+    const cause = getLossCause(config, nextConfig);
     const hasJobTitle = cause === 'edit' && lostJobs.length === 1;
     return {
       icon: 'alert-outline',

@@ -35,7 +35,7 @@ describe('after Back is replaced', () => {
 
     await pressButtons('Volume Down', 'Reset to default');
 
-    expect(screen.getByText(/No button on your phone would go back/)).toBeOnTheScreen();
+    expect(screen.getByText(/You would have no button to go back/)).toBeOnTheScreen();
   });
 
   test('its card is marked as broken', async () => {

@@ -79,7 +79,7 @@ describe('a preset that applies in part', () => {
   });
 
   test.each([
-    ['It replaces a broken button', REPAIRED_BACK, {}],
+    ['That gesture replaces a broken button', REPAIRED_BACK, {}],
     ['Volume Down is marked as broken', { volume_down: BROKEN }, {}],
     ['Needs Android 8 or later', {}, { apiLevel: 25 }],
   ])('gives the reason "%s" for what it left out', async (reason, fields, status) => {

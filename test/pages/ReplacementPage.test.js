@@ -195,7 +195,7 @@ test('for a dead Volume Up, the page says that a hold takes one step', async () 
 test('a double tap on a volume key comes with its drawback', async () => {
   await openReplacement('Volume Down', { volume_up: { long: 'search' } });
 
-  expect(screen.getByText(/Two quick taps on that volume key no longer change the volume/)).toBeOnTheScreen();
+  expect(screen.getByText(/Two quick taps on Volume Up no longer change the volume/)).toBeOnTheScreen();
 });
 
 test('a learned key is proposed under its name', async () => {

@@ -43,7 +43,7 @@ test('the warning goes into the confirmation of a reset', async () => {
 
   expect(dialog).toMatchObject({
     title: 'Reset?',
-    message: 'No button on your phone would go back.\n\nAll is cleared.',
+    message: 'You would have no button to go back.\n\nAll is cleared.',
   });
 });
 
@@ -68,5 +68,15 @@ test('the warning names three apps and counts the rest', async () => {
 
   const { dialog } = await startUpdate((config) => setButtonFields(config, 'volume_down', { overrides }));
 
-  expect(dialog.message).toContain('would go back at these times: In A, In B, In C, 2 more.');
+  expect(dialog.message).toContain('to go back at these times: In A, In B, In C, 2 more.');
+});
+
+test('turning remapping on has its own question', async () => {
+  const stores = await startStores({
+    config: createConfig({ home: { single: 'none' }, settings: { mappingEnabled: false } }),
+  });
+
+  stores.commands.saveUpdate((config) => setSettings(config, { mappingEnabled: true }));
+
+  expect(stores.feedback.getState().dialog.title).toBe('Turn remapping on?');
 });

@@ -168,6 +168,10 @@ describe('the master switch', () => {
     expect(listLosses({ home: OFF, ...REMAPPING_OFF }, { home: OFF })).toEqual(['home']);
   });
 
+  test('an update that turns it on and removes a repair loses that job', () => {
+    expect(listLosses({ ...REPAIRED_BACK, ...REMAPPING_OFF }, { back: BROKEN })).toEqual(['back']);
+  });
+
   test('an edit while it is off is checked as if it were on', () => {
     expect(listLosses(REMAPPING_OFF, { home: OFF, ...REMAPPING_OFF })).toEqual(['home']);
   });

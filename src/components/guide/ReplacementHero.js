@@ -26,7 +26,8 @@ function getMessageId(placedAssignments, isComplete, isSaved) {
   if (!isComplete) return 'partial';
   if (isSaved) return 'ready';
   if (placedAssignments.every(({ isExisting }) => isExisting)) return 'existing';
-  return placedAssignments.length > 1 ? 'several' : 'free';
+  const isNamedByHeadline = placedAssignments.length === 1 && findJobId(placedAssignments[0].binding);
+  return isNamedByHeadline ? 'free' : 'review';
 }
 
 export function ReplacementHero({ buttons, brokenButtonId, review, inactiveReason }) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findJobId, isDetachable } from '../../utils/plans/jobs';
 import { isVolumeDoubleTap } from '../../utils/plans/replacementTargets';
+import { getButtonName } from '../../utils/text/bindingTexts';
 import { Note } from '../base/Note';
 
 const NOTE_ICONS = {
@@ -17,7 +18,7 @@ function listNoteIds(buttons, { binding, target }) {
     // The engine never repeats volume up on Volume Down.
     oneStep: findJobId(binding) === 'volume_up' && buttonId === 'volume_down' && gesture === 'long',
     volumeDoubleTap: isVolumeDoubleTap(target),
-    multiTapDelay: gesture === 'double' || gesture === 'triple',
+    multiTapDelay: (gesture === 'double' || gesture === 'triple') && !isVolumeDoubleTap(target),
     externalKey: isDetachable(buttons[buttonId]),
   };
   return Object.keys(notes).filter((noteId) => notes[noteId]);
@@ -26,10 +27,11 @@ function listNoteIds(buttons, { binding, target }) {
 /** The side effects of the gestures in `assignments`. */
 export function ReplacementNotes({ buttons, assignments }) {
   const { t } = useTranslation();
-  const noteIds = new Set(assignments.flatMap((assignment) => listNoteIds(buttons, assignment)));
-  return [...noteIds].map((noteId) => (
-    <Note key={noteId} icon={NOTE_ICONS[noteId]}>
-      {t(`guide.notes.${noteId}`)}
-    </Note>
-  ));
+  return assignments.flatMap((assignment, index) =>
+    listNoteIds(buttons, assignment).map((noteId) => (
+      <Note key={`${index}.${noteId}`} icon={NOTE_ICONS[noteId]}>
+        {t(`guide.notes.${noteId}`, { button: getButtonName(t, buttons[assignment.target.buttonId]) })}
+      </Note>
+    )),
+  );
 }

@@ -16,11 +16,18 @@ export function PresetNotes({ buttons, presetId, assignments }) {
       {targets.some(({ buttonIds }) => buttonIds) && (
         <Note icon="human">{t('presets.notes.accessibilityShortcut')}</Note>
       )}
-      {targets.some(isVolumeDoubleTap) && <Note icon="alert-outline">{t('guide.notes.volumeDoubleTap')}</Note>}
+      {targets.filter(isVolumeDoubleTap).map(({ buttonId }) => (
+        <Note key={buttonId} icon="alert-outline">
+          {t('guide.notes.volumeDoubleTap', { button: t(`buttons.${buttonId}.name`) })}
+        </Note>
+      ))}
       {targets.some(({ gesture }) => gesture === 'triple') && (
         <Note icon="timer-sand">{t('presets.notes.tripleTapDelay')}</Note>
       )}
       <Note>{t(`presets.${presetId}.note`)}</Note>
+      {targets.some(({ condition }) => condition?.type === 'screen_off') && (
+        <Note icon="cellphone-off">{t('presets.notes.screenOff')}</Note>
+      )}
     </>
   );
 }

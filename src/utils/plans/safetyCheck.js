@@ -1,5 +1,7 @@
 // Finds the essential jobs that an update leaves without a button.
 // A context is a list of conditions that hold at the same time, in the engine's order of precedence.
+import isEqual from 'fast-deep-equal';
+
 import { createBinding } from '../configuration/bindings';
 import { GESTURES, getKeyDetection, listBindings, VOLUME_BUTTON_IDS } from '../configuration/buttons';
 import { getConditionKey } from '../configuration/conditions';
@@ -89,12 +91,21 @@ function createAvailabilityLookup(config, brokenButtonIds, jobId) {
   };
 }
 
-function findLostJob(configs, jobId, contexts) {
-  // A broken mark describes the hardware, which no update changes. So both configurations are compared under the
-  // same marks: first the old ones, then the new ones.
-  const lookupPairs = configs
-    .map(({ buttons }) => Object.keys(buttons).filter((buttonId) => buttons[buttonId].isBroken))
-    .map((brokenButtonIds) => configs.map((config) => createAvailabilityLookup(config, brokenButtonIds, jobId)));
+/** Returns the pairs of configurations to compare, each with the broken marks that hold for both. */
+function listComparisons(configs) {
+  // The Quick Settings tile turns remapping on without this check, so the bindings are also compared as if it were on.
+  const enabledConfigs = configs.map((config) => setSettings(config, { mappingEnabled: true }));
+  const pairs = configs.every(({ settings }) => settings.mappingEnabled) ? [configs] : [configs, enabledConfigs];
+  // A broken mark describes the hardware, which no update changes. Either the old or the new marks are the true ones.
+  const marks = configs.map(({ buttons }) => Object.keys(buttons).filter((buttonId) => buttons[buttonId].isBroken));
+  const distinctMarks = isEqual(...marks) ? [marks[0]] : marks;
+  return pairs.flatMap((pair) => distinctMarks.map((brokenButtonIds) => ({ pair, brokenButtonIds })));
+}
+
+function findLostJob(comparisons, jobId, contexts) {
+  const lookupPairs = comparisons.map(({ pair, brokenButtonIds }) =>
+    pair.map((config) => createAvailabilityLookup(config, brokenButtonIds, jobId)),
+  );
   const isLost = (context) => lookupPairs.some(([getBefore, getAfter]) => getAfter(context) < getBefore(context));
   if (isLost([])) return { jobId, conditions: [] };
 
@@ -112,11 +123,7 @@ function findLostJob(configs, jobId, contexts) {
  * `nextConfig`. `conditions` is empty if the job is lost in general, and otherwise lists where it is lost.
  */
 export function listLostJobs(config, nextConfig) {
-  let configs = [config, nextConfig];
-  // The Quick Settings tile turns remapping on without this check, so an edit made while it is off is checked now.
-  if (configs.every(({ settings }) => !settings.mappingEnabled)) {
-    configs = configs.map((disabledConfig) => setSettings(disabledConfig, { mappingEnabled: true }));
-  }
-  const contexts = listContexts(configs);
-  return ESSENTIAL_JOB_IDS.flatMap((jobId) => findLostJob(configs, jobId, contexts) ?? []);
+  const comparisons = listComparisons([config, nextConfig]);
+  const contexts = listContexts([config, nextConfig]);
+  return ESSENTIAL_JOB_IDS.flatMap((jobId) => findLostJob(comparisons, jobId, contexts) ?? []);
 }
