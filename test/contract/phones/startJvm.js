@@ -2,11 +2,11 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { buildSimulator } from '../../support/liveSimulator';
 
-let classpath;
+// Built on import, because a first build can outlast the timeout of a test.
+const classpath = buildSimulator();
 
 /** Starts `mainClass` of the simulator build, and calls `onLine` with each line of its output. */
 export function startJvm(mainClass, onLine) {
-  classpath ??= buildSimulator();
   const child = spawn('java', ['-XX:TieredStopAtLevel=1', '-cp', classpath, mainClass], {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
