@@ -79,7 +79,8 @@ describe('the destination', () => {
     ['two schemes', 'intent://a.example#Intent;scheme=https;scheme=http;end', ['Leads to http://a.example']],
     ['a selector', 'intent:123#Intent;scheme=tel;SEL;scheme=https;end', ['Leads to tel:123']],
     ['an extra', 'intent:#Intent;S.url=a.example;end', ['Passes on S.url=a.example']],
-    ['a bidi control', 'intent://a\u202e.example#Intent;scheme=https;end', ['Leads to https://a\ufffd.example']],
+    ['a bidi control', 'intent://a\u202e.example#Intent;scheme=https;end', ['Leads to https://a%E2%80%AE.example']],
+    ['half of an emoji', 'intent:😀\ud83d#Intent;scheme=a;end', ['Leads to a:%F0%9F%98%80%EF%BF%BD']],
     ['no fields', 'intent://a.example', ['Leads to intent://a.example']],
     ['nothing but its app', 'intent:#Intent;end', []],
   ])('of a shortcut with %s is shown', (_, intentUri, expectedDetails) => {

@@ -71,7 +71,7 @@ export const SETTINGS_SCENES = {
   'damaged-settings-toast': createScene({ config: { ...REMAPPED_CONFIG, settings: { longPressMs: 525 } } }),
 
   'restore-preview': createRestoreScene(BACKUP_TEXT),
-  'restore-every-kind': createRestoreScene(BACKUP_TEXT, { height: 1900 }),
+  'restore-every-kind': createRestoreScene(BACKUP_TEXT, { height: 1400 }),
   'restore-applied': createRestoreScene(BACKUP_TEXT, {}, confirmRestore),
   'restore-marks-left-out': createRestoreScene(MARKS_ONLY_TEXT, {}, (session) =>
     session.app.getByRole('switch', { name: 'Restore broken marks' }).click(),

@@ -4,9 +4,12 @@ const MAX_TEXT_LENGTH = 2000;
 // These say nothing beyond the address and the app, or are dropped at launch.
 const IMPLIED_FIELD = /^(scheme=|package=|launchFlags=|action=android\.intent\.action\.VIEW$)/;
 
+// encodeURIComponent throws on a lone surrogate.
+const encodeCharacter = (character) => encodeURIComponent(character.replace(/[\ud800-\udfff]/u, '\ufffd'));
+
 // Other characters could hide or reorder a host name.
 function toVisibleAscii(text) {
-  const visibleText = text.slice(0, MAX_TEXT_LENGTH).replace(/[^!-~]/g, '\ufffd');
+  const visibleText = text.slice(0, MAX_TEXT_LENGTH).replace(/[^!-~]/gu, encodeCharacter);
   return text.length > MAX_TEXT_LENGTH ? `${visibleText}…` : visibleText;
 }
 
