@@ -58,6 +58,7 @@ describe('JavaScript and the engine read the same bindings', () => {
       '{"settings":{"longPressMs":word,"longPressMs":700}}',
       '\ufeff{"settings":{}}',
       '{"settings":{}} {}',
+      '{"buttons":{"back":{"debounceMs":-0}}}',
     ]);
   });
 });

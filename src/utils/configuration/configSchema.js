@@ -27,7 +27,8 @@ export function getDebounceLimits(buttonId) {
   return VOLUME_BUTTON_IDS.includes(buttonId) ? VOLUME_DEBOUNCE_LIMITS : DEBOUNCE_LIMITS;
 }
 
-const createDebounceSchema = (maxMs) => z.number().int().min(0).max(maxMs);
+// JSON can spell zero as -0.
+const createDebounceSchema = (maxMs) => z.number().int().min(0).max(maxMs).transform(Math.abs);
 const debounceSchema = createDebounceSchema(DEBOUNCE_LIMITS.maxMs);
 const volumeDebounceSchema = createDebounceSchema(MAX_STORED_VOLUME_DEBOUNCE_MS);
 
