@@ -22,7 +22,7 @@ import {
   listRemappedButtonIds,
   NAVIGATION_BUTTON_IDS,
 } from '../utils/configuration/buttons';
-import { CHORD_ICON, getChordKey } from '../utils/configuration/chords';
+import { CHORD_ICON, getChordKey, listButtonChords } from '../utils/configuration/chords';
 import { listLearnedKeyIds } from '../utils/configuration/learnedKeys';
 import { isServiceRunning } from '../utils/permissions';
 import { getButtonName, getChordName } from '../utils/text/bindingTexts';
@@ -52,6 +52,7 @@ export function ButtonsPage({ navigation }) {
       <ButtonCard
         key={buttonId}
         button={config.buttons[buttonId]}
+        hasChord={listButtonChords(config, buttonId).length > 0}
         isRemapped={remappedButtonIds.includes(buttonId)}
         isUndetectable={getKeyDetection(config, buttonId) === 'undetectable'}
         isUnchecked={isButtonUnchecked(config, buttonId)}
@@ -65,7 +66,6 @@ export function ButtonsPage({ navigation }) {
   function renderChord(chord) {
     return (
       <ChordCard
-        key={getChordKey(chord.buttonIds)}
         chord={chord}
         name={getChordName(t, config.buttons, chord.buttonIds)}
         isUsable={chord.buttonIds.every((buttonId) => isButtonUsable(config, buttonId))}
@@ -73,6 +73,12 @@ export function ButtonsPage({ navigation }) {
         missingPackages={missingPackages}
         onOpen={openChord}
       />
+    );
+  }
+
+  function renderLink(routeName, icon, title, description) {
+    return (
+      <LinkRow icon={icon} title={title} description={description} onPress={() => navigation.navigate(routeName)} />
     );
   }
 
@@ -113,22 +119,16 @@ export function ButtonsPage({ navigation }) {
   );
 
   const rows = [
-    ...listLearnedKeyIds(config).map(renderButton),
-    ...config.chords.map(renderChord),
-    <LinkRow
-      key="addButton"
-      icon="plus"
-      title={t('addButton.title')}
-      description={t('addButton.description')}
-      onPress={() => navigation.navigate('AddButton')}
-    />,
-    <LinkRow
-      key="addChord"
-      icon={CHORD_ICON}
-      title={t('chords.title')}
-      description={t('chords.description')}
-      onPress={() => navigation.navigate('AddChord')}
-    />,
+    ...listLearnedKeyIds(config).map((buttonId) => ({ key: buttonId, renderRow: () => renderButton(buttonId) })),
+    ...config.chords.map((chord) => ({ key: getChordKey(chord.buttonIds), renderRow: () => renderChord(chord) })),
+    {
+      key: 'AddButton',
+      renderRow: () => renderLink('AddButton', 'plus', t('addButton.title'), t('addButton.description')),
+    },
+    {
+      key: 'AddChord',
+      renderRow: () => renderLink('AddChord', CHORD_ICON, t('chords.title'), t('chords.description')),
+    },
   ];
 
   const footer = (

@@ -80,6 +80,7 @@ test.each([
     'Volume Up + Volume Down',
     { config: createConfig({ chords: [VOLUME_CHORD], volume_down: { single: 'none', long: 'none', isBroken: true } }) },
   ],
+  ['Also: with another button', 'Volume Down', { config: createConfig({ chords: [VOLUME_CHORD] }) }],
 ])('"%s" shows on the %s card', async (text, name, options) => {
   await renderApp(options);
 

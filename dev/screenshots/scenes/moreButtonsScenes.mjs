@@ -47,7 +47,7 @@ function pickButtons(...labels) {
 
 async function scrollToButton(session, label) {
   const button = findControl(session, 'button', label);
-  await findControl(session, 'button', 'Headset').hover();
+  await findControl(session, 'button', 'Volume Down').hover();
   while ((await button.count()) === 0) await session.page.mouse.wheel(0, 600);
 }
 

@@ -8,10 +8,11 @@ import { BindingSummary } from './BindingSummary';
 import { Card } from './Card';
 
 /** Returns the status line for the bindings that the summary leaves out, or null. */
-function describeOtherBindings(t, button) {
+function describeOtherBindings(t, button, hasChord) {
   const appCount = listAppOverrides(button).length;
   const itemIds = listStateOverrides(button).map(({ condition }) => condition.type);
   if (button.triple.actionType !== 'default') itemIds.unshift('triple');
+  if (hasChord) itemIds.push('chord');
   if (itemIds.length === 0) {
     return appCount > 0 ? { icon: 'apps', text: t('buttonCard.appCount', { count: appCount }) } : null;
   }
@@ -22,6 +23,7 @@ function describeOtherBindings(t, button) {
 
 export const ButtonCard = memo(function ButtonCard({
   button,
+  hasChord,
   isRemapped,
   isUndetectable,
   isUnchecked,
@@ -37,7 +39,7 @@ export const ButtonCard = memo(function ButtonCard({
     isUndetectable && { icon: 'eye-off-outline', text: t('buttonCard.undetectable') },
     isUnchecked && { icon: 'help-circle-outline', text: t('buttonCard.unchecked') },
     isHeadsetMissing && { icon: 'power-plug-outline', text: t('buttonCard.noHeadset') },
-    describeOtherBindings(t, button),
+    describeOtherBindings(t, button, hasChord),
     button.debounceMs > 0 && { icon: 'waveform', text: t('buttonCard.debounce') },
   ];
 

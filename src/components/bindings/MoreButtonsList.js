@@ -7,7 +7,7 @@ import { RowGroupTitle } from '../rows/RowGroup';
 // Screens of rows that stay mounted, the visible one included.
 const WINDOW_SIZE = 5;
 
-/** A scrolling page whose group "More buttons" is virtualized. `rows` are Row elements with keys. */
+/** A scrolling page whose group "More buttons" is virtualized. Each of `rows` is { key, renderRow }. */
 export function MoreButtonsList({ header, rows, footer }) {
   const { t } = useTranslation();
   return (
@@ -25,7 +25,7 @@ export function MoreButtonsList({ header, rows, footer }) {
       ListFooterComponentStyle={styles.footer}
       renderItem={({ item, index }) => (
         <View style={[styles.cell, index === 0 && styles.firstCell, index === rows.length - 1 && styles.lastCell]}>
-          {item}
+          {item.renderRow()}
         </View>
       )}
     />

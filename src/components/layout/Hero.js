@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Animated, { useAnimatedStyle, withRepeat, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { useIsCompact, useIsShortWindow } from '../../utils/hooks/windowSize';
 import { RADII } from '../../utils/theme';
@@ -11,7 +12,7 @@ import { PhoneIllustration } from './PhoneIllustration';
 const REFERENCE_WIDTH = 390;
 const SHORT_PHONE_HEIGHT = 100;
 const PULSE_SCALE = 0.94;
-const PULSE_TIMING = { duration: 800 };
+const PULSE_DURATION_MS = 800;
 
 export function HeroCard({ style, children }) {
   const { colors } = useTheme();
@@ -19,12 +20,14 @@ export function HeroCard({ style, children }) {
 }
 
 function Pulse({ children }) {
-  const pulse = useAnimatedStyle(() => ({
-    transform: [
-      { scale: withRepeat(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)), -1) },
-    ],
-  }));
-  return <Animated.View style={pulse}>{children}</Animated.View>;
+  const scale = useSharedValue(1);
+  const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    scale.set(withRepeat(withTiming(PULSE_SCALE, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [scale]);
+
+  return <Animated.View style={style}>{children}</Animated.View>;
 }
 
 /** A dark card with `children` beside the phone, which highlights `buttonIds`. */
