@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../components/base/Banner';
-import { Button } from '../components/base/Button';
 import { BindingRow } from '../components/bindings/BindingRow';
 import { ButtonNotes } from '../components/bindings/ButtonNotes';
 import { DebounceRows } from '../components/bindings/DebounceRows';
 import { HeadlineHero } from '../components/bindings/HeadlineHero';
+import { OfferCard } from '../components/bindings/OfferCard';
 import { OverridesRow } from '../components/bindings/OverridesRow';
 import { PageAction } from '../components/bindings/PageAction';
 import { SlowPressOffer } from '../components/bindings/SlowPressOffer';
@@ -89,13 +89,11 @@ export function ButtonDetailPage({ navigation, route }) {
         />
       )}
       {button.isBroken && (
-        <Banner
-          icon="wrench-outline"
+        <OfferCard
           title={t('buttonCard.broken')}
           message={t('buttonDetail.brokenMessage')}
-          action={
-            <Button isSmall label={t('buttonDetail.clearMark')} onPress={() => commands.clearBrokenMark(buttonId)} />
-          }
+          actionLabel={t('buttonDetail.clearMark')}
+          onAction={() => commands.clearBrokenMark(buttonId)}
         />
       )}
       <RowGroup>{PRIMARY_GESTURES.map((gesture) => renderGesture(gesture))}</RowGroup>

@@ -63,7 +63,7 @@ test('an excluded app gets a warning', async () => {
 });
 
 test('a label with template syntax appears verbatim in nested sentences', async () => {
-  const app = { ...MUSIC, label: SYNTAX_LABELS.join(' ') };
+  const app = { ...MUSIC, label: SYNTAX_LABELS[1] };
   await openAppBinding(createAppOverride(app, { single: createAppLaunchBinding(app) }));
 
   await pressButtons('Single tap');

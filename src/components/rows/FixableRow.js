@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { useIsCompact } from '../../utils/hooks/windowSize';
 import { RADII } from '../../utils/theme';
 import { Button } from '../base/Button';
+
+// In a narrower window, a button beside the row leaves its text about one word a line.
+const MIN_INLINE_WIDTH = 360;
 
 /**
  * Adds the button of `fix`, a result of useProblemFix, to the row in `children`.
@@ -13,18 +15,19 @@ import { Button } from '../base/Button';
 export function FixableRow({ fix, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
   if (!fix) return children;
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
 
   return (
-    <View style={[styles.container, !isCompact && styles.inline, { backgroundColor: colors.surface }]}>
-      <View style={!isCompact && styles.row}>{children}</View>
+    <View style={[styles.container, !isStacked && styles.inline, { backgroundColor: colors.surface }]}>
+      <View style={!isStacked && styles.row}>{children}</View>
       <Button
         isSmall
         tone="error"
         label={fix.fixLabel}
         accessibilityLabel={t('problems.fixDescription', { fix: fix.fixLabel, problem: fix.message })}
-        style={isCompact && styles.stackedButton}
+        style={isStacked && styles.stackedButton}
         onPress={fix.applyFix}
       />
     </View>
