@@ -65,7 +65,7 @@ export async function chooseApp(session, appLabel, role = 'radio') {
   await findControl(session, role, appLabel).click();
 }
 
-/** Binds an action that has no parameter and no prompt, from a page that lists the three gestures. */
+/** Binds an action that has no parameter and no prompt, from a page that lists the gestures. */
 export async function bindGesture(session, gestureLabel, actionLabel) {
   await clickButtons(session, gestureLabel);
   await clickChoice(session, actionLabel);
@@ -79,12 +79,26 @@ export async function bindButton(session, buttonLabel, gestureLabel, actionLabel
   await clickButtons(session, 'Navigate up');
 }
 
-/** Holds a button until the engine has no pending deadline, so the press is long whatever the machine's load. */
-export async function longPressButton(session, buttonId) {
-  await session.sendKeySequence([{ keyEvent: 'key_down', buttonId }]);
-  await session.waitUntilIdle();
-  await session.sendKeySequence([{ keyEvent: 'key_up', buttonId }]);
-  await session.waitUntilIdle();
+/** Goes through Onboarding from a fresh install, and turns accessibility on. */
+export async function finishOnboarding(session) {
+  await clickButtons(session, 'Agree and open settings');
+  await session.answerSystemScreen('Allow');
+  await clickButtons(session, 'Continue');
+}
+
+/** Excludes an app, from any tab. */
+export async function excludeApp(session, appLabel) {
+  await openTab(session, 'Advanced');
+  await clickButtons(session, 'Excluded apps');
+  await chooseApp(session, appLabel, 'checkbox');
+  await clickButtons(session, 'Done');
+  await waitForButton(session, 'Excluded apps 1 app');
+}
+
+export async function openTestPad(session) {
+  await openTab(session, 'Advanced');
+  await clickButtons(session, 'Test Pad');
+  await waitForText(session, 'Press any button');
 }
 
 export const switchToApp = (session, foregroundPackage) => session.setDeviceState({ foregroundPackage });

@@ -5,7 +5,7 @@ import { startHarness } from './startHarness.mjs';
 export function setUpHarness() {
   let harness;
   before(async () => {
-    harness = await startHarness({ shouldReusePages: true });
+    harness = await startHarness({ shouldReusePages: true, isProduction: true });
   });
   after(() => harness?.close());
 

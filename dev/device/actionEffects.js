@@ -41,8 +41,8 @@ const EFFECTS = {
   all_apps: () => ({ ...openPackage(LAUNCHER_PACKAGE), systemOverlay: 'All apps' }),
   search: () => ({ systemOverlay: 'Search' }),
   assistant: () => ({ systemOverlay: 'Assistant' }),
-  // The engine runs `home` first, and the killed package shows in the log.
-  kill_foreground: () => ({}),
+  // The engine runs `home` first.
+  kill_foreground: (_state, killedPackage) => ({ killedPackage }),
   screen_off: () => ({ isScreenOn: false }),
   screenshot: createCounterEffect('screenshotCount', 1),
   flashlight: (_state, param) => ({ torchOn: param === 'on' }),

@@ -75,6 +75,7 @@ const TRANSIENT_STATE = {
   pageNumber: 5,
   openedLink: null,
   sentBroadcast: null,
+  killedPackage: null,
   vibrationCount: 0,
   screenshotCount: 0,
   toast: null,

@@ -46,7 +46,7 @@ export const viteConfig = {
   },
 };
 
-/** Selects the production builds of React and the libraries, for benchmarks. */
+/** Selects the production builds of React and the libraries, for end-to-end tests and benchmarks. */
 export const productionOverrides = {
   cacheDir: fileURLToPath(new URL('../../build/vite-production', import.meta.url)),
   define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },

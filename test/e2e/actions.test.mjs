@@ -2,16 +2,20 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   bindButton,
+  bindGesture,
   chooseApp,
   clickButtons,
   clickChoice,
+  findControl,
   findPickerCloseButton,
+  openTab,
   switchToApp,
-  waitForForegroundSurface,
+  waitForText,
   waitUntilPickerClosed,
 } from '../../dev/browser/appSteps.mjs';
+import { createBinding } from '../../dev/browser/configText.mjs';
 import { setUpHarness } from '../../dev/browser/setUpHarness.mjs';
-import { createOnboardedOptions, MUSIC_PACKAGE, REBUTTON_PACKAGE } from './sessionOptions.mjs';
+import { createOnboardedOptions, MAPS_PACKAGE, MUSIC_PACKAGE, REBUTTON_PACKAGE } from './sessionOptions.mjs';
 
 const openSession = setUpHarness();
 
@@ -23,77 +27,128 @@ const CAPABLE_DEVICE = {
   notifications: true,
   writeSettings: true,
 };
+const LINK = 'https://example.com/menu';
+const BROADCAST = 'com.example.LIGHTS_ON';
+const LAUNCHER = { foregroundPackage: 'com.example.launcher' };
+
+/** All that an action can change, as it is before each press. */
 const INITIAL_RESULTS = {
-  foregroundPackage: REBUTTON_PACKAGE,
+  foregroundPackage: MUSIC_PACKAGE,
   systemOverlay: null,
   isScreenOn: true,
+  torchOn: false,
   mediaVolume: 7,
+  isMediaMuted: false,
+  isPlaying: true,
   trackNumber: 5,
-  log: [],
+  trackPositionSeconds: 30,
+  ringerMode: 'normal',
+  isMicrophoneMuted: false,
+  isDndOn: false,
+  orientation: 'portrait',
+  isAutoRotateOn: false,
+  screenshotCount: 0,
+  scrollPosition: 5,
+  pageNumber: 5,
+  openedLink: null,
+  sentBroadcast: null,
+  killedPackage: null,
 };
 
-const expectResult = (label, expected) => async (session) => assert.equal(await session.getResult(label), expected);
-const expectForegroundSurface = (name) => (session) => waitForForegroundSurface(session, name);
-const expectLogEntry = (entry) => (session) => session.panel.getByRole('log').getByText(entry).waitFor();
+async function saveText(session, fieldLabel, text) {
+  await findControl(session, 'textbox', fieldLabel).fill(text);
+  await clickButtons(session, 'Save');
+}
 
 /** Each action is bound to a tap of Volume Down, which is pressed in Music after a visit to Reader. */
 const ACTION_CASES = [
-  { label: 'No action', verifyResult: expectResult('Media volume', '7 / 15') },
-  { label: 'Default', verifyResult: expectResult('Media volume', '6 / 15') },
-  { label: 'Back', verifyResult: expectForegroundSurface('Home screen') },
-  { label: 'Home', verifyResult: expectForegroundSurface('Home screen') },
-  { label: 'Recents', verifyResult: expectForegroundSurface('Recents') },
-  { label: 'Previous app', verifyResult: expectForegroundSurface('Reader') },
-  { label: 'Notifications', verifyResult: expectForegroundSurface('Notification shade') },
-  { label: 'Quick Settings', verifyResult: expectForegroundSurface('Quick Settings') },
-  { label: 'Flashlight', verifyResult: expectResult('Torch', 'on') },
-  { label: 'Screenshot', verifyResult: expectResult('Screenshots', '1') },
-  { label: 'Turn screen off', verifyResult: expectResult('Screen', 'off') },
-  { label: 'Close current app', verifyResult: expectLogEntry(`run kill_foreground ${MUSIC_PACKAGE}`) },
-  { label: 'Power menu', verifyResult: expectForegroundSurface('Power menu') },
-  { label: 'Mute microphone', verifyResult: expectResult('Microphone', 'muted') },
-  { label: 'Silent or vibrate', verifyResult: expectResult('Ringer', 'vibrate') },
-  { label: 'Turn on Do Not Disturb', verifyResult: expectResult('Do Not Disturb', 'on') },
-  { label: 'Rotate screen', verifyResult: expectResult('Orientation', 'landscape') },
-  { label: 'Play or pause', verifyResult: expectResult('Playback', 'paused') },
-  { label: 'Next track', verifyResult: expectResult('Track', '6') },
-  { label: 'Previous track', verifyResult: expectResult('Track', '4') },
+  { label: 'No action', expectedChanges: {} },
+  { label: 'Default', expectedChanges: { mediaVolume: 6 } },
+  { label: 'Back', expectedChanges: LAUNCHER },
+  { label: 'Home', expectedChanges: LAUNCHER },
+  { label: 'Recents', expectedChanges: { ...LAUNCHER, systemOverlay: 'Recents' } },
+  { label: 'Previous app', expectedChanges: { foregroundPackage: 'com.example.reader' } },
+  { label: 'Notifications', expectedChanges: { systemOverlay: 'Notification shade' } },
+  { label: 'Quick Settings', expectedChanges: { systemOverlay: 'Quick Settings' } },
+  { label: 'All apps', expectedChanges: { ...LAUNCHER, systemOverlay: 'All apps' } },
+  { label: 'Scroll up', expectedChanges: { scrollPosition: 4 } },
+  { label: 'Scroll down', expectedChanges: { scrollPosition: 6 } },
+  { label: 'Next page', expectedChanges: { pageNumber: 6 } },
+  { label: 'Previous page', expectedChanges: { pageNumber: 4 } },
+  { label: 'Flashlight', expectedChanges: { torchOn: true } },
+  { label: 'Screenshot', expectedChanges: { screenshotCount: 1 } },
+  { label: 'Turn screen off', expectedChanges: { isScreenOn: false } },
+  { label: 'Close current app', expectedChanges: { ...LAUNCHER, killedPackage: MUSIC_PACKAGE } },
+  { label: 'Power menu', expectedChanges: { systemOverlay: 'Power menu' } },
+  { label: 'Mute microphone', expectedChanges: { isMicrophoneMuted: true } },
+  { label: 'Silent or vibrate', expectedChanges: { ringerMode: 'vibrate' } },
+  // The engine's own device keeps its state between cases, so the toggle runs while Do Not Disturb is still off.
+  { label: 'Do Not Disturb on or off', expectedChanges: { isDndOn: true } },
+  { label: 'Turn on Do Not Disturb', expectedChanges: { isDndOn: true } },
+  { label: 'Rotate screen', expectedChanges: { orientation: 'landscape' } },
+  { label: 'Auto-rotate on or off', expectedChanges: { isAutoRotateOn: true } },
+  { label: 'Play or pause', expectedChanges: { isPlaying: false } },
+  { label: 'Next track', expectedChanges: { trackNumber: 6 } },
+  { label: 'Previous track', expectedChanges: { trackNumber: 4 } },
+  { label: 'Fast-forward', expectedChanges: { trackPositionSeconds: 40 } },
+  { label: 'Rewind', expectedChanges: { trackPositionSeconds: 20 } },
   {
     label: 'Change volume',
     chooseParameter: (session) => clickChoice(session, 'Up'),
-    verifyResult: expectResult('Media volume', '8 / 15'),
+    expectedChanges: { mediaVolume: 8 },
   },
+  { label: 'Show volume slider', expectedChanges: { systemOverlay: 'Volume slider' } },
+  { label: 'Mute or unmute media', expectedChanges: { isMediaMuted: true } },
   {
     label: 'Launch app',
     chooseParameter: (session) => chooseApp(session, 'Calendar'),
-    verifyResult: expectForegroundSurface('Calendar'),
+    expectedChanges: { foregroundPackage: 'com.example.calendar' },
   },
   {
     label: 'Launch shortcut',
     chooseParameter: (session) => clickButtons(session, 'Directions'),
-    verifyResult: expectForegroundSurface('Maps'),
+    expectedChanges: { foregroundPackage: MAPS_PACKAGE },
   },
-  { label: 'Open camera', verifyResult: expectForegroundSurface('Camera') },
-  { label: 'Assistant', verifyResult: expectForegroundSurface('Assistant') },
-  { label: 'Search', verifyResult: expectForegroundSurface('Search') },
+  { label: 'Open camera', expectedChanges: { foregroundPackage: 'com.example.camera' } },
+  { label: 'Assistant', expectedChanges: { systemOverlay: 'Assistant' } },
+  { label: 'Search', expectedChanges: { systemOverlay: 'Search' } },
+  {
+    label: 'Open a link',
+    chooseParameter: (session) => saveText(session, 'Link', LINK),
+    expectedChanges: { foregroundPackage: 'com.example.browser', openedLink: LINK },
+  },
+  {
+    label: 'Send a broadcast',
+    chooseParameter: (session) => saveText(session, 'Action name', BROADCAST),
+    expectedChanges: { sentBroadcast: BROADCAST },
+  },
 ];
 
+async function getResultChanges(session) {
+  const state = await session.getDeviceState();
+  const changedFields = Object.keys(INITIAL_RESULTS).filter((field) => state[field] !== INITIAL_RESULTS[field]);
+  return Object.fromEntries(changedFields.map((field) => [field, state[field]]));
+}
+
 // The cases share one session, because opening it takes longer than a case does.
-test('every action of the Action Picker has a visible result', async (t) => {
+test('every action of the Action Picker has its result, and no other', async (t) => {
   const session = await openSession(t, createOnboardedOptions({ deviceState: CAPABLE_DEVICE }));
   await clickButtons(session, 'Volume Down');
 
   await t.test('the cases cover the whole Action Picker', async () => {
     await clickButtons(session, 'Single tap');
-    await findPickerCloseButton(session).waitFor();
+    await session.app
+      .getByRole('radio')
+      .nth(ACTION_CASES.length - 1)
+      .waitFor();
     assert.equal(await session.app.getByRole('radio').count(), ACTION_CASES.length);
     await findPickerCloseButton(session).click();
     await waitUntilPickerClosed(session);
   });
 
-  for (const { label, chooseParameter, verifyResult } of ACTION_CASES) {
+  for (const { label, chooseParameter, expectedChanges } of ACTION_CASES) {
     await t.test(label, async () => {
-      await session.setDeviceState(INITIAL_RESULTS);
+      await session.setDeviceState({ ...INITIAL_RESULTS, foregroundPackage: REBUTTON_PACKAGE });
       await clickButtons(session, 'Single tap');
       await clickChoice(session, label);
       await chooseParameter?.(session);
@@ -103,9 +158,50 @@ test('every action of the Action Picker has a visible result', async (t) => {
 
       await session.tapButton('volume_down');
 
-      await verifyResult(session);
+      assert.deepEqual(await getResultChanges(session), expectedChanges);
     });
   }
+});
+
+test('Answer or end call', async (t) => {
+  const session = await openSession(t, createOnboardedOptions({ keyDetection: { back: 'detected' } }));
+  await clickButtons(session, 'Back', 'Different at some times', 'During calls');
+  await bindGesture(session, 'Long press', 'Answer or end call');
+
+  await t.test('answers a ringing call', async () => {
+    await session.setDeviceState({ callRinging: true, callActive: false });
+    await session.holdButton('back');
+    assert.equal(await session.getResult('Call'), 'active');
+  });
+
+  await t.test('ends an active call', async () => {
+    await session.setDeviceState({ callRinging: false, callActive: true });
+    await session.holdButton('back');
+    assert.equal(await session.getResult('Call'), 'none');
+  });
+});
+
+test('Do Not Disturb on or off turns it off at the second press', async (t) => {
+  const buttons = { volume_down: { single: createBinding('dnd_toggle') } };
+  const session = await openSession(t, createOnboardedOptions({ buttons, deviceState: CAPABLE_DEVICE }));
+
+  await session.doubleTapButton('volume_down');
+
+  assert.deepEqual((await session.getDeviceState()).log, ['run dnd_toggle on', 'run dnd_toggle off']);
+});
+
+test('Recent activity tells what a press ran, or why it ran nothing', async (t) => {
+  const buttons = { volume_down: { single: createBinding('flashlight') } };
+  const session = await openSession(t, createOnboardedOptions({ buttons }));
+  await session.tapButton('volume_down');
+  await openTab(session, 'Advanced');
+  await clickButtons(session, 'Recent activity');
+  await waitForText(session, 'Ran: Flashlight');
+
+  await session.setDeviceState({ alarmActive: true });
+  await session.tapButton('volume_down');
+
+  await waitForText(session, 'Paused for an alarm');
 });
 
 test('a Default tap of a remapped headset button still pauses playback', async (t) => {

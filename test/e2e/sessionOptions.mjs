@@ -4,13 +4,15 @@ export const REBUTTON_PACKAGE = 'app.rebutton';
 export const MAPS_PACKAGE = 'com.example.maps';
 export const MUSIC_PACKAGE = 'com.example.music';
 
-// The engine timestamps a key event on arrival. These durations keep a tap a tap when the machine is under load.
-const TOLERANT_TIMING = { longPressMs: 1000, doubleTapMs: 1000 };
+export const WITH_ANIMATIONS = { reducedMotion: 'no-preference' };
 
-/** Returns the session options of a user who has finished Onboarding and whose accessibility service runs. */
+/**
+ * Returns the session options of a user who has finished Onboarding, who has answered the offer of notifications, and
+ * whose accessibility service runs.
+ */
 export function createOnboardedOptions({ settings, buttons, keyDetection, deviceState, ...sessionOptions } = {}) {
   return {
-    configText: createConfigText({ settings: { ...TOLERANT_TIMING, ...settings }, buttons, keyDetection }),
+    configText: createConfigText({ settings: { notificationsOffered: true, ...settings }, buttons, keyDetection }),
     deviceState: { accessibility: 'running', ...deviceState },
     reducedMotion: 'reduce',
     ...sessionOptions,
