@@ -6,7 +6,7 @@ const formatTime = createTimeFormatter('en-GB', new Date(2026, 0, 10, 12));
 test.each([
   [{ outcome: 'ran', actionType: 'flashlight' }, 'Ran: Flashlight'],
   [{ outcome: 'ran', actionType: 'volume', direction: 'down' }, 'Ran: Volume down'],
-  [{ outcome: 'ran', actionType: 'default' }, 'Ran: Its normal job'],
+  [{ outcome: 'ran', actionType: 'default' }, 'Did its normal job'],
   [{ outcome: 'refused', actionType: 'screenshot' }, 'The phone refused “Screenshot”'],
   [
     { outcome: 'permission_missing', actionType: 'screen_off', permissionId: 'deviceAdmin' },

@@ -47,7 +47,7 @@ export const PICKER_SCENES = {
   'picker-saved-toast': createPickerScene({}, (session) => clickChoice(session, 'Screenshot')),
   'picker-screen-off': createStateScene('Screen off'),
   'picker-during-calls': createStateScene('During calls', NO_BINDINGS, searchActions('call')),
-  'picker-chord': createPickerScene(CHORD_AND_LEARNED_KEY, null, ['Volume Up + Volume Down', 'Press together']),
+  'picker-chord': createPickerScene(CHORD_AND_LEARNED_KEY, null, ['Volume Up + Volume Down', 'Both together']),
   'picker-learned-key': createPickerScene(CHORD_AND_LEARNED_KEY, null, ['Side key', 'Single tap']),
 
   'entry-link': createEntryScene('Open a link'),

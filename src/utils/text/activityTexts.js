@@ -15,12 +15,12 @@ export function describePress(t, buttons, { buttonId, secondButtonId, gesture, c
 }
 
 function getActionName(t, { actionType, direction }) {
-  if (direction) return t(`volumeDirections.${direction}`);
-  return actionType === 'default' ? t('recentActivity.defaultAction') : t(`actions.${actionType}.name`);
+  return t(direction ? `volumeDirections.${direction}` : `actions.${actionType}.name`);
 }
 
 /** Returns what ran, or why nothing did. */
 export function describeOutcome(t, entry) {
+  if (entry.outcome === 'ran' && entry.actionType === 'default') return t('recentActivity.ranDefault');
   return t(`recentActivity.outcomes.${entry.outcome}`, {
     action: entry.actionType && getActionName(t, entry),
     permission: entry.permissionId && t(`permissions.${entry.permissionId}.name`),

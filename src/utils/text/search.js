@@ -2,21 +2,22 @@ const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 // Letters that have no Unicode decomposition, or whose lower case depends on the language or on position.
 const BASE_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ' };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
-const SEPARATORS = /[\p{P}\s]+/gu;
+const SEPARATORS = /[\p{P}\p{Z}]+/gu;
 
 // Chinese and Japanese have no spaces, so a word is one Han character, or a run of one kana script or of other text.
-const WORDS = /[\u3400-\u9fff]|[\u3041-\u3096][\u3041-\u309a\u30fc]*|[\u3099-\u30ff]+|[^ \u3041-\u30ff\u3400-\u9fff]+/g;
+const WORDS =
+  /[\u3400-\u9fff]|[\u3041-\u3096][\u3041-\u309a\u30fc]*|[\u3099-\u30ff]+|[^\s\u3041-\u30ff\u3400-\u9fff]+/g;
 const HIRAGANA = /[\u3041-\u3096]/g;
 const KATAKANA_OFFSET = 0x60;
 
-/** Returns `text` in lower case, without accents, and with one space for each run of spaces and punctuation. */
-function normalizeText(text) {
+/** Returns `text` in lower case and without accents, with `separator` for each run of spaces and punctuation. */
+function normalizeText(text, separator) {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
     .replace(SPECIAL_LETTERS, (letter) => BASE_LETTERS[letter])
-    .replace(SEPARATORS, ' ');
+    .replace(SEPARATORS, separator);
 }
 
 // A Japanese keyboard shows hiragana until the word is converted.
@@ -24,7 +25,7 @@ function convertToKatakana(text) {
   return text.replace(HIRAGANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));
 }
 
-const listWords = (text) => normalizeText(text).match(WORDS) ?? [];
+const listWords = (text) => normalizeText(text, ' ').match(WORDS) ?? [];
 
 /** Leaves out `stopWords` and hiragana, which writes particles and inflections, unless the query has nothing else. */
 function listQueryWords(query, stopWords) {
@@ -39,16 +40,12 @@ function listQueryWords(query, stopWords) {
  * A word of a query can match across the spaces and punctuation of a text, but not across a line break.
  */
 export function createSearchIndex(items, getText) {
-  const indexLine = (line) => convertToKatakana(normalizeText(line)).replaceAll(' ', '');
-  return items.map((item) => ({ item, text: getText(item).split('\n').map(indexLine).join('\n') }));
+  return items.map((item) => ({ item, text: convertToKatakana(normalizeText(getText(item), '')) }));
 }
 
 /** Returns the items whose text contains each word of `query`, in any order. `stopWords` is a text of words to ignore. */
 export function searchItems(searchIndex, query, stopWords = '') {
-  const words = listQueryWords(query, stopWords);
-  const matches = [];
-  for (const { item, text } of searchIndex) {
-    if (words.every((word) => text.includes(word))) matches.push(item);
-  }
-  return matches;
+  let entries = searchIndex;
+  for (const word of listQueryWords(query, stopWords)) entries = entries.filter(({ text }) => text.includes(word));
+  return entries.map(({ item }) => item);
 }
