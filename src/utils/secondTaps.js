@@ -21,7 +21,9 @@ function isSecondTap({ x, y, timeMs }) {
 export function ignoreSecondTap(onPress, { isToggle = false } = {}) {
   return (event) => {
     if (event?.nativeEvent.pageX !== undefined) {
-      const tap = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY, timeMs: event.timeStamp };
+      // A touch has its own timestamp, which a slow render after the first tap does not delay. A mouse click has none.
+      const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent;
+      const tap = { x: pageX, y: pageY, timeMs: timestamp };
       if (isSecondTap(tap)) return;
       previousTap = isToggle ? null : tap;
     }

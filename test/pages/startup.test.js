@@ -35,6 +35,6 @@ test('an invalid configuration is kept, and its reset is announced', async () =>
 
   const { configStore } = await renderApp({ storedText });
 
-  expect(screen.getByText(/Your settings were damaged/)).toBeOnTheScreen();
+  expect(screen.getByText(/Some settings were damaged/)).toBeOnTheScreen();
   expect(configStore.rejectedText).toBe(storedText);
 });

@@ -15,7 +15,7 @@ export function press(element) {
 
 /** Presses `element` with a finger at the height `pageY`, and lets `durationMs` pass. */
 export function tapAt(element, pageY, durationMs) {
-  fireEvent.press(element, { nativeEvent: { pageX: 200, pageY }, timeStamp: Date.now() });
+  fireEvent.press(element, { nativeEvent: { pageX: 200, pageY, timestamp: Date.now() } });
   return advanceTime(durationMs);
 }
 
