@@ -14,7 +14,7 @@ import { PresetNotes } from '../components/presets/PresetNotes';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SwitchRow } from '../components/rows/SwitchRow';
 import { useConfig } from '../stores/storeHooks';
-import { useBackTrial } from '../stores/useBackTrial';
+import { useBackInterception } from '../stores/useBackInterception';
 import { useChangeReview } from '../stores/useChangeReview';
 import { useFreshStatus } from '../stores/useFreshStatus';
 import { useInactiveReason } from '../stores/useInactiveReason';
@@ -37,7 +37,7 @@ export function PresetPage({ navigation, route }) {
   const hasScreenOffBinding = assignments.some(({ target }) => target.condition?.type === 'screen_off');
 
   const inactiveReason = useInactiveReason(assignments);
-  useBackTrial(isSaved, assignments);
+  useBackInterception(isSaved, assignments);
 
   return (
     <StackPage

@@ -14,7 +14,7 @@ import { ReplacementNotes } from '../components/guide/ReplacementNotes';
 import { StackPage } from '../components/layout/StackPage';
 import { ServiceBanner } from '../components/permissions/ServiceBanner';
 import { useConfig } from '../stores/storeHooks';
-import { useBackTrial } from '../stores/useBackTrial';
+import { useBackInterception } from '../stores/useBackInterception';
 import { useChangeReview } from '../stores/useChangeReview';
 import { useFreshStatus } from '../stores/useFreshStatus';
 import { useInactiveReason } from '../stores/useInactiveReason';
@@ -40,14 +40,14 @@ export function ReplacementPage({ navigation, route }) {
     planReplacement(latestConfig, { brokenButtonId, preferredTarget, shouldDisable }),
   );
   const { plan, isApplied, isSaved } = review;
-  const placedAssignments = plan.assignments.filter(({ target }) => target);
-  const unplacedAssignments = plan.assignments.filter(({ target }) => !target);
-  const isInEffect = isSaved && placedAssignments.length > 0;
-  const isHeadlineEnough = plan.assignments.length === 1 && !isLearnedKey(brokenButtonId);
-  const unplacedLabels = unplacedAssignments.map(({ binding }) => getBindingLabel(t, binding));
+  const resolvedAssignments = plan.assignments.filter(({ target }) => target);
+  const unresolvedAssignments = plan.assignments.filter(({ target }) => !target);
+  const isInEffect = isSaved && resolvedAssignments.length > 0;
+  const hasOnlyOwnJob = plan.assignments.length === 1 && !isLearnedKey(brokenButtonId);
+  const unresolvedLabels = unresolvedAssignments.map(({ binding }) => getBindingLabel(t, binding));
 
-  const inactiveReason = useInactiveReason(placedAssignments);
-  useBackTrial(isSaved, placedAssignments);
+  const inactiveReason = useInactiveReason(resolvedAssignments);
+  useBackInterception(isSaved, resolvedAssignments);
 
   return (
     <StackPage
@@ -66,18 +66,18 @@ export function ReplacementPage({ navigation, route }) {
       {isPower && (
         <Banner icon="gesture-double-tap" title={t('guide.power.wakeTitle')} message={t('guide.power.wakeMessage')} />
       )}
-      {unplacedLabels.length > 0 && !isHeadlineEnough && (
+      {unresolvedLabels.length > 0 && !hasOnlyOwnJob && (
         <Banner
           tone="error"
           icon="alert-circle"
-          title={t('guide.unplacedTitle')}
-          message={formatList(t, unplacedLabels)}
+          title={t('guide.unresolvedTitle')}
+          message={formatList(t, unresolvedLabels)}
         />
       )}
-      {isInEffect && !isHeadlineEnough && (
-        <AssignmentList buttons={buttons} getProblemFix={getProblemFix} assignments={placedAssignments} />
+      {isInEffect && !hasOnlyOwnJob && (
+        <AssignmentList buttons={buttons} getProblemFix={getProblemFix} assignments={resolvedAssignments} />
       )}
-      <ReplacementNotes buttons={buttons} assignments={placedAssignments} />
+      <ReplacementNotes buttons={buttons} assignments={resolvedAssignments} />
       {!isApplied && (
         <>
           <MoreGestureLinks
@@ -93,7 +93,7 @@ export function ReplacementPage({ navigation, route }) {
       )}
       <ChangeList changes={plan.changes} isApplied={isApplied} />
       {!isApplied && <FreeGestureList buttons={buttons} plan={plan} onSelect={setPreferredTarget} />}
-      {isInEffect && <ReplacementLimits config={config} assignments={placedAssignments} />}
+      {isInEffect && <ReplacementLimits config={config} assignments={resolvedAssignments} />}
     </StackPage>
   );
 }

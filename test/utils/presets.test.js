@@ -9,7 +9,7 @@ const DETECTED = { keyDetection: { back: 'detected', recents: 'detected' } };
 const REPAIRED_BACK = { back: BROKEN, volume_down: { long: 'back' } };
 const NEXT_TRACK_LINES = ['volume_up long media_playing: next_track', 'volume_up long screen_off: next_track'];
 
-function plan(presetId, fields, { status, shouldOverwrite = false } = {}) {
+function createPlan(presetId, fields, { status, shouldOverwrite = false } = {}) {
   const result = planPreset(createConfig(fields), { ...STATUS, ...status }, presetId, shouldOverwrite);
   return { ...result, lines: listChangedBindings(result.changes).map(describeAssignment) };
 }
@@ -19,7 +19,7 @@ const listReasons = ({ omissions }) =>
 
 describe('Music controls', () => {
   test('binds both holds while music plays and with the screen off, and nothing else', () => {
-    expect(plan('music').lines).toEqual([
+    expect(createPlan('music').lines).toEqual([
       ...NEXT_TRACK_LINES,
       'volume_down long media_playing: prev_track',
       'volume_down long screen_off: prev_track',
@@ -27,35 +27,35 @@ describe('Music controls', () => {
   });
 
   test('leaves a repair alone', () => {
-    expect(plan('music', REPAIRED_BACK).lines).toEqual(NEXT_TRACK_LINES);
+    expect(createPlan('music', REPAIRED_BACK).lines).toEqual(NEXT_TRACK_LINES);
   });
 
   test('reports a repair as a conflict', () => {
-    expect(listReasons(plan('music', REPAIRED_BACK))).toEqual(['repair', 'repair']);
+    expect(listReasons(createPlan('music', REPAIRED_BACK))).toEqual(['repair', 'repair']);
   });
 
   test('overrides a repair with shouldOverwrite', () => {
-    expect(plan('music', REPAIRED_BACK, { shouldOverwrite: true }).lines).toHaveLength(4);
+    expect(createPlan('music', REPAIRED_BACK, { shouldOverwrite: true }).lines).toHaveLength(4);
   });
 
   test('has no conflict with the general bindings that its first version stored', () => {
     const fields = { volume_up: { long: 'next_track' }, volume_down: { long: 'prev_track' } };
 
-    expect(plan('music', fields).conflicts).toEqual([]);
+    expect(createPlan('music', fields).conflicts).toEqual([]);
   });
 
   test.each(['flashlight', 'default'])('reports an override with %s as a conflict', (actionType) => {
     const overrides = [createStateOverride('screen_off', { long: actionType })];
 
-    expect(listReasons(plan('music', { volume_up: { overrides } }))).toEqual(['binding']);
+    expect(listReasons(createPlan('music', { volume_up: { overrides } }))).toEqual(['binding']);
   });
 
   test('omits a broken key', () => {
-    expect(listReasons(plan('music', { volume_down: BROKEN }))).toEqual(['broken', 'broken']);
+    expect(listReasons(createPlan('music', { volume_down: BROKEN }))).toEqual(['broken', 'broken']);
   });
 
   test('omits the screen off below API 26', () => {
-    expect(plan('music', {}, { status: { apiLevel: 25 } }).lines).toEqual([
+    expect(createPlan('music', {}, { status: { apiLevel: 25 } }).lines).toEqual([
       'volume_up long media_playing: next_track',
       'volume_down long media_playing: prev_track',
     ]);
@@ -77,23 +77,28 @@ describe('Quick flashlight', () => {
     ],
     ['a double tap to a chord with a broken key', { volume_up: HOLD_USED, volume_down: BROKEN }, 'volume_up double'],
   ])('prefers %s', (_, fields, position) => {
-    expect(plan('flashlight', fields).lines).toEqual([`${position}: flashlight`]);
+    expect(createPlan('flashlight', fields).lines).toEqual([`${position}: flashlight`]);
   });
 
   test('overwrites an ordinary binding sooner than a repair', () => {
     const fields = { ...REPAIRED_BACK, volume_up: BROKEN, volume_down: { long: 'back', double: 'search' } };
 
-    expect(plan('flashlight', fields, { shouldOverwrite: true }).lines).toEqual(['volume_down double: flashlight']);
+    expect(createPlan('flashlight', fields, { shouldOverwrite: true }).lines).toEqual([
+      'volume_down double: flashlight',
+    ]);
   });
 
   test('changes nothing when it is already set up', () => {
-    expect(plan('flashlight', { volume_up: { double: 'flashlight' } })).toMatchObject({ changes: [], conflicts: [] });
+    expect(createPlan('flashlight', { volume_up: { double: 'flashlight' } })).toMatchObject({
+      changes: [],
+      conflicts: [],
+    });
   });
 });
 
 describe('Swap Back and Recents', () => {
   test('binds the tap and the hold of both', () => {
-    expect(plan('swap', DETECTED).lines).toEqual([
+    expect(createPlan('swap', DETECTED).lines).toEqual([
       'back single: recents',
       'back long: recents',
       'recents single: back',
@@ -102,7 +107,7 @@ describe('Swap Back and Recents', () => {
   });
 
   test('changes nothing until both are checked', () => {
-    expect(plan('swap', { keyDetection: { back: 'detected' } })).toMatchObject({
+    expect(createPlan('swap', { keyDetection: { back: 'detected' } })).toMatchObject({
       changes: [],
       uncheckedButtonIds: ['recents'],
     });
@@ -110,13 +115,15 @@ describe('Swap Back and Recents', () => {
 });
 
 test('Headset controls binds the double and the triple tap', () => {
-  expect(plan('headset').lines).toEqual(['headset double: next_track', 'headset triple: prev_track']);
+  expect(createPlan('headset').lines).toEqual(['headset double: next_track', 'headset triple: prev_track']);
 });
 
 test('a preset turns remapping on', () => {
   const fields = { settings: { mappingEnabled: false } };
 
-  expect(applyChanges(createConfig(fields), plan('flashlight', fields).changes).settings.mappingEnabled).toBe(true);
+  expect(applyChanges(createConfig(fields), createPlan('flashlight', fields).changes).settings.mappingEnabled).toBe(
+    true,
+  );
 });
 
 test.each([

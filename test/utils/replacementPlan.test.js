@@ -13,7 +13,7 @@ const FULL_BUTTON = { double: 'search', long: 'search' };
 const NO_FREE_GESTURE = { volume_up: FULL_BUTTON, volume_down: FULL_BUTTON };
 const ALL_DETECTED = { keyDetection: { back: 'detected', home: 'detected', recents: 'detected' } };
 
-function plan(brokenButtonId, fields, options) {
+function createPlan(brokenButtonId, fields, options) {
   const config = createConfig(fields);
   const result = planReplacement(config, { brokenButtonId, ...options });
   return {
@@ -35,11 +35,11 @@ test.each([
   ['volume_down', ['volume_up long: volume down']],
   ['power', ['volume_down long: screen_off', 'volume_up long: power_dialog']],
 ])('replacing %s binds %j', (brokenButtonId, expectedLines) => {
-  expect(listChangedBindings(plan(brokenButtonId).changes).map(describeAssignment).sort()).toEqual(expectedLines);
+  expect(listChangedBindings(createPlan(brokenButtonId).changes).map(describeAssignment).sort()).toEqual(expectedLines);
 });
 
 test('the plan turns remapping on', () => {
-  expect(plan('back', { settings: { mappingEnabled: false } }).nextConfig.settings.mappingEnabled).toBe(true);
+  expect(createPlan('back', { settings: { mappingEnabled: false } }).nextConfig.settings.mappingEnabled).toBe(true);
 });
 
 describe('the broken mark', () => {
@@ -48,11 +48,11 @@ describe('the broken mark', () => {
     ['a replacement exists', { volume_up: { long: 'back' } }],
     ['no gesture is free', NO_FREE_GESTURE],
   ])('is set when %s', (_, fields) => {
-    expect(plan('back', fields).nextConfig.buttons.back.isBroken).toBe(true);
+    expect(createPlan('back', fields).nextConfig.buttons.back.isBroken).toBe(true);
   });
 
   test('is set on no button for Power', () => {
-    expect(Object.values(plan('power').nextConfig.buttons).filter(({ isBroken }) => isBroken)).toEqual([]);
+    expect(Object.values(createPlan('power').nextConfig.buttons).filter(({ isBroken }) => isBroken)).toEqual([]);
   });
 });
 
@@ -64,19 +64,19 @@ describe('the proposed gesture', () => {
     ['is on a broken button', BROKEN],
     ['is the last way to do its button’s own job', { single: 'search' }],
   ])('is not one that %s', (_, volumeDown) => {
-    expect(plan('back', { volume_down: volumeDown }).lines).toEqual(['volume_up long: back']);
+    expect(createPlan('back', { volume_down: volumeDown }).lines).toEqual(['volume_up long: back']);
   });
 
   test('is on a navigation button only if that is detected', () => {
     const fields = { ...NO_FREE_GESTURE, keyDetection: { home: 'unknown', recents: 'detected' } };
 
-    expect(listFreeGestures(plan('back', fields))).toEqual(['recents long', 'recents double']);
+    expect(listFreeGestures(createPlan('back', fields))).toEqual(['recents long', 'recents double']);
   });
 
   test('is a double tap on a volume key only as the last choice', () => {
     const fields = { ...ALL_DETECTED, key_remote: { key: { keyCode: 24, deviceDescriptor: 'remote' } } };
 
-    expect(listFreeGestures(plan('volume_down', fields))).toEqual([
+    expect(listFreeGestures(createPlan('volume_down', fields))).toEqual([
       'volume_up long',
       'back long',
       'home long',
@@ -90,21 +90,21 @@ describe('the proposed gesture', () => {
   });
 
   test('can be the single tap of a learned key', () => {
-    expect(plan('back', { key_side: {} }).lines).toEqual(['key_side single: back']);
+    expect(createPlan('back', { key_side: {} }).lines).toEqual(['key_side single: back']);
   });
 
   test('is preferredTarget if that is free', () => {
-    expect(plan('back', {}, { preferredTarget: HOLD_UP }).lines).toEqual(['volume_up long: back']);
+    expect(createPlan('back', {}, { preferredTarget: HOLD_UP }).lines).toEqual(['volume_up long: back']);
   });
 
   test('is not a preferredTarget that has a binding', () => {
-    const { lines } = plan('back', { volume_up: { long: 'flashlight' } }, { preferredTarget: HOLD_UP });
+    const { lines } = createPlan('back', { volume_up: { long: 'flashlight' } }, { preferredTarget: HOLD_UP });
 
     expect(lines).toEqual(['volume_down long: back']);
   });
 
   test.each(['', 'Back'])('is an existing replacement with the label %p', (label) => {
-    const { assignments } = plan('back', { volume_up: { long: { actionType: 'back', label } } });
+    const { assignments } = createPlan('back', { volume_up: { long: { actionType: 'back', label } } });
 
     expect(assignments).toMatchObject([{ target: HOLD_UP, isExisting: true }]);
   });
@@ -114,21 +114,24 @@ describe('a button that carries the replacement of Recents', () => {
   const fields = { recents: BROKEN, volume_down: { long: 'recents' } };
 
   test('hands on both jobs', () => {
-    expect(plan('volume_down', fields).lines).toEqual(['volume_up long: volume down', 'volume_up double: recents']);
+    expect(createPlan('volume_down', fields).lines).toEqual([
+      'volume_up long: volume down',
+      'volume_up double: recents',
+    ]);
   });
 
   test('no longer holds that replacement', () => {
-    expect(plan('volume_down', fields).nextConfig.buttons.volume_down.long.actionType).toBe('default');
+    expect(createPlan('volume_down', fields).nextConfig.buttons.volume_down.long.actionType).toBe('default');
   });
 
   test('is disabled without a safety warning', () => {
-    const { config, nextConfig } = plan('volume_down', fields, { shouldDisable: true });
+    const { config, nextConfig } = createPlan('volume_down', fields, { shouldDisable: true });
 
     expect(listLostJobs(config, nextConfig)).toEqual([]);
   });
 
   test('reports the job for which no gesture is free', () => {
-    const { lines } = plan('volume_down', { ...fields, volume_up: { double: 'search' } });
+    const { lines } = createPlan('volume_down', { ...fields, volume_up: { double: 'search' } });
 
     expect(lines).toEqual(['volume_up long: volume down', 'nowhere: recents']);
   });
@@ -137,30 +140,33 @@ describe('a button that carries the replacement of Recents', () => {
 test('a replacement on a chord moves when one of its buttons breaks', () => {
   const fields = { home: BROKEN, chords: [createChord(['volume_up', 'volume_down'], 'home')] };
 
-  expect(plan('volume_down', fields).lines).toContain('volume_up double: home');
+  expect(createPlan('volume_down', fields).lines).toContain('volume_up double: home');
 });
 
 test('the job that a swapped button took over moves too', () => {
   const swap = { back: { single: 'recents', long: 'recents' }, recents: { single: 'back', long: 'back' } };
 
-  expect(plan('back', { ...swap, ...ALL_DETECTED }).lines).toEqual(['recents single: back', 'home long: recents']);
+  expect(createPlan('back', { ...swap, ...ALL_DETECTED }).lines).toEqual([
+    'recents single: back',
+    'home long: recents',
+  ]);
 });
 
 test('an ordinary binding of the broken button does not move', () => {
-  expect(plan('volume_down', { volume_down: { long: 'home' } }).lines).toEqual(['volume_up long: volume down']);
+  expect(createPlan('volume_down', { volume_down: { long: 'home' } }).lines).toEqual(['volume_up long: volume down']);
 });
 
 test('the actions of a broken learned key move', () => {
   const fields = { key_side: { single: 'flashlight', long: createVolumeBinding('up') } };
 
-  expect(plan('key_side', fields).lines).toEqual(['volume_down long: flashlight', 'volume_up long: volume up']);
+  expect(createPlan('key_side', fields).lines).toEqual(['volume_down long: flashlight', 'volume_up long: volume up']);
 });
 
 describe('shouldDisable', () => {
   const SUPPRESSED = { ...BROKEN, single: 'none', double: 'none', long: 'none' };
 
   test('suppresses the button', () => {
-    const { nextConfig } = plan('back', { back: { triple: 'search' } }, { shouldDisable: true });
+    const { nextConfig } = createPlan('back', { back: { triple: 'search' } }, { shouldDisable: true });
 
     expect(isButtonSuppressed(nextConfig.buttons.back)).toBe(true);
   });
@@ -171,13 +177,13 @@ describe('shouldDisable', () => {
       chords: [createChord(['back', 'home'], 'search')],
     };
 
-    expect(plan('back', fields, { shouldDisable: true }).nextConfig).toMatchObject({
+    expect(createPlan('back', fields, { shouldDisable: true }).nextConfig).toMatchObject({
       buttons: { back: { overrides: [] } },
       chords: [],
     });
   });
 
   test('enables a suppressed button when it is false', () => {
-    expect(plan('back', { back: SUPPRESSED }).nextConfig.buttons.back.single.actionType).toBe('default');
+    expect(createPlan('back', { back: SUPPRESSED }).nextConfig.buttons.back.single.actionType).toBe('default');
   });
 });

@@ -14,7 +14,7 @@ export const PRESET_SCENES = {
   'preset-list-unavailable': createPresetScene({
     config: { buttons: { headset: { isBroken: true } }, keyDetection: { recents: 'undetectable' } },
     device: { hasFlash: false },
-    height: 1400,
+    height: 1600,
   }),
   'preset-music': createPresetScene({}, 'Music controls'),
   'preset-music-applied': createPresetScene({}, 'Music controls', 'Apply'),

@@ -34,8 +34,8 @@ export function FreeGestureList({ buttons, plan, onSelect }) {
 export function MoreGestureLinks({ buttons, plan, onEdit, onCheck }) {
   const { t } = useTranslation();
   const isTargetMissing = plan.assignments.some(({ target }) => !target);
-  const hasPoorTarget = plan.assignments.some(({ target }) => !target || isVolumeDoubleTap(target));
-  const checkButtonIds = hasPoorTarget ? plan.uncheckedButtonIds : [];
+  const needsBetterTarget = plan.assignments.some(({ target }) => !target || isVolumeDoubleTap(target));
+  const checkButtonIds = needsBetterTarget ? plan.uncheckedButtonIds : [];
   const editButtonIds = isTargetMissing ? plan.workingButtonIds : [];
   if (checkButtonIds.length + editButtonIds.length === 0) return null;
 

@@ -22,20 +22,20 @@ function getHeadline(t, buttons, brokenButtonId, { binding, target }) {
   return t(`guide.headlines.${jobId}.${target.gesture}`, { button: getButtonName(t, buttons[target.buttonId]) });
 }
 
-function getMessageId(placedAssignments, isComplete, isSaved) {
+function getMessageId(resolvedAssignments, isComplete, isSaved) {
   if (!isComplete) return 'partial';
   if (isSaved) return 'ready';
-  if (placedAssignments.every(({ isExisting }) => isExisting)) return 'existing';
-  const isNamedByHeadline = placedAssignments.length === 1 && findJobId(placedAssignments[0].binding);
+  if (resolvedAssignments.every(({ isExisting }) => isExisting)) return 'existing';
+  const isNamedByHeadline = resolvedAssignments.length === 1 && findJobId(resolvedAssignments[0].binding);
   return isNamedByHeadline ? 'free' : 'review';
 }
 
 export function ReplacementHero({ buttons, brokenButtonId, review, inactiveReason }) {
   const { t } = useTranslation();
   const { plan, isApplied, isSaved } = review;
-  const placedAssignments = plan.assignments.filter(({ target }) => target);
+  const resolvedAssignments = plan.assignments.filter(({ target }) => target);
 
-  if (placedAssignments.length === 0) {
+  if (resolvedAssignments.length === 0) {
     const reason = getEmptyReason(plan, isApplied);
     return (
       <Hero buttonIds={reason === 'needsCheck' ? plan.uncheckedButtonIds : []}>
@@ -48,15 +48,15 @@ export function ReplacementHero({ buttons, brokenButtonId, review, inactiveReaso
     );
   }
 
-  const messageId = getMessageId(placedAssignments, placedAssignments.length === plan.assignments.length, isSaved);
+  const messageId = getMessageId(resolvedAssignments, resolvedAssignments.length === plan.assignments.length, isSaved);
   const buttonIcon = brokenButtonId === POWER_BUTTON_ID ? 'power' : getButtonIcon(brokenButtonId);
   return (
     <PlanHero
-      assignments={placedAssignments}
+      assignments={resolvedAssignments}
       isSaved={isSaved}
       inactiveReason={inactiveReason}
       icon={messageId === 'ready' ? 'check-circle' : buttonIcon}
-      title={getHeadline(t, buttons, brokenButtonId, placedAssignments[0])}
+      title={getHeadline(t, buttons, brokenButtonId, resolvedAssignments[0])}
       message={t(`guide.messages.${messageId}`)}
     />
   );

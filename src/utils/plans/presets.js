@@ -78,10 +78,10 @@ function resolveEntry(config, status, { binding, targets }) {
   );
   if (existingTarget) return { binding, target: existingTarget, isExisting: true };
 
-  const openTargets = availableTargets.filter((target) => !getConflict(config, target));
+  const conflictFreeTargets = availableTargets.filter((target) => !getConflict(config, target));
   const target =
-    openTargets.find((openTarget) => openTarget.buttonIds || isGestureFree(config, openTarget)) ??
-    openTargets[0] ??
+    conflictFreeTargets.find((candidate) => candidate.buttonIds || isGestureFree(config, candidate)) ??
+    conflictFreeTargets[0] ??
     availableTargets.find((availableTarget) => getConflict(config, availableTarget) !== 'repair') ??
     availableTargets[0];
   return { binding, target, conflict: getConflict(config, target) };

@@ -34,17 +34,17 @@ function isReplacement(config, binding) {
 }
 
 /** Returns the actions that other buttons must take over: the button's own first, then the replacements it carries. */
-function listDisplacedBindings(config, buttonId) {
+function listBindingsToMove(config, buttonId) {
   if (buttonId === POWER_BUTTON_ID) return POWER_BINDINGS;
   const ownBindings = JOB_BINDINGS[buttonId]
     ? [JOB_BINDINGS[buttonId]]
     : listGestureBindings(config.buttons[buttonId]).filter(
         ({ actionType }) => !['default', 'none'].includes(actionType),
       );
-  const carriedBindings = listButtonTargets(config, buttonId)
+  const replacementBindings = listButtonTargets(config, buttonId)
     .map((target) => getBinding(config, target))
     .filter((binding) => isReplacement(config, binding));
-  return [...ownBindings, ...carriedBindings].filter(
+  return [...ownBindings, ...replacementBindings].filter(
     (binding, index, bindings) => bindings.findIndex((other) => isSameAction(other, binding)) === index,
   );
 }
@@ -87,7 +87,7 @@ export function planReplacement(config, { brokenButtonId, preferredTarget, shoul
 
   let nextConfig = markedConfig;
   const assignments = [];
-  for (const binding of listDisplacedBindings(markedConfig, brokenButtonId)) {
+  for (const binding of listBindingsToMove(markedConfig, brokenButtonId)) {
     const existingTarget = findExistingTarget(nextConfig, binding);
     const freeTargets = listFreeTargets(nextConfig, brokenButtonId);
     const target = existingTarget ?? freeTargets.find((free) => isEqual(free, preferredTarget)) ?? freeTargets[0];

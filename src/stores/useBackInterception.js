@@ -5,7 +5,7 @@ import { useBackHandler } from '../utils/hooks/useBackHandler';
 import { useFeedbackStore } from './storeHooks';
 
 /** Keeps the page open, and with it Undo, while the user tries a Back gesture among the saved `assignments`. */
-export function useBackTrial(isSaved, assignments) {
+export function useBackInterception(isSaved, assignments) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const showToast = useFeedbackStore((state) => state.showToast);
