@@ -3,7 +3,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { createBinding } from '../configuration/bindings';
-import { GESTURES, getKeyDetection, listBindings, VOLUME_BUTTON_IDS } from '../configuration/buttons';
+import { GESTURES, getKeyDetection, VOLUME_BUTTON_IDS } from '../configuration/buttons';
 import { getConditionKey } from '../configuration/conditions';
 import { setSettings } from '../configuration/configUpdates';
 import {
@@ -20,9 +20,28 @@ const DEFAULT_BINDING = createBinding('default');
 // Ordered, so that a job which remains only on a detachable device counts as lost.
 const AVAILABILITY = { none: 0, detachable: 1, builtIn: 2 };
 
-/** Returns the contexts that the overrides of `configs` distinguish, the shortest first. */
-function listContexts(configs) {
-  const overrides = configs.flatMap(({ buttons }) => Object.values(buttons).flatMap((button) => button.overrides));
+/**
+ * Returns { button, gesture, overrides, resultsByKey } for each gesture that performs `jobId` in some context.
+ * `overrides` are those that set the gesture, and `resultsByKey` maps their condition keys to whether they perform it.
+ */
+function listJobGestures(config, jobId) {
+  return Object.values(config.buttons).flatMap((button) =>
+    GESTURES.flatMap((gesture) => {
+      const isPerformedBy = (binding) => isJobPerformed(jobId, { buttonId: button.buttonId, gesture }, binding);
+      const overrides = button.overrides.filter((override) => override[gesture]);
+      const bindings = [DEFAULT_BINDING, button[gesture], ...overrides.map((override) => override[gesture])];
+      if (!bindings.some(isPerformedBy)) return [];
+      const results = overrides.map((override) => [
+        getConditionKey(override.condition),
+        isPerformedBy(override[gesture]),
+      ]);
+      return { button, gesture, overrides, resultsByKey: new Map(results) };
+    }),
+  );
+}
+
+/** Returns the contexts that `overrides` distinguish, the shortest first. */
+function listContexts(overrides) {
   const conditions = listDistinctConditions(overrides);
   const listConditions = (type) => conditions.filter((condition) => condition.type === type);
 
@@ -46,47 +65,39 @@ function getApplicableBindings({ settings }, excludedPackages, jobId, isJobBroke
   return { conditions: context, hasGeneral: true, hasChords: true };
 }
 
-/** Indexes `config`, and returns a function from a context to the AVAILABILITY of `jobId` in it. */
-function createAvailabilityLookup(config, brokenButtonIds, jobId) {
+/** Returns a function from a context to the AVAILABILITY of `jobId` in it. */
+function createAvailabilityLookup(config, jobGestures, brokenButtonIds, jobId) {
   const isJobBroken = brokenButtonIds.includes(jobId);
   if (!isJobBroken && getKeyDetection(config, jobId) === 'undetectable') return () => AVAILABILITY.builtIn;
   if (!config.settings.mappingEnabled) return () => (isJobBroken ? AVAILABILITY.none : AVAILABILITY.builtIn);
 
-  const isJobBinding = (binding) => isSameAction(binding, JOB_BINDINGS[jobId]);
   const isUsable = ({ buttonId }) =>
     !brokenButtonIds.includes(buttonId) && getKeyDetection(config, buttonId) !== 'undetectable';
   const getAvailability = (buttons) => (buttons.some(isDetachable) ? AVAILABILITY.detachable : AVAILABILITY.builtIn);
 
   const excludedPackages = new Set(config.settings.excludedPackages);
   const chordAvailabilities = config.chords
-    .filter(({ binding }) => isJobBinding(binding))
+    .filter(({ binding }) => isSameAction(binding, JOB_BINDINGS[jobId]))
     .map(({ buttonIds }) => buttonIds.map((buttonId) => config.buttons[buttonId]))
     .filter((buttons) => buttons.every(isUsable))
     .map(getAvailability);
   const chordAvailability = Math.max(AVAILABILITY.none, ...chordAvailabilities);
-  const candidates = Object.values(config.buttons)
-    .filter((button) => isUsable(button) && (button.buttonId === jobId || listBindings(button).some(isJobBinding)))
-    .map((button) => ({
-      button,
-      overridesByKey: new Map(button.overrides.map((override) => [getConditionKey(override.condition), override])),
-    }));
+  const usableGestures = jobGestures.filter(({ button }) => isUsable(button));
 
   return (context) => {
     const applicable = getApplicableBindings(config, excludedPackages, jobId, isJobBroken, context);
+    const conditionKeys = applicable.conditions.map(getConditionKey);
     const isScreenOff = context[0]?.type === 'screen_off';
 
-    function canPerformJob({ button, overridesByKey }) {
+    function canPerformJob({ button, gesture, resultsByKey }) {
       const { buttonId } = button;
       if (isScreenOff && !VOLUME_BUTTON_IDS.includes(buttonId)) return false;
-      const overrides = applicable.conditions.map((condition) => overridesByKey.get(getConditionKey(condition)));
-      return GESTURES.some((gesture) => {
-        const generalBinding = applicable.hasGeneral ? button[gesture] : DEFAULT_BINDING;
-        const binding = overrides.find((override) => override?.[gesture])?.[gesture] ?? generalBinding;
-        return isJobPerformed(jobId, { buttonId, gesture }, binding);
-      });
+      const overridingKey = conditionKeys.find((conditionKey) => resultsByKey.has(conditionKey));
+      if (overridingKey) return resultsByKey.get(overridingKey);
+      return isJobPerformed(jobId, { buttonId, gesture }, applicable.hasGeneral ? button[gesture] : DEFAULT_BINDING);
     }
 
-    const availabilities = candidates.filter(canPerformJob).map(({ button }) => getAvailability([button]));
+    const availabilities = usableGestures.filter(canPerformJob).map(({ button }) => getAvailability([button]));
     return Math.max(applicable.hasChords ? chordAvailability : AVAILABILITY.none, ...availabilities);
   };
 }
@@ -102,15 +113,16 @@ function listComparisons(configs) {
   return pairs.flatMap((pair) => distinctMarks.map((brokenButtonIds) => ({ pair, brokenButtonIds })));
 }
 
-function findLostJob(comparisons, jobId, contexts) {
-  const lookupPairs = comparisons.map(({ pair, brokenButtonIds }) =>
-    pair.map((config) => createAvailabilityLookup(config, brokenButtonIds, jobId)),
+function findLostJob(configs, jobId) {
+  const gestureLists = configs.map((config) => listJobGestures(config, jobId));
+  const lookupPairs = listComparisons(configs).map(({ pair, brokenButtonIds }) =>
+    pair.map((config, index) => createAvailabilityLookup(config, gestureLists[index], brokenButtonIds, jobId)),
   );
   const isLost = (context) => lookupPairs.some(([getBefore, getAfter]) => getAfter(context) < getBefore(context));
   if (isLost([])) return { jobId, conditions: [] };
 
   const conditions = new Set();
-  for (const context of contexts) {
+  for (const context of listContexts(gestureLists.flat().flatMap(({ overrides }) => overrides))) {
     const isRelevant = context[0]?.type !== 'screen_off' || VOLUME_BUTTON_IDS.includes(jobId);
     const isReported = context.some((condition) => conditions.has(condition));
     if (isRelevant && !isReported && isLost(context)) context.forEach((condition) => conditions.add(condition));
@@ -123,7 +135,5 @@ function findLostJob(comparisons, jobId, contexts) {
  * `nextConfig`. `conditions` is empty if the job is lost in general, and otherwise lists where it is lost.
  */
 export function listLostJobs(config, nextConfig) {
-  const comparisons = listComparisons([config, nextConfig]);
-  const contexts = listContexts([config, nextConfig]);
-  return ESSENTIAL_JOB_IDS.flatMap((jobId) => findLostJob(comparisons, jobId, contexts) ?? []);
+  return ESSENTIAL_JOB_IDS.flatMap((jobId) => findLostJob([config, nextConfig], jobId) ?? []);
 }
