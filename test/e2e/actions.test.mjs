@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  bindButton,
   bindGesture,
   chooseApp,
   clickButtons,
   clickChoice,
+  findCardWithText,
   findControl,
   findPickerCloseButton,
   openTab,
@@ -206,7 +206,8 @@ test('Recent activity tells what a press ran, or why it ran nothing', async (t) 
 
 test('a Default tap of a remapped headset button still pauses playback', async (t) => {
   const session = await openSession(t, createOnboardedOptions({ deviceState: { isHeadsetConnected: true } }));
-  await bindButton(session, 'Headset', 'Long press', 'Next track');
+  await findCardWithText(session, 'Headset', 'Not remapped').click();
+  await bindGesture(session, 'Long press', 'Next track');
 
   await session.tapButton('headset');
 

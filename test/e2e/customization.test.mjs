@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  bindButton,
   bindGesture,
   chooseApp,
   clickButtons,
   clickChoice,
   clickSwitch,
+  findCardWithText,
   findControl,
   getResults,
   openTab,
@@ -98,7 +98,8 @@ test('both volume keys together run an action and leave the volume unchanged', a
 test('a triple click of the headset button plays the previous track', async (t) => {
   const session = await openSession(t, createOnboardedOptions(WITH_HEADSET));
   await session.setDeviceState({ trackNumber: 5 });
-  await bindButton(session, 'Headset', 'Triple tap', 'Previous track');
+  await findCardWithText(session, 'Headset', 'Not remapped').click();
+  await bindGesture(session, 'Triple tap', 'Previous track');
 
   await session.tripleTapButton('headset');
 

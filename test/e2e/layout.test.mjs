@@ -61,7 +61,7 @@ for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
       await clickButtons(session, 'Single tap');
 
       await waitUntilOnScreen(findPickerCloseButton(session));
-      await findPickerCloseButton(session).hover();
+      await findControl(session, 'radio', 'Default').hover();
       await session.page.mouse.wheel(0, 10_000);
       await waitUntilOnScreen(findControl(session, 'radio', 'Send a broadcast'));
     });

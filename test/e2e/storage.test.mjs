@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import {
   bindButton,
@@ -8,15 +8,21 @@ import {
   getStoredConfig,
   openTab,
   pickBackupFile,
+  switchToApp,
   waitForButton,
   waitForText,
 } from '../../dev/browser/appSteps.mjs';
 import { setUpHarness } from '../../dev/browser/setUpHarness.mjs';
-import { createOnboardedOptions } from './sessionOptions.mjs';
+import { createOnboardedOptions, MAPS_PACKAGE, REBUTTON_PACKAGE } from './sessionOptions.mjs';
 
 const openSession = setUpHarness();
 
 const FIXTURE_DIRECTORY = new URL('../fixtures/config/', import.meta.url);
+const HOLD_RESULTS_BY_FIXTURE = {
+  'v1-minimal.json': `run launch_app ${MAPS_PACKAGE}`,
+  'v1-complete.json': `run launch_app ${MAPS_PACKAGE}`,
+  'v2-complete.json': 'run volume down',
+};
 
 const readFixture = (fileName) => readFileSync(new URL(fileName, FIXTURE_DIRECTORY), 'utf8');
 
@@ -35,8 +41,16 @@ async function restoreBackup(session, content) {
   await waitForText(session, 'Backup restored');
 }
 
+/** Resolves to the log of the hold, which is past the fixtures' hold time and too short for a volume repeat. */
+async function holdVolumeUp(session) {
+  await session.setDeviceState({ log: [] });
+  await session.holdButton('volume_up', 700);
+  await switchToApp(session, REBUTTON_PACKAGE);
+  return (await session.getDeviceState()).log.filter((entry) => entry !== 'vibrate');
+}
+
 test('a downloaded backup restores working bindings on another phone', async (t) => {
-  const oldPhone = await openAdvancedTab(t, { configText: readFixture('v1-complete.json') });
+  const oldPhone = await openAdvancedTab(t, { configText: readFixture('v2-complete.json') });
   const { fileName, text } = await downloadBackupFile(oldPhone);
   const newPhone = await openAdvancedTab(t);
 
@@ -45,21 +59,18 @@ test('a downloaded backup restores working bindings on another phone', async (t)
   assert.match(fileName, /^rebutton-backup-\d{4}-\d\d-\d\d\.json$/);
   const listButtons = ({ buttons }) => Object.values(buttons).map((button) => ({ ...button, updatedAt: 0 }));
   assert.deepEqual(listButtons(await getStoredConfig(newPhone)), listButtons(await getStoredConfig(oldPhone)));
-  await newPhone.holdButton('volume_down');
-  assert.equal(await newPhone.getResult('Torch'), 'on');
+  assert.deepEqual(await holdVolumeUp(newPhone), ['run volume down']);
 });
 
-for (const fileName of readdirSync(FIXTURE_DIRECTORY)) {
+for (const [fileName, expectedEntry] of Object.entries(HOLD_RESULTS_BY_FIXTURE)) {
   test(`the stored configuration ${fileName} works before and after the app saves it`, async (t) => {
     const session = await openAdvancedTab(t, { configText: readFixture(fileName) });
-    await session.holdButton('volume_down');
-    assert.equal(await session.getResult('Torch'), 'on');
+    assert.deepEqual(await holdVolumeUp(session), [expectedEntry]);
 
     await clickSwitch(session, 'Pause in camera');
 
-    assert.notEqual((await session.getDeviceState()).configText, readFixture(fileName));
-    await session.holdButton('volume_down');
-    assert.equal(await session.getResult('Torch'), 'off');
+    assert.equal((await getStoredConfig(session)).settings.pauseInCamera, true);
+    assert.deepEqual(await holdVolumeUp(session), [expectedEntry]);
   });
 }
 
