@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,23 +12,23 @@ import { StartupGate } from './router/StartupGate';
 import { createStores } from './stores/createStores';
 import { startStoreSync } from './stores/startStoreSync';
 import { StoresContext } from './stores/storeHooks';
+import { useAppTheme } from './utils/hooks/useAppTheme';
 import { i18n } from './utils/text/i18n';
-import { DARK_THEME, LIGHT_THEME } from './utils/theme';
 
 /** Everything platform-bound arrives as props; docs/architecture.md lists the services. */
 export default function App({ services, DialogContainer, NavigationContainer }) {
   const [stores] = useState(() => createStores(services));
-  const isDark = useColorScheme() === 'dark';
+  const theme = useAppTheme();
 
   useEffect(() => startStoreSync(stores), [stores]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
+        <PaperProvider theme={theme}>
           <I18nextProvider i18n={i18n}>
             <StoresContext value={stores}>
-              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
               {/* A render error must not end the process, which also hosts the accessibility service. */}
               <ErrorBoundary
                 fallbackRender={({ resetErrorBoundary }) => <RecoveryPage onRetry={resetErrorBoundary} />}

@@ -10,13 +10,14 @@ import { createTelemetry } from './telemetry';
 
 /** Builds the `services` prop of `<App>` from the phone's native modules. */
 export function createServices() {
+  const localeService = createLocaleService();
   const permissionService = createPermissionService();
   return {
     appInfo: { version: getVersion() },
     backupService: createBackupService(),
     configStore: createNativeConfigStore(),
-    localeService: createLocaleService(),
-    notificationService: createNotificationService(permissionService),
+    localeService,
+    notificationService: createNotificationService(permissionService, localeService),
     packageService: createPackageService(),
     permissionService,
     remapService: createRemapService(),

@@ -1,6 +1,6 @@
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import { isPermissionGranted, isServiceRunning } from '../utils/permissions';
-import { i18n } from '../utils/text/i18n';
+import { applyPreferredLanguage, i18n } from '../utils/text/i18n';
 import { toResult } from './toResult';
 
 /** The key of the Headless JS task that PermissionNotificationService.kt starts. */
@@ -36,7 +36,7 @@ async function displayNotification(permissionId) {
 }
 
 /** Posts and cancels the notifications about missing permissions, and reports taps on them. */
-export function createNotificationService(permissionService) {
+export function createNotificationService(permissionService, localeService) {
   const openListeners = new Set();
   // A tap can start JavaScript before the app has subscribed.
   let pendingPermissionId = null;
@@ -78,6 +78,7 @@ export function createNotificationService(permissionService) {
    * finds nothing to cancel, so the status is read before and after.
    */
   async function updateNotification({ permissionId }) {
+    applyPreferredLanguage(localeService);
     if (!(await isGrantedNow(permissionId))) await displayNotification(permissionId);
     if (await isGrantedNow(permissionId)) await notifee.cancelDisplayedNotification(permissionId);
   }

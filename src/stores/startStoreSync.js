@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { getLaunchedPackage } from '../utils/configuration/bindings';
 import { listRemappedButtonIds } from '../utils/configuration/buttons';
 import { listTargetBindings } from '../utils/configuration/configUpdates';
+import { applyPreferredLanguage } from '../utils/text/i18n';
 import { updateConfigFromStatus } from './updateConfigFromStatus';
 
 const isAnythingRemapped = (config) => listRemappedButtonIds(config).length > 0;
@@ -17,7 +18,8 @@ function listReferencedPackages(config) {
 
 /** Loads the stores and keeps them synchronized with the phone and each other, until the returned function is called. */
 export function startStoreSync(stores) {
-  const { configStore, permissionService, packageService, notificationService, telemetry } = stores.services;
+  const { configStore, localeService, permissionService, packageService, notificationService, telemetry } =
+    stores.services;
   const { loadConfig } = stores.config.getState();
   const { refreshStatus } = stores.device.getState();
   const { checkPackages, invalidatePackages } = stores.packages.getState();
@@ -47,6 +49,7 @@ export function startStoreSync(stores) {
   }
 
   function refreshStores() {
+    applyPreferredLanguage(localeService);
     loadConfig();
     // An unchanged status notifies no subscriber, but a notification may have become obsolete in the meantime.
     refreshStatus().then(applyStatus);

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 export const SPACING = { page: 16, group: 12, row: 2 };
 export const RADII = { hero: 28, group: 24, row: 4, pill: 999 };
@@ -6,25 +6,40 @@ export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const TRANSITION_MS = 160;
 
-// Each weight is its own font file, so a fontWeight other than 400 would make Android synthesize bold.
-function createFont(weightName, fontSize, lineHeight, letterSpacing = 0) {
-  return { fontFamily: `Figtree-${weightName}`, fontWeight: '400', fontSize, lineHeight, letterSpacing };
+const FONT_FAMILIES = {
+  // Each weight is its own font file, so a fontWeight other than 400 would make Android synthesize bold.
+  figtree: {
+    regular: { fontFamily: 'Figtree-Regular', fontWeight: '400' },
+    semiBold: { fontFamily: 'Figtree-SemiBold', fontWeight: '400' },
+    extraBold: { fontFamily: 'Figtree-ExtraBold', fontWeight: '400' },
+  },
+  system: {
+    regular: { fontFamily: 'sans-serif', fontWeight: '400' },
+    semiBold: { fontFamily: 'sans-serif', fontWeight: '600' },
+    extraBold: { fontFamily: 'sans-serif', fontWeight: '800' },
+  },
+};
+
+function createFont(face, fontSize, lineHeight, letterSpacing = 0) {
+  return { ...face, fontSize, lineHeight, letterSpacing };
 }
 
-const fonts = {
-  ...configureFonts({ config: { fontFamily: 'Figtree-Regular', fontWeight: '400', letterSpacing: 0 } }),
-  display: createFont('ExtraBold', 68, 76, -2),
-  pageTitle: createFont('ExtraBold', 32, 40, -0.5),
-  heroTitle: createFont('ExtraBold', 28, 34, -0.4),
-  heading: createFont('ExtraBold', 22, 28, -0.2),
-  rowTitle: createFont('SemiBold', 16, 22),
-  body: createFont('Regular', 15, 22),
-  label: createFont('SemiBold', 14, 20),
-  supporting: createFont('Regular', 13.5, 18),
-  supportingStrong: createFont('SemiBold', 13.5, 18),
-  badge: createFont('SemiBold', 12, 16),
-  caption: createFont('Regular', 12, 16),
-};
+function createFonts({ regular, semiBold, extraBold }) {
+  return {
+    ...configureFonts({ config: { ...regular, letterSpacing: 0 } }),
+    display: createFont(extraBold, 68, 76, -2),
+    pageTitle: createFont(extraBold, 32, 40, -0.5),
+    heroTitle: createFont(extraBold, 28, 34, -0.4),
+    heading: createFont(extraBold, 22, 28, -0.2),
+    rowTitle: createFont(semiBold, 16, 22),
+    body: createFont(regular, 15, 22),
+    label: createFont(semiBold, 14, 20),
+    supporting: createFont(regular, 13.5, 18),
+    supportingStrong: createFont(semiBold, 13.5, 18),
+    badge: createFont(semiBold, 12, 16),
+    caption: createFont(regular, 12, 16),
+  };
+}
 
 // The hero card is dark in both themes.
 const HERO_COLORS = {
@@ -85,12 +100,14 @@ const DARK_COLORS = {
   inverseOnSurface: '#141B2D',
 };
 
-function createTheme(baseTheme, colors) {
-  return { ...baseTheme, fonts, colors: { ...baseTheme.colors, ...HERO_COLORS, ...colors } };
+/** Returns the values that PaperProvider lays over its own theme. `fontFamilyId` is "figtree" or "system". */
+export function createTheme({ isDark, fontFamilyId = 'figtree' }) {
+  return {
+    dark: isDark,
+    fonts: createFonts(FONT_FAMILIES[fontFamilyId]),
+    colors: { ...HERO_COLORS, ...(isDark ? DARK_COLORS : LIGHT_COLORS) },
+  };
 }
-
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
 
 /** The background and foreground color names of tiles, badges, buttons and banners. */
 export const TONES = {

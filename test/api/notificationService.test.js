@@ -1,6 +1,7 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { createNotificationService } from '../../src/api/notificationService';
 import en from '../../src/utils/text/locales/en';
+import { FakeLocaleService } from '../support/fakes/FakeLocaleService';
 import { waitForPendingPromises } from './nativeFakes';
 
 // notifee's own mock has the library's constants and spies in place of its methods.
@@ -8,8 +9,8 @@ jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-moc
 
 const NOTHING_GRANTED = { accessibility: 'off', deviceAdmin: false, notificationPolicy: false, writeSettings: false };
 
-function createService(status = NOTHING_GRANTED) {
-  return createNotificationService({ getStatus: async () => status });
+function createService(status = NOTHING_GRANTED, languageTags = ['en-US']) {
+  return createNotificationService({ getStatus: async () => status }, new FakeLocaleService(languageTags));
 }
 
 function createEvent(type, notificationId) {

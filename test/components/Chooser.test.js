@@ -7,7 +7,7 @@ import { createStore, useStore } from 'zustand';
 
 import { AppRow } from '../../src/components/choosers/AppRow';
 import { Chooser } from '../../src/components/choosers/Chooser';
-import { LIGHT_THEME } from '../../src/utils/theme';
+import { createTheme } from '../../src/utils/theme';
 import { APPS } from '../support/sampleApps';
 
 afterEach(() => jest.restoreAllMocks());
@@ -24,7 +24,7 @@ test('the list survives a package change that interrupts the render after a clea
     return <Chooser kind="apps" loadState="ready" items={APPS} renderRow={renderRow} onBack={() => {}} />;
   }
   render(
-    <ThemeProvider theme={LIGHT_THEME}>
+    <ThemeProvider theme={createTheme({ isDark: false })}>
       <AppChooser />
     </ThemeProvider>,
   );

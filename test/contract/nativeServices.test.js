@@ -73,7 +73,10 @@ test('native code starts the Headless JS task that src/api names', async () => {
 });
 
 test('the Headless JS task posts the notification that its native argument names', async () => {
-  const service = createNotificationService({ getStatus: async () => ({ accessibility: 'off' }) });
+  const service = createNotificationService(
+    { getStatus: async () => ({ accessibility: 'off' }) },
+    { getLanguageTags: () => [] },
+  );
 
   await service.updateNotification(await readJson('engine.getTaskData'));
 

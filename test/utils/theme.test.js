@@ -1,4 +1,4 @@
-import { DARK_THEME, LIGHT_THEME, TONES } from '../../src/utils/theme';
+import { createTheme, TONES } from '../../src/utils/theme';
 import { getContrastRatio, MIN_CONTRAST_RATIO } from '../support/getContrastRatio';
 
 const TEXT_COLORS_BY_BACKGROUND = {
@@ -17,8 +17,8 @@ const COLOR_PAIRS = [
 ];
 
 describe.each([
-  ['light', LIGHT_THEME],
-  ['dark', DARK_THEME],
+  ['light', createTheme({ isDark: false })],
+  ['dark', createTheme({ isDark: true })],
 ])('%s theme', (_, { colors }) => {
   test.each(COLOR_PAIRS)('$foreground on $background has enough contrast', ({ foreground, background }) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
