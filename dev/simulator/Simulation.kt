@@ -25,7 +25,9 @@ open class Simulation(private val writeLine: (String) -> Unit) :
     EngineListener,
     VolumeSession {
     val device = FakeDevice()
-    val engine by lazy { RemapEngine(FakeDevice.OWN_PACKAGE, device, this, this, this) }
+
+    // The engine makes no call during its construction, so it can take the unfinished instance.
+    val engine = RemapEngine(FakeDevice.OWN_PACKAGE, device, executor = this, listener = this, volumeSession = this)
 
     var timeMs = 0L
         private set
