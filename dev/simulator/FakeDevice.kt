@@ -10,6 +10,7 @@ import app.rebutton.engine.Permission
 import app.rebutton.engine.RingerMode
 import app.rebutton.engine.ScreenSize
 import app.rebutton.engine.SystemAction
+import java.time.Clock
 
 /** The names that `set_device_state` accepts. A phone announces a change of an [isAudioState] flag by a callback. */
 enum class DeviceFlag(val id: String, val initialValue: Boolean = false, val isAudioState: Boolean = false) {
@@ -27,7 +28,7 @@ enum class DeviceFlag(val id: String, val initialValue: Boolean = false, val isA
 }
 
 /** An in-memory phone. Actions change the states that toggles read, but neither playback nor the foreground package. */
-class FakeDevice : DeviceState {
+class FakeDevice(private val clock: Clock = Clock.systemUTC()) : DeviceState {
     private val flags = BooleanArray(DeviceFlag.entries.size) { DeviceFlag.entries[it].initialValue }
     private var hasMutedMicrophone = false
     private var hasMutedMedia = false
@@ -116,7 +117,7 @@ class FakeDevice : DeviceState {
     override fun getScreenSize() =
         countSystemCall(if (orientation == Orientation.PORTRAIT) PORTRAIT_SIZE else LANDSCAPE_SIZE)
 
-    override fun getEpochTimeMs() = System.currentTimeMillis()
+    override fun getEpochTimeMs() = clock.millis()
 
     private fun <T> countSystemCall(value: T): T = value.also { systemCallCount++ }
 

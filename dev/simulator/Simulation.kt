@@ -20,12 +20,10 @@ typealias Command = Simulation.() -> Unit
  * Hosts the real engine on a [FakeDevice], as the service does on a phone, and writes the output lines of a timeline.
  * The live protocol overrides the callbacks to add its own lines.
  */
-open class Simulation(private val writeLine: (String) -> Unit) :
+open class Simulation(private val writeLine: (String) -> Unit, val device: FakeDevice = FakeDevice()) :
     ActionExecutor,
     EngineListener,
     VolumeSession {
-    val device = FakeDevice()
-
     // The engine makes no call during its construction, so it can take the unfinished instance.
     val engine = RemapEngine(FakeDevice.OWN_PACKAGE, device, executor = this, listener = this, volumeSession = this)
 
