@@ -75,6 +75,19 @@ test('the fixture of format 1 opens as the configuration that it was saved from,
   expect(listChanges(config, backup)).toMatchObject([{ buttonId: 'back', field: 'isBroken' }]);
 });
 
+test.each([
+  ['an unknown button', (backup) => (backup.buttons.camera = backup.buttons.back)],
+  ['an entry with the ID of a learned key', (backup) => (backup.buttons.key_side = {})],
+  ['a button field of format 2', (backup) => (backup.buttons.back.triple = 'none')],
+  ['chords', (backup) => (backup.chords = 'none')],
+])('a backup in format 1 ignores %s', (_, edit) => {
+  const text = readFixture('backup/v1-complete.json');
+  const backup = JSON.parse(text);
+  edit(backup);
+
+  expect(parseBackup(JSON.stringify(backup))).toEqual(parseBackup(text));
+});
+
 test('a backup that is too large when indented is written compactly', () => {
   const excludedPackages = Array.from({ length: 300_000 }, (_, index) => `a${index}`);
 

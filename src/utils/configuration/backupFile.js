@@ -1,3 +1,4 @@
+import { BUTTON_IDS } from './buttons';
 import { DEFAULT_SETTINGS } from './configDefaults';
 import { PORTABLE_SETTING_NAMES, SCHEMA_VERSION } from './configSchema';
 import { findJsonError } from './findJsonError';
@@ -10,8 +11,16 @@ export const MAX_BACKUP_MEGABYTES = 4;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 const FORMAT = 'rebutton-backup';
 
-function selectPortableSettings(settings) {
-  return Object.fromEntries(PORTABLE_SETTING_NAMES.map((name) => [name, settings?.[name]]));
+const FORMAT_1_BUTTON_FIELDS = ['buttonId', 'single', 'double', 'long', 'updatedAt', 'debounceMs', 'appBindings'];
+
+const selectFields = (source, names) => Object.fromEntries(names.map((name) => [name, source?.[name]]));
+const selectPortableSettings = (settings) => selectFields(settings, PORTABLE_SETTING_NAMES);
+
+/** Returns the `buttons` and `chords` of a file. Format 1 ignores every button and field that it does not define. */
+function selectBindings({ schemaVersion, buttons, chords }) {
+  if (schemaVersion !== 1) return { buttons, chords };
+  const selectButton = (buttonId) => buttons?.[buttonId] && selectFields(buttons[buttonId], FORMAT_1_BUTTON_FIELDS);
+  return { buttons: Object.fromEntries(BUTTON_IDS.map((buttonId) => [buttonId, selectButton(buttonId)])) };
 }
 
 /** `subject` is "backup" or "damaged-settings". */
@@ -64,8 +73,7 @@ export function parseBackup(text) {
 
   const unvalidatedConfig = migrateConfig({
     settings: { ...DEFAULT_SETTINGS, ...selectPortableSettings(value.settings), schemaVersion },
-    buttons: value.buttons,
-    chords: value.chords,
+    ...selectBindings(value),
   });
   const { config, invalidPaths } = readConfig(unvalidatedConfig);
   if (invalidPaths.length > 0) return { ok: false, reason: 'invalid', path: invalidPaths[0], unvalidatedConfig };
