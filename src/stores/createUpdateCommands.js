@@ -1,13 +1,16 @@
 import { applyChanges } from '../utils/plans/configChanges';
+import { indexAppNames } from '../utils/plans/restorePlan';
 import { listLostJobs } from '../utils/plans/safetyCheck';
 import { i18n } from '../utils/text/i18n';
 import { formatLostJobs } from '../utils/text/planTexts';
 
-/** Returns "turnOff" or "turnOn" for a loss that the master switch causes, and otherwise "edit". */
+/** Returns "turnOff" or "turnOn" for a loss that the master switch causes, "exclude" for an exclusion, or "edit". */
 function getLossCause(config, nextConfig) {
-  if (config.settings.mappingEnabled === nextConfig.settings.mappingEnabled) return 'edit';
-  if (!nextConfig.settings.mappingEnabled) return 'turnOff';
-  return config.buttons === nextConfig.buttons && config.chords === nextConfig.chords ? 'turnOn' : 'edit';
+  if (config.settings.mappingEnabled && !nextConfig.settings.mappingEnabled) return 'turnOff';
+  if (config.buttons !== nextConfig.buttons || config.chords !== nextConfig.chords) return 'edit';
+  if (config.settings.mappingEnabled !== nextConfig.settings.mappingEnabled) return 'turnOn';
+  const excludedPackages = new Set(config.settings.excludedPackages);
+  return nextConfig.settings.excludedPackages.every((name) => excludedPackages.has(name)) ? 'edit' : 'exclude';
 }
 
 /** The one path by which an edit, a reset, a preset or a restore reaches the storage. */
@@ -31,7 +34,8 @@ export function createUpdateCommands(stores) {
     const lostJobs = listLostJobs(config, nextConfig);
     if (lostJobs.length === 0) return confirmation;
     const dialog = confirmation ?? createSafetyDialog(config, nextConfig, lostJobs);
-    return { ...dialog, message: `${formatLostJobs(t, lostJobs)}\n\n${dialog.message}` };
+    const appNames = indexAppNames(stores.packages.getState().apps.items);
+    return { ...dialog, message: `${formatLostJobs(t, lostJobs, appNames)}\n\n${dialog.message}` };
   }
 
   /**

@@ -1,6 +1,7 @@
 import { createBinding } from '../../src/utils/configuration/bindings';
 import { resetButton, setBinding, setButtonFields, setSettings } from '../../src/utils/configuration/configUpdates';
 import { createAppOverride, createConfig } from '../support/createConfig';
+import { MAPS } from '../support/sampleApps';
 import { startStores } from '../support/startStores';
 
 const RESET_CONFIRMATION = { icon: 'restore', title: 'Reset?', message: 'All is cleared.', confirmLabel: 'Reset' };
@@ -11,6 +12,7 @@ async function startUpdate(update, confirmation) {
   const stores = await startStores({
     config: createConfig({ back: { isBroken: true }, volume_down: { long: 'back' } }),
   });
+  await stores.packages.getState().loadApps();
   const result = stores.commands.saveUpdate(update, confirmation);
   return { ...stores.feedback.getState(), result, configStore: stores.services.configStore };
 }
@@ -27,6 +29,12 @@ test('the warning names the lost job', async () => {
   const { dialog } = await startUpdate(resetVolumeDown);
 
   expect(dialog).toMatchObject({ title: 'Remove your last Back button?', confirmLabel: 'Remove anyway' });
+});
+
+test('the warning for an exclusion names the app', async () => {
+  const { dialog } = await startUpdate((config) => setSettings(config, { excludedPackages: [MAPS.packageName] }));
+
+  expect(dialog).toMatchObject({ title: 'Exclude these apps?', message: expect.stringContaining('In Maps.') });
 });
 
 test('declining the warning saves nothing', async () => {

@@ -138,6 +138,28 @@ describe('overrides', () => {
     expect(listLosses({}, { back: { overrides } })).toEqual([`back ${IN_MAPS} media_playing`]);
   });
 
+  test('apps with the same override are all named', () => {
+    const overrides = [MAPS, MUSIC].map((app) => createAppOverride(app, OFF));
+
+    expect(listLosses({}, { back: { overrides } })).toEqual([`back ${IN_MAPS} app:${MUSIC.packageName}`]);
+  });
+
+  test('overridden states do not multiply the reads of the app conditions', () => {
+    function countReads(stateTypes) {
+      let readCount = 0;
+      const appOverrides = Array.from({ length: 100 }, (_, index) => {
+        const override = createAppOverride({ packageName: `com.example.app${index}`, label: '' }, { single: 'search' });
+        const condition = new Proxy(override.condition, { get: (target, name) => (readCount++, target[name]) });
+        return { ...override, condition };
+      });
+      const stateOverrides = stateTypes.map((type) => createStateOverride(type, { single: 'search' }));
+      listLostJobs(createConfig(), createConfig({ back: { overrides: [...appOverrides, ...stateOverrides] } }));
+      return readCount;
+    }
+
+    expect(countReads(['call', 'lock_screen', 'media_playing'])).toBeLessThan(1.2 * countReads([]));
+  });
+
   test('the reads of the overrides grow linearly with their number', () => {
     function countReads(overrideCount) {
       let readCount = 0;
@@ -174,5 +196,23 @@ describe('the master switch', () => {
 
   test('an edit while it is off is checked as if it were on', () => {
     expect(listLosses(REMAPPING_OFF, { home: OFF, ...REMAPPING_OFF })).toEqual(['home']);
+  });
+});
+
+describe('a pause', () => {
+  const MAPS_EXCLUDED = { settings: { excludedPackages: [MAPS.packageName] } };
+
+  test('excluding an app loses the repair of Back there', () => {
+    expect(listLosses(REPAIRED_BACK, { ...REPAIRED_BACK, ...MAPS_EXCLUDED })).toEqual([`back ${IN_MAPS}`]);
+  });
+
+  test('excluding an app keeps the repair of Volume Down', () => {
+    expect(listLosses(REPAIRED_VOLUME, { ...REPAIRED_VOLUME, ...MAPS_EXCLUDED })).toEqual([]);
+  });
+
+  test('a repair that remains only on a chord is lost during calls', () => {
+    const chords = [createChord(['volume_up', 'volume_down'], 'back')];
+
+    expect(listLosses({ ...REPAIRED_BACK, chords }, { back: BROKEN, chords })).toEqual(['back call']);
   });
 });

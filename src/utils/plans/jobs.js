@@ -58,6 +58,6 @@ export function listTargetButtonIds({ buttonId, buttonIds }) {
   return buttonIds ?? [buttonId];
 }
 
-export function listDistinctConditions(overrides) {
-  return [...new Map(overrides.map(({ condition }) => [getConditionKey(condition), condition])).values()];
+export function listDistinctConditions(conditions) {
+  return [...new Map(conditions.map((condition) => [getConditionKey(condition), condition])).values()];
 }

@@ -36,5 +36,5 @@ export function listOverridingConditions(config, assignments) {
       (override) => override[gesture] && !isSameAction(override[gesture], binding),
     ),
   );
-  return listDistinctConditions(overrides);
+  return listDistinctConditions(overrides.map(({ condition }) => condition));
 }

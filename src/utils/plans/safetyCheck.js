@@ -4,7 +4,7 @@ import isEqual from 'fast-deep-equal';
 
 import { createBinding } from '../configuration/bindings';
 import { GESTURES, getKeyDetection, VOLUME_BUTTON_IDS } from '../configuration/buttons';
-import { getConditionKey } from '../configuration/conditions';
+import { createAppCondition, getConditionKey } from '../configuration/conditions';
 import { setSettings } from '../configuration/configUpdates';
 import {
   ESSENTIAL_JOB_IDS,
@@ -19,6 +19,11 @@ const COMBINABLE_CONDITION_TYPES = ['call', 'app', 'lock_screen', 'media_playing
 const DEFAULT_BINDING = createBinding('default');
 // Ordered, so that a job which remains only on a detachable device counts as lost.
 const AVAILABILITY = { none: 0, detachable: 1, builtIn: 2 };
+
+/** Adds the Set `excludedPackages`, which the functions below read from every `config`. */
+function indexExcludedPackages(config) {
+  return { ...config, excludedPackages: new Set(config.settings.excludedPackages) };
+}
 
 /**
  * Returns { button, gesture, overrides, resultsByKey } for each gesture that performs `jobId` in some context.
@@ -40,9 +45,37 @@ function listJobGestures(config, jobId) {
   );
 }
 
-/** Returns the contexts that `overrides` distinguish, the shortest first. */
-function listContexts(overrides) {
-  const conditions = listDistinctConditions(overrides);
+/** Returns the conditions under which a job can be lost although it remains in general. */
+function listRelevantConditions([config, nextConfig], jobGestures) {
+  const addedPackages = [...nextConfig.excludedPackages].filter((name) => !config.excludedPackages.has(name));
+  return listDistinctConditions([
+    ...addedPackages.map((packageName) => createAppCondition({ packageName, label: '' })),
+    ...jobGestures.flatMap(({ overrides }) => overrides.map(({ condition }) => condition)),
+    { type: 'call' },
+  ]);
+}
+
+/**
+ * Groups the apps that affect `jobGestures` identically, so that one is checked for all. A state is its own group.
+ * Returns a Map from the first condition of each group to the group.
+ */
+function groupConditions(configs, jobGestures) {
+  const groupsByEffect = new Map();
+  for (const condition of listRelevantConditions(configs, jobGestures)) {
+    const conditionKey = getConditionKey(condition);
+    const effect = [
+      condition.type,
+      ...configs.map(({ excludedPackages }) => excludedPackages.has(condition.packageName)),
+      ...jobGestures.map(({ resultsByKey }) => resultsByKey.get(conditionKey)),
+    ].join();
+    if (!groupsByEffect.has(effect)) groupsByEffect.set(effect, []);
+    groupsByEffect.get(effect).push(condition);
+  }
+  return new Map([...groupsByEffect.values()].map((group) => [group[0], group]));
+}
+
+/** Returns the combinations of `conditions` that can hold together, the shortest first. */
+function listContexts(conditions) {
   const listConditions = (type) => conditions.filter((condition) => condition.type === type);
 
   let contexts = [[]];
@@ -54,7 +87,7 @@ function listContexts(overrides) {
 }
 
 /** Returns which bindings of `jobId` the engine applies in `context`. */
-function getApplicableBindings({ settings }, excludedPackages, jobId, isJobBroken, context) {
+function getApplicableBindings({ settings, excludedPackages }, jobId, isJobBroken, context) {
   if (context.some(({ packageName }) => excludedPackages.has(packageName))) {
     return { conditions: [], hasGeneral: isJobBroken && jobId === 'volume_down', hasChords: false };
   }
@@ -75,7 +108,6 @@ function createAvailabilityLookup(config, jobGestures, brokenButtonIds, jobId) {
     !brokenButtonIds.includes(buttonId) && getKeyDetection(config, buttonId) !== 'undetectable';
   const getAvailability = (buttons) => (buttons.some(isDetachable) ? AVAILABILITY.detachable : AVAILABILITY.builtIn);
 
-  const excludedPackages = new Set(config.settings.excludedPackages);
   const chordAvailabilities = config.chords
     .filter(({ binding }) => isSameAction(binding, JOB_BINDINGS[jobId]))
     .map(({ buttonIds }) => buttonIds.map((buttonId) => config.buttons[buttonId]))
@@ -85,7 +117,7 @@ function createAvailabilityLookup(config, jobGestures, brokenButtonIds, jobId) {
   const usableGestures = jobGestures.filter(({ button }) => isUsable(button));
 
   return (context) => {
-    const applicable = getApplicableBindings(config, excludedPackages, jobId, isJobBroken, context);
+    const applicable = getApplicableBindings(config, jobId, isJobBroken, context);
     const conditionKeys = applicable.conditions.map(getConditionKey);
     const isScreenOff = context[0]?.type === 'screen_off';
 
@@ -121,13 +153,15 @@ function findLostJob(configs, jobId) {
   const isLost = (context) => lookupPairs.some(([getBefore, getAfter]) => getAfter(context) < getBefore(context));
   if (isLost([])) return { jobId, conditions: [] };
 
-  const conditions = new Set();
-  for (const context of listContexts(gestureLists.flat().flatMap(({ overrides }) => overrides))) {
+  const groups = groupConditions(configs, gestureLists.flat());
+  const lostConditions = new Set();
+  for (const context of listContexts([...groups.keys()])) {
     const isRelevant = context[0]?.type !== 'screen_off' || VOLUME_BUTTON_IDS.includes(jobId);
-    const isReported = context.some((condition) => conditions.has(condition));
-    if (isRelevant && !isReported && isLost(context)) context.forEach((condition) => conditions.add(condition));
+    const isReported = context.some((condition) => lostConditions.has(condition));
+    if (isRelevant && !isReported && isLost(context)) context.forEach((condition) => lostConditions.add(condition));
   }
-  return conditions.size > 0 ? { jobId, conditions: [...conditions] } : undefined;
+  const conditions = [...lostConditions].flatMap((condition) => groups.get(condition));
+  return conditions.length > 0 ? { jobId, conditions } : undefined;
 }
 
 /**
@@ -135,5 +169,6 @@ function findLostJob(configs, jobId) {
  * `nextConfig`. `conditions` is empty if the job is lost in general, and otherwise lists where it is lost.
  */
 export function listLostJobs(config, nextConfig) {
-  return ESSENTIAL_JOB_IDS.flatMap((jobId) => findLostJob([config, nextConfig], jobId) ?? []);
+  const configs = [config, nextConfig].map(indexExcludedPackages);
+  return ESSENTIAL_JOB_IDS.flatMap((jobId) => findLostJob(configs, jobId) ?? []);
 }

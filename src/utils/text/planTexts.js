@@ -10,12 +10,13 @@ export function formatConditions(t, conditions) {
   return formatList(t, count > 0 ? [...names, t('safety.moreConditions', { count })] : names);
 }
 
-/** Returns one line for each result of listLostJobs. */
-export function formatLostJobs(t, lostJobs) {
+/** Returns one line for each result of listLostJobs. `appNames` names the excluded apps, which have no stored label. */
+export function formatLostJobs(t, lostJobs, appNames) {
+  const addAppName = (condition) => ({ ...condition, label: condition.label || appNames.get(condition.packageName) });
   const formatLostJob = ({ jobId, conditions }) =>
     conditions.length === 0
       ? t(`safety.jobs.${jobId}.lost`)
-      : t(`safety.jobs.${jobId}.lostSometimes`, { conditions: formatConditions(t, conditions) });
+      : t(`safety.jobs.${jobId}.lostSometimes`, { conditions: formatConditions(t, conditions.map(addAppName)) });
   return lostJobs.map(formatLostJob).join('\n');
 }
 
