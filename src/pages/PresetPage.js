@@ -74,6 +74,7 @@ export function PresetPage({ navigation, route }) {
               gestures: formatList(t, conflictingGestures),
             })}
             isOn={shouldOverwrite}
+            isDisabled={review.isApplying}
             onChange={setShouldOverwrite}
           />
         </RowGroup>

@@ -19,7 +19,7 @@ import { useChangeReview } from '../stores/useChangeReview';
 import { useFreshStatus } from '../stores/useFreshStatus';
 import { useInactiveReason } from '../stores/useInactiveReason';
 import { useProblemFix } from '../stores/useProblemFix';
-import { isButtonSuppressed } from '../utils/configuration/buttons';
+import { isButtonDisabled } from '../utils/configuration/buttons';
 import { isLearnedKey } from '../utils/configuration/learnedKeys';
 import { planReplacement, POWER_BUTTON_ID } from '../utils/plans/replacementPlan';
 import { formatList, getBindingLabel, getButtonName } from '../utils/text/bindingTexts';
@@ -35,11 +35,11 @@ export function ReplacementPage({ navigation, route }) {
   const status = useFreshStatus();
   const getProblemFix = useProblemFix();
   const [preferredTarget, setPreferredTarget] = useState(null);
-  const [shouldDisable, setShouldDisable] = useState(() => !isPower && isButtonSuppressed(brokenButton));
+  const [shouldDisable, setShouldDisable] = useState(() => !isPower && isButtonDisabled(brokenButton));
   const review = useChangeReview((latestConfig) =>
     planReplacement(latestConfig, { brokenButtonId, preferredTarget, shouldDisable }),
   );
-  const { plan, isApplied, isSaved } = review;
+  const { plan, isApplying, isApplied, isSaved } = review;
   const resolvedAssignments = plan.assignments.filter(({ target }) => target);
   const unresolvedAssignments = plan.assignments.filter(({ target }) => !target);
   const isInEffect = isSaved && resolvedAssignments.length > 0;
@@ -77,7 +77,7 @@ export function ReplacementPage({ navigation, route }) {
       {isInEffect && !hasOnlyOwnJob && (
         <AssignmentList buttons={buttons} getProblemFix={getProblemFix} assignments={resolvedAssignments} />
       )}
-      <ReplacementNotes buttons={buttons} assignments={resolvedAssignments} />
+      <ReplacementNotes buttons={buttons} brokenButtonId={brokenButtonId} assignments={resolvedAssignments} />
       {!isApplied && (
         <>
           <MoreGestureLinks
@@ -87,12 +87,20 @@ export function ReplacementPage({ navigation, route }) {
             onCheck={(buttonId) => navigation.navigate('KeyDetection', { buttonId })}
           />
           {!isPower && (
-            <DisableSwitch config={config} buttonId={brokenButtonId} isOn={shouldDisable} onChange={setShouldDisable} />
+            <DisableSwitch
+              config={config}
+              buttonId={brokenButtonId}
+              isOn={shouldDisable}
+              isDisabled={isApplying}
+              onChange={setShouldDisable}
+            />
           )}
         </>
       )}
       <ChangeList changes={plan.changes} isApplied={isApplied} />
-      {!isApplied && <FreeGestureList buttons={buttons} plan={plan} onSelect={setPreferredTarget} />}
+      {!isApplied && (
+        <FreeGestureList buttons={buttons} plan={plan} isDisabled={isApplying} onSelect={setPreferredTarget} />
+      )}
       {isInEffect && <ReplacementLimits config={config} assignments={resolvedAssignments} />}
     </StackPage>
   );

@@ -66,6 +66,7 @@ export function RestorePage({ navigation, route }) {
               title={t('backup.marksTitle')}
               description={t('backup.marksDescription', { buttons: formatList(t, markedNames) })}
               isOn={shouldRestoreMarks}
+              isDisabled={review.isApplying}
               onChange={setShouldRestoreMarks}
             />
           </RowGroup>

@@ -7,7 +7,8 @@ import { useCommands, useConfigStore, useFeedbackStore } from './storeHooks';
 
 /**
  * Applies and undoes the plan that `createPlan(config)` returns, which has a `changes` list.
- * From the moment it is applied, the plan stays fixed, so that the page keeps showing what changed.
+ * From the moment it is applied, the plan stays fixed, so that the page keeps showing what changed. The page must
+ * therefore disable the plan's options while `isApplying`.
  * `isSaved` is also true for a plan that has nothing to change.
  */
 export function useChangeReview(createPlan) {

@@ -34,6 +34,15 @@ test('Apply stores the change', async () => {
   expect(getStoredButtons(services).volume_down.long.actionType).toBe('flashlight');
 });
 
+test('the switch is disabled during a slow save, which would drop it', async () => {
+  const { configStore } = await openPreset('Headset controls', { headset: { double: 'assistant' } });
+  configStore.saveGate.close();
+
+  await pressButtons('Apply');
+
+  expect(getSwitch('Replace what I set up')).toBeDisabled();
+});
+
 test('Undo brings back a binding that the user chose to replace', async () => {
   const fields = { headset: { double: 'assistant' } };
   const { configStore } = await openPreset('Headset controls', fields);

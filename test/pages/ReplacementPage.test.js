@@ -74,6 +74,24 @@ test('a button that presses itself is turned off', async () => {
   expect(getStoredButtons(services).back).toMatchObject({ single: none, double: none, long: none });
 });
 
+test('a button that was disabled by hand is shown as turned off', async () => {
+  await openReplacementOfBack({ back: { single: 'none', long: 'none' } });
+
+  expect(getSwitch('It presses itself')).toBeChecked();
+});
+
+test.each([
+  ['switch', () => getSwitch('It presses itself')],
+  ['choice of gesture', () => getRadio('Hold Volume Up')],
+])('the %s is disabled during a slow save, which would drop it', async (_, getOption) => {
+  const { configStore } = await openReplacementOfBack();
+  configStore.saveGate.close();
+
+  await pressButtons('Apply');
+
+  expect(getOption()).toBeDisabled();
+});
+
 test('an undetectable button cannot be turned off', async () => {
   await openReplacementOfBack({ keyDetection: { back: 'undetectable' } });
 
@@ -190,6 +208,12 @@ test('for a dead Volume Up, the page says that a hold takes one step', async () 
   await openReplacement('Volume Up');
 
   expect(screen.getByText(/by one step and shows the volume slider/)).toBeOnTheScreen();
+});
+
+test('a volume key that carries two repairs is said once to take no photos', async () => {
+  await openReplacement('Volume Down', { back: BROKEN, volume_down: { long: 'back' } });
+
+  expect(screen.getAllByText('In the camera, Volume Up no longer takes photos.')).toHaveLength(1);
 });
 
 test('a double tap on a volume key comes with its drawback', async () => {

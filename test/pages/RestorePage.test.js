@@ -83,6 +83,15 @@ describe('broken marks', () => {
     });
   });
 
+  test('cannot be left out during a slow save, which would drop that choice', async () => {
+    const { configStore } = await openBackup({ headset: { isBroken: true } });
+    configStore.saveGate.close();
+
+    await pressButtons('Restore');
+
+    expect(getSwitch('Restore broken marks')).toBeDisabled();
+  });
+
   test('can be turned on again when they are the only change', async () => {
     await openBackup({ headset: { isBroken: true } });
 

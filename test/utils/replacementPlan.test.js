@@ -152,6 +152,13 @@ test('the job that a swapped button took over moves too', () => {
   ]);
 });
 
+test('a replacement of Power moves when its button breaks', () => {
+  expect(createPlan('volume_down', { volume_down: { long: 'screen_off' } }).lines).toEqual([
+    'volume_up long: volume down',
+    'volume_up double: screen_off',
+  ]);
+});
+
 test('an ordinary binding of the broken button does not move', () => {
   expect(createPlan('volume_down', { volume_down: { long: 'home' } }).lines).toEqual(['volume_up long: volume down']);
 });

@@ -7,7 +7,7 @@ import { RowGroup } from '../rows/RowGroup';
 import { SwitchRow } from '../rows/SwitchRow';
 
 /** The choice to disable a button that presses itself. */
-export function DisableSwitch({ config, buttonId, isOn, onChange }) {
+export function DisableSwitch({ config, buttonId, isOn, isDisabled, onChange }) {
   const { t } = useTranslation();
   const keyDetection = getKeyDetection(config, buttonId);
   const isUndetectable = keyDetection === 'undetectable';
@@ -21,7 +21,7 @@ export function DisableSwitch({ config, buttonId, isOn, onChange }) {
           title={t('guide.disableTitle')}
           description={t(isUndetectable ? 'guide.disableUnavailable' : 'guide.disableDescription', { button })}
           isOn={isOn}
-          isDisabled={isUndetectable && !isOn}
+          isDisabled={isDisabled || (isUndetectable && !isOn)}
           onChange={onChange}
         />
       </RowGroup>

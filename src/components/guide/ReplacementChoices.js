@@ -10,7 +10,7 @@ import { LinkRow } from '../rows/LinkRow';
 import { RowGroup } from '../rows/RowGroup';
 
 /** The free gestures from which the user can choose the plan's first target. */
-export function FreeGestureList({ buttons, plan, onSelect }) {
+export function FreeGestureList({ buttons, plan, isDisabled, onSelect }) {
   const { t } = useTranslation();
   if (plan.freeTargets.length < 2) return null;
 
@@ -23,6 +23,7 @@ export function FreeGestureList({ buttons, plan, onSelect }) {
           title={formatTarget(t, buttons, target)}
           description={isVolumeDoubleTap(target) ? t('guide.volumeDoubleTapHint') : undefined}
           isSelected={isEqual(target, plan.assignments[0].target)}
+          isDisabled={isDisabled}
           onPress={() => onSelect(target)}
         />
       ))}

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { createBinding } from '../configuration/bindings';
-import { GESTURES, isButtonSuppressed, listGestureBindings } from '../configuration/buttons';
+import { GESTURES, isButtonDisabled, listGestureBindings } from '../configuration/buttons';
 import { listButtonChords } from '../configuration/chords';
 import { getBinding, setBinding, setButtonFields, setSettings } from '../configuration/configUpdates';
 import { listChanges } from './configChanges';
@@ -25,8 +25,9 @@ function listButtonTargets(config, buttonId) {
   return [...listGestureTargets(buttonId), ...chordTargets];
 }
 
-/** Returns true if `binding` names the job of a button that does not perform that job itself. */
+/** Returns true if `binding` names a job of Power, or the job of a button that does not perform that job itself. */
 function isReplacement(config, binding) {
+  if (POWER_BINDINGS.some((powerBinding) => isSameAction(binding, powerBinding))) return true;
   const jobId = findJobId(binding);
   if (!jobId) return false;
   const isOwnJob = (target) => isJobPerformed(jobId, target, getBinding(config, target));
@@ -70,7 +71,7 @@ function moveBinding(config, brokenButtonId, { binding, target }) {
 }
 
 function setButtonDisabled(config, buttonId, isDisabled) {
-  if (isDisabled === isButtonSuppressed(config.buttons[buttonId])) return config;
+  if (isDisabled === isButtonDisabled(config.buttons[buttonId])) return config;
   if (!isDisabled) return clearBindings(config, listGestureTargets(buttonId));
   const fields = { single: NO_ACTION_BINDING, double: NO_ACTION_BINDING, long: NO_ACTION_BINDING, overrides: [] };
   return setButtonFields(clearBindings(config, listButtonTargets(config, buttonId)), buttonId, fields);
@@ -95,10 +96,7 @@ export function planReplacement(config, { brokenButtonId, preferredTarget, shoul
     if (target) nextConfig = moveBinding(nextConfig, brokenButtonId, { binding, target });
   }
 
-  // Only a button that was already suppressed is enabled again. One that the user disabled by hand stays so.
-  if (shouldDisable || (hasMark && isButtonSuppressed(config.buttons[brokenButtonId]))) {
-    nextConfig = setButtonDisabled(nextConfig, brokenButtonId, shouldDisable);
-  }
+  if (hasMark) nextConfig = setButtonDisabled(nextConfig, brokenButtonId, shouldDisable);
   if (shouldDisable || assignments.some(({ target }) => target)) {
     nextConfig = setSettings(nextConfig, { mappingEnabled: true });
   }
