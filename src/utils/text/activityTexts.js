@@ -20,10 +20,17 @@ function getActionName(t, { actionType, direction }) {
 
 /** Returns what ran, or why nothing did. */
 export function describeOutcome(t, entry) {
-  if (entry.outcome === 'ran' && entry.actionType === 'default') return t('recentActivity.ranDefault');
-  return t(`recentActivity.outcomes.${entry.outcome}`, {
-    action: entry.actionType && getActionName(t, entry),
-    permission: entry.permissionId && t(`permissions.${entry.permissionId}.name`),
+  const { outcome, actionType, permissionId } = entry;
+  if (actionType === 'default') {
+    // A Default hold of Home or the headset button opens the assistant, which can be missing.
+    return t([`recentActivity.defaultOutcomes.${outcome}`, `recentActivity.outcomes.${outcome}`]);
+  }
+  if (outcome === 'no_action' && actionType === 'previous_app') return t('recentActivity.noPreviousApp');
+  // The engine refuses at key-down, before any action is known, only while Android blocks its volume changes.
+  if (outcome === 'refused' && !actionType) return t('recentActivity.volumeBlocked');
+  return t(`recentActivity.outcomes.${outcome}`, {
+    action: actionType && getActionName(t, entry),
+    permission: permissionId && t(`permissions.${permissionId}.name`),
   });
 }
 
