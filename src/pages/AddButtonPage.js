@@ -74,7 +74,7 @@ export function AddButtonPage({ navigation }) {
         initialName={proposeKeyName(t, event, usedNames)}
         usedNames={usedNames}
         saveLabel={t('addButton.add')}
-        secondary={retry}
+        secondary={{ ...retry, label: t('addButton.pressAnother') }}
         onSave={addAndOpenButton}
         onBack={navigation.goBack}
       >

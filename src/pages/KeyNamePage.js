@@ -3,8 +3,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../components/base/TextField';
-import { PageFooter } from '../components/layout/PageFooter';
-import { StackPage } from '../components/layout/StackPage';
+import { PageAction } from '../components/bindings/PageAction';
+import { InputPage } from '../components/layout/InputPage';
+import { PageContent } from '../components/layout/PageContent';
 import { useUnsavedChanges } from '../stores/useUnsavedChanges';
 import { MAX_LABEL_LENGTH } from '../utils/configuration/labels';
 import { findKeyNameError, normalizeKeyName } from '../utils/text/keyNames';
@@ -22,21 +23,29 @@ export function KeyNamePage({ title, initialName, usedNames, saveLabel, secondar
   });
   const { isSaving, saveAndClose } = useUnsavedChanges(fieldState.isDirty, t('learnedKeys.discardMessage'));
   const submitName = handleSubmit(({ name }) => saveAndClose(() => onSave(normalizeKeyName(name))));
-  const primary = { label: saveLabel, isDisabled: isSaving, onPress: submitName };
 
   return (
-    <StackPage title={title} footer={<PageFooter primary={primary} secondary={secondary} />} onBack={onBack}>
-      {children}
-      <TextField
-        label={t('learnedKeys.name')}
-        value={field.value}
-        error={fieldState.error?.message}
-        maxLength={MAX_LABEL_LENGTH}
-        enterKeyHint="done"
-        selectTextOnFocus
-        onChangeText={field.onChange}
-        onSubmitEditing={submitName}
-      />
-    </StackPage>
+    <InputPage
+      title={title}
+      confirmButton={{ label: saveLabel, isDisabled: isSaving, onPress: submitName }}
+      onBack={onBack}
+    >
+      <PageContent>
+        {children}
+        <TextField
+          ref={field.ref}
+          label={t('learnedKeys.name')}
+          value={field.value}
+          error={fieldState.error?.message}
+          maxLength={MAX_LABEL_LENGTH}
+          autoFocus={!children}
+          enterKeyHint="done"
+          selectTextOnFocus
+          onChangeText={field.onChange}
+          onSubmitEditing={submitName}
+        />
+        {secondary && <PageAction {...secondary} isDisabled={isSaving} />}
+      </PageContent>
+    </InputPage>
   );
 }

@@ -1,9 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { TopBar } from '../../src/components/layout/TopBar';
 import { KEY_LEARNING_TIMEOUT_MS } from '../../src/stores/useKeyLearning';
 import { listLearnedKeyIds } from '../../src/utils/configuration/learnedKeys';
 import { createConfig } from '../support/createConfig';
-import { advanceTime, pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
+import {
+  advanceTime,
+  pauseApp,
+  pressSystemBack,
+  renderApp,
+  resumeApp,
+  runAndSettle,
+  setWindow,
+} from '../support/renderApp';
 import { getButton, getHeading, pressButtons } from '../support/userActions';
 
 const SIDE_KEY = { keyCode: 1015 };
@@ -74,6 +83,23 @@ test('a failed save keeps the typed name', async () => {
   await pressButtons('Add button');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Orange key');
+});
+
+test('a pending save cannot be abandoned for a different button', async () => {
+  const { configStore } = await learnKey({ key: SIDE_KEY });
+  configStore.saveGate.close();
+
+  await pressButtons('Add button');
+
+  expect(getButton('Use a different button')).toBeDisabled();
+});
+
+test('in landscape, Add button is in the top bar, which leaves room for the field above the keyboard', async () => {
+  setWindow({ width: 844, height: 390 });
+
+  await learnKey({ key: SIDE_KEY });
+
+  expect(within(screen.UNSAFE_getByType(TopBar)).getByRole('button', { name: 'Add button' })).toBeOnTheScreen();
 });
 
 test('learning ends with the first key, so that a keyboard can type the name', async () => {
