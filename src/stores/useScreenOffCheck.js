@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from './storeHooks';
+import { useServices, useStatus } from './storeHooks';
 
 const NEW_CHECK = { isArmed: true, hasScreenTurnedOff: false, hasMediaPlayed: false, buttonIds: [] };
 
@@ -16,6 +16,7 @@ function getPhase(check, isStarted) {
 /** Runs the screen-off check. `phase` is a result of getPhase, or "failed" if the service cannot be read. */
 export function useScreenOffCheck() {
   const { remapService } = useServices();
+  const { accessibility } = useStatus();
   const [result, setResult] = useState({ ok: true, check: null });
   const [isStarted, setIsStarted] = useState(false);
 
@@ -37,9 +38,15 @@ export function useScreenOffCheck() {
       appStateSubscription.remove();
       remapService.setScreenOffCheck(false);
     };
-  }, [remapService]);
+    // Without the service, the check reports no music.
+  }, [remapService, accessibility]);
 
   function startCheck() {
+    // A check without music proves nothing, so a retry returns to the first step.
+    if (result.check?.isMediaPlaying === false) {
+      setIsStarted(false);
+      return;
+    }
     // Hides the previous check's result until the service reports the new one.
     setResult({ ok: true, check: { ...result.check, ...NEW_CHECK } });
     setIsStarted(true);

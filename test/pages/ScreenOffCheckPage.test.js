@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
+import { openRoute, pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
 import { getButton, pressButtons } from '../support/userActions';
 
 const SCREEN_OFF_WITH_MUSIC = { hasScreenTurnedOff: true, hasMediaPlayed: true };
@@ -33,6 +33,16 @@ test('the check can start only once music plays', async () => {
   expect(getButton('Start check')).toBeEnabled();
 });
 
+test('music that already plays is noticed once the service runs', async () => {
+  const { permissionService, remapService } = await renderApp({ status: { accessibility: 'stalled' } });
+  await openRoute('ScreenOffCheck');
+  remapService.screenOffCheck = { ...remapService.screenOffCheck, isMediaPlaying: true };
+
+  await runAndSettle(() => permissionService.emitStatus({ accessibility: 'running' }));
+
+  expect(screen.getByText('Ready to check')).toBeOnTheScreen();
+});
+
 test('the result of an earlier check is not shown', async () => {
   await openCheck({ ...SCREEN_OFF_WITH_MUSIC, isMediaPlaying: true, buttonIds: ['volume_up'] });
 
@@ -50,6 +60,15 @@ test.each([
   await reportInBackground(remapService, checkFields);
 
   expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('a retry without music waits for music', async () => {
+  const remapService = await startCheck();
+  await reportInBackground(remapService, { hasScreenTurnedOff: true, isMediaPlaying: false });
+
+  await pressButtons('Check again');
+
+  expect(screen.getByText('No music is playing')).toBeOnTheScreen();
 });
 
 test('the check stays armed through a visit to another app', async () => {
