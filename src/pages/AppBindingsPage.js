@@ -48,7 +48,7 @@ export function AppBindingsPage({ navigation, route }) {
       const applyFix = () => navigation.navigate('ExcludedApps');
       return { message: t('appBindings.excluded'), fixLabel: t('problems.change'), applyFix };
     }
-    return getOverrideFix(buttonId, [override]);
+    return getOverrideFix(button, [override]);
   }
 
   function renderRow(item) {

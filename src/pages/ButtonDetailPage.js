@@ -111,7 +111,7 @@ export function ButtonDetailPage({ navigation, route }) {
           icon="apps"
           title={t('fields.appBindings')}
           description={formatAppCount(t, appOverrides.length)}
-          fix={getOverrideFix(buttonId, appOverrides)}
+          fix={getOverrideFix(button, appOverrides)}
           isDisabled={isUndetectable}
           onPress={() => openEditor('AppBindings', { buttonId })}
         />
@@ -119,7 +119,7 @@ export function ButtonDetailPage({ navigation, route }) {
           icon="clock-outline"
           title={t('stateBindings.title')}
           description={formatStateConditions(t, button)}
-          fix={getOverrideFix(buttonId, listStateOverrides(button))}
+          fix={getOverrideFix(button, listStateOverrides(button))}
           isDisabled={isUndetectable}
           onPress={() => openEditor('StateBindings', { buttonId })}
         />

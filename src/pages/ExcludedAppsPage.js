@@ -25,6 +25,9 @@ function listExcludedFirst(apps, excludedPackages) {
 export function ExcludedAppsPage({ navigation }) {
   const { t } = useTranslation();
   const storedPackages = useConfigStore((state) => state.config.settings.excludedPackages);
+  const hasBrokenButton = useConfigStore(({ config }) =>
+    Object.values(config.buttons).some(({ isBroken }) => isBroken),
+  );
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const { loadState, items, reloadList } = useInstalledApps();
   // The order follows the selection at opening, so that a row does not move when it is toggled.
@@ -64,7 +67,7 @@ export function ExcludedAppsPage({ navigation }) {
     <Chooser
       kind="apps"
       title={t('fields.excludedPackages')}
-      explanation={t('excludedApps.explanation')}
+      explanation={t(hasBrokenButton ? 'excludedApps.explanationWithRepair' : 'excludedApps.explanation')}
       loadState={loadState}
       items={apps}
       renderRow={renderRow}

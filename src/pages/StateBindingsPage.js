@@ -11,9 +11,9 @@ import { useBlockedHeadline } from '../stores/useBlockedHeadline';
 import { useOverrideFix } from '../stores/useOverrideFix';
 import {
   canButtonHaveCondition,
+  canConditionApply,
   findOverride,
   getConditionIcon,
-  isConditionSupported,
   STATE_CONDITION_TYPES,
 } from '../utils/configuration/conditions';
 import { getButtonName, getConditionName } from '../utils/text/bindingTexts';
@@ -34,19 +34,20 @@ export function StateBindingsPage({ navigation, route }) {
 
   function renderCondition(type) {
     const condition = { type };
+    const isSupported = canConditionApply(button, type, status);
     const rowProps = {
       icon: getConditionIcon(condition),
       title: getConditionName(t, condition),
+      isDisabled: !isSupported,
       onPress: () => navigation.navigate('Override', { buttonId, condition }),
     };
-    if (!isConditionSupported(type, status)) {
-      const reason = t(`conditions.${type}.unsupported`);
-      return <OverridesRow key={type} {...rowProps} tone="neutral" description={reason} isDisabled />;
-    }
     const override = findOverride(button, condition);
-    if (!override) return <OverridesRow key={type} {...rowProps} tone="neutral" description={t('overrides.notSet')} />;
+    if (!override) {
+      const description = t(isSupported ? 'overrides.notSet' : `conditions.${type}.unsupported`);
+      return <OverridesRow key={type} {...rowProps} tone="neutral" description={description} />;
+    }
 
-    const fix = getOverrideFix(buttonId, [override]);
+    const fix = getOverrideFix(button, [override]);
     return (
       <OverridesRow key={type} {...rowProps} tone={fix ? 'error' : 'primary'} fix={fix}>
         <BindingSummary bindings={override} status={status} missingPackages={missingPackages} />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createConfig } from '../support/createConfig';
-import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
+import { openRoute, pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
 import { MAPS, MUSIC } from '../support/sampleApps';
 import { getButton, getHeading, openTab, press, pressButtons, typeQuery } from '../support/userActions';
 
@@ -24,6 +24,14 @@ test('Done stores the apps that were selected across searches', async () => {
 
   expect(configStore.getStoredConfig().settings.excludedPackages).toEqual([MAPS.packageName, MUSIC.packageName]);
   expect(getHeading('Advanced')).toBeOnTheScreen();
+});
+
+test('with a broken button, the page says which repairs apply in an excluded app', async () => {
+  await renderApp({ config: createConfig({ volume_down: { isBroken: true } }) });
+
+  await openRoute('ExcludedApps');
+
+  expect(screen.getByText(/a broken button that you turned off stays off/)).toBeOnTheScreen();
 });
 
 test('an excluded app that is no longer installed can be removed', async () => {

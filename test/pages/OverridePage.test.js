@@ -62,6 +62,12 @@ test('an excluded app gets a warning', async () => {
   expect(getButton('This app is excluded')).toBeOnTheScreen();
 });
 
+test('the bindings of an app are not said to work on the lock screen', async () => {
+  await openAppBinding();
+
+  expect(screen.queryByText(/lock screen included/)).toBeNull();
+});
+
 test('a label with template syntax appears verbatim in nested sentences', async () => {
   const app = { ...MUSIC, label: SYNTAX_LABELS[1] };
   await openAppBinding(createAppOverride(app, { single: createAppLaunchBinding(app) }));

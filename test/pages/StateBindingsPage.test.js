@@ -1,6 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
 import { createConfig, createStateOverride } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';
-import { getButton, pressButtons, queryButton } from '../support/userActions';
+import { getButton, press, pressButtons, queryButton } from '../support/userActions';
 
 async function openStateBindings(buttonName, options) {
   const services = await renderApp(options);
@@ -28,6 +30,26 @@ test('below API 26 the Screen off row is disabled, with the reason', async () =>
 
   expect(getButton('Screen off')).toBeDisabled();
   expect(getButton('Screen off')).toHaveTextContent(/Needs Android 8 or later/);
+});
+
+test('below API 26 a restored screen-off binding can be removed', async () => {
+  const overrides = [createStateOverride('screen_off', { long: 'next_track' })];
+  const options = { config: createConfig({ volume_up: { overrides } }), status: { apiLevel: 25 } };
+  const { configStore } = await openStateBindings('Volume Up', options);
+
+  await pressButtons('Remove (Screen off: Needs Android 8 or later)');
+  await press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+
+  expect(configStore.getStoredConfig().buttons.volume_up.overrides).toEqual([]);
+});
+
+test('for a typing key the Lock screen row is disabled, with the reason', async () => {
+  const config = createConfig({ key_side: { key: { keyCode: 66, deviceDescriptor: 'keyboard' } } });
+
+  await openStateBindings('Side key', { config });
+
+  expect(getButton('Lock screen')).toBeDisabled();
+  expect(getButton('Lock screen')).toHaveTextContent(/has to type your PIN/);
 });
 
 test('a row with a problem requests the missing permission', async () => {

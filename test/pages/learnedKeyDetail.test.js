@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createChord, createConfig } from '../support/createConfig';
+import { createChord, createConfig, createStateOverride } from '../support/createConfig';
 import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
 import { getButton, getHeading, pressButtons } from '../support/userActions';
 
@@ -30,6 +30,21 @@ test('a typing key of a keyboard is said to type on the lock screen', async () =
   await openSideKey({ key: { keyCode: 66, deviceDescriptor: 'keyboard' } });
 
   expect(screen.getByText(/While the phone is locked, this key types as normal/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['default', 'mic_mute'],
+  ['flashlight', 'default'],
+])('with the single tap %s, and %s in calls, the page says that the delivery differs', async (single, callSingle) => {
+  await openSideKey({ single, overrides: [createStateOverride('call', { single: callSingle })] });
+
+  expect(screen.getByText(/receives this button only where Single tap is Default/)).toBeOnTheScreen();
+});
+
+test('a typing key of a keyboard is not said to work on the lock screen', async () => {
+  await openSideKey({ key: { keyCode: 66, deviceDescriptor: 'keyboard' } });
+
+  expect(screen.queryByText(/lock screen included/)).toBeNull();
 });
 
 test('a renamed key shows its new name', async () => {

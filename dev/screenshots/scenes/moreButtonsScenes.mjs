@@ -1,5 +1,5 @@
 import { clickButtons, findControl, waitForText } from '../../browser/appSteps.mjs';
-import { createBinding } from '../../browser/configText.mjs';
+import { createBinding, createConfigText } from '../../browser/configText.mjs';
 import { clickThrough } from './bindingScenes.mjs';
 import { createScene, SKIPPED_ACCESSIBILITY } from './createScene.mjs';
 
@@ -58,6 +58,11 @@ export const MORE_BUTTONS_SCENES = {
   'learned-key-detail': createScene({ ...MORE_BUTTONS, height: 1300 }, clickThrough('Side key')),
   'learned-key-rename': createScene(MORE_BUTTONS, clickThrough('Side key', 'Rename')),
   'learned-key-remove': createScene(MORE_BUTTONS, clickThrough('Side key', 'Remove this button')),
+  'learned-key-removed': createScene(MORE_BUTTONS, async (session) => {
+    await clickButtons(session, 'Side key');
+    await session.setDeviceState({ configText: createConfigText({}) });
+    await session.emitEvent('configChange');
+  }),
 
   'add-button-waiting': createScene({}, clickThrough('Add a button')),
   'add-button-found': createScene({}, learnKey({ key: SHUTTER_KEY, deviceName: 'Selfie Shutter' })),

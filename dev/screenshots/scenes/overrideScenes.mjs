@@ -1,7 +1,7 @@
 import { bindGesture, clickButtons, waitForText } from '../../browser/appSteps.mjs';
 import { createBinding } from '../../browser/configText.mjs';
 import { clickThrough } from './bindingScenes.mjs';
-import { createScene } from './createScene.mjs';
+import { createScene, SKIPPED_ACCESSIBILITY } from './createScene.mjs';
 
 const NEXT_TRACK = createBinding('next_track');
 const APP_LIST = ['Volume Up', 'Different in some apps'];
@@ -56,12 +56,17 @@ export const OVERRIDE_SCENES = {
   'times-set': createScene(createStateOptions('mic_mute'), clickThrough(...STATE_LIST)),
   'times-problem': createScene(createStateOptions('screen_off'), clickThrough(...STATE_LIST)),
   'times-old-android': createScene({ device: { apiLevel: 25 } }, clickThrough(...STATE_LIST)),
+  'times-old-android-restored': createScene(
+    { ...createStateOptions('mic_mute'), device: { apiLevel: 25 } },
+    clickThrough(...STATE_LIST),
+  ),
   'times-call': createScene(createStateOptions('mic_mute'), clickThrough(...STATE_LIST, 'During calls')),
   'times-screen-off-offer': createScene({ height: 1100 }, async (session) => {
     await clickButtons(session, ...STATE_LIST, 'Screen off');
     await bindGesture(session, 'Long press', 'Next track');
   }),
 
+  'screen-off-check-service-off': createScene(SKIPPED_ACCESSIBILITY, clickThrough(...SCREEN_OFF_CHECK)),
   'screen-off-check-no-music': createScene({ device: { isPlaying: false } }, clickThrough(...SCREEN_OFF_CHECK)),
   'screen-off-check-ready': createScene({}, clickThrough(...SCREEN_OFF_CHECK)),
   'screen-off-check-waiting': createScene({}, clickThrough(...SCREEN_OFF_CHECK, 'Start check')),

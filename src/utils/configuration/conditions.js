@@ -1,4 +1,5 @@
 import { hasCustomBinding, VOLUME_BUTTON_IDS } from './buttons';
+import { isTypingKey } from './learnedKeys';
 
 /** The conditions other than an app, in the order of the screens. `buttonIds` limits one to those buttons. */
 export const STATE_CONDITIONS = {
@@ -29,6 +30,11 @@ export function canButtonHaveCondition(buttonId, conditionType) {
 
 export function isConditionSupported(conditionType, status) {
   return status.apiLevel >= (STATE_CONDITIONS[conditionType]?.minApiLevel ?? 0);
+}
+
+/** Returns false if no binding of `button` can ever run under `conditionType` on this phone. */
+export function canConditionApply(button, conditionType, status) {
+  return isConditionSupported(conditionType, status) && !(conditionType === 'lock_screen' && isTypingKey(button));
 }
 
 export function findOverride(button, condition) {

@@ -29,6 +29,11 @@ export function isTypingKeyCode(keyCode) {
   return TYPING_KEY_CODE_RANGES.some(([first, last]) => keyCode >= first && keyCode <= last);
 }
 
+/** Returns true for a learned key that the engine passes through while the keyguard is locked. */
+export function isTypingKey({ key }) {
+  return key !== undefined && isTypingKeyCode(key.keyCode);
+}
+
 /** Returns false for the phone's own typing keys, and for those that are one of the built-in buttons. */
 export function canLearnKey({ keyCode, deviceDescriptor }) {
   return deviceDescriptor !== undefined || !(isTypingKeyCode(keyCode) || BUILT_IN_BUTTON_KEY_CODES.includes(keyCode));
