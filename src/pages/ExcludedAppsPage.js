@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppRow } from '../components/choosers/AppRow';
 import { Chooser } from '../components/choosers/Chooser';
-import { useConfigStore } from '../stores/storeHooks';
+import { useCommands, useConfigStore } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
 import { useUnsavedChanges } from '../stores/useUnsavedChanges';
+import { setSettings } from '../utils/configuration/configUpdates';
 import { hasSameMembers } from '../utils/hasSameMembers';
 
 /** Lists the excluded apps first, including those that are no longer installed. */
@@ -28,7 +29,7 @@ export function ExcludedAppsPage({ navigation }) {
   const hasBrokenButton = useConfigStore(({ config }) =>
     Object.values(config.buttons).some(({ isBroken }) => isBroken),
   );
-  const updateSettings = useConfigStore((state) => state.updateSettings);
+  const { saveUpdate } = useCommands();
   const { loadState, items, reloadList } = useInstalledApps();
   // The order follows the selection at opening, so that a row does not move when it is toggled.
   const [initialPackages] = useState(() => new Set(storedPackages));
@@ -37,7 +38,8 @@ export function ExcludedAppsPage({ navigation }) {
   // The stored list is no reference, because the store shows a pending save as if it had succeeded.
   const hasChanges = !hasSameMembers(selectedPackages, [...initialPackages]);
   const { isSaving, saveAndClose } = useUnsavedChanges(hasChanges, t('excludedApps.discardMessage'));
-  const saveSelection = () => !hasChanges || updateSettings({ excludedPackages: [...selectedPackages] });
+  const saveSelection = () =>
+    !hasChanges || saveUpdate((config) => setSettings(config, { excludedPackages: [...selectedPackages] }));
 
   function togglePackage(packageName) {
     const nextPackages = new Set(selectedPackages);
