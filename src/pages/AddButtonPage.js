@@ -27,7 +27,7 @@ const STATE_ICONS = {
   limit: 'playlist-remove',
 };
 
-function getState(phase, isRunning, isLimitReached) {
+function getPageState(phase, isRunning, isLimitReached) {
   if (phase !== 'waiting') return phase;
   if (isLimitReached) return 'limit';
   return isRunning ? 'waiting' : 'serviceOff';
@@ -42,7 +42,7 @@ export function AddButtonPage({ navigation }) {
   const { saveLearnedKey } = useCommands();
   const isLimitReached = listLearnedKeyIds(config).length >= MAX_LEARNED_KEY_COUNT;
   const { phase, event, restartLearning } = useKeyLearning(isFocused && isRunning && !isLimitReached);
-  const state = getState(phase, isRunning, isLimitReached);
+  const state = getPageState(phase, isRunning, isLimitReached);
   const knownButton = config.buttons[event?.buttonId];
   const title = t('addButton.title');
   const retry = { label: t('common.retry'), onPress: restartLearning };

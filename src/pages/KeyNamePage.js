@@ -16,7 +16,10 @@ export function KeyNamePage({ title, initialName, usedNames, saveLabel, secondar
   // A pending save adds the typed name to `usedNames`.
   const [otherNames] = useState(usedNames);
   const { control, handleSubmit } = useForm({ defaultValues: { name: initialName } });
-  const { field, fieldState } = useController({
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({
     control,
     name: 'name',
     rules: { validate: (name) => findKeyNameError(t, name, otherNames) },
@@ -33,15 +36,15 @@ export function KeyNamePage({ title, initialName, usedNames, saveLabel, secondar
       <PageContent>
         {children}
         <TextField
-          ref={field.ref}
+          ref={ref}
           label={t('learnedKeys.name')}
-          value={field.value}
+          value={value}
           error={fieldState.error?.message}
           maxLength={MAX_LABEL_LENGTH}
           autoFocus={!children}
           enterKeyHint="done"
           selectTextOnFocus
-          onChangeText={field.onChange}
+          onChangeText={onChange}
           onSubmitEditing={submitName}
         />
         {secondary && <PageAction {...secondary} isDisabled={isSaving} />}

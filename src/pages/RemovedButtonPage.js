@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/base/EmptyState';
 import { StackPage } from '../components/layout/StackPage';
 
-/** Stands in for a page whose learned key no longer exists. */
+/** Replaces a page whose learned key no longer exists. */
 export function RemovedButtonPage({ navigation }) {
   const { t } = useTranslation();
   return (

@@ -79,7 +79,7 @@ test('the check stays armed through a visit to another app', async () => {
   expect(remapService.screenOffCheck.isArmed).toBe(true);
 });
 
-test('the return from the dark screen disarms the check', async () => {
+test('a resume after the screen was off disarms the check', async () => {
   const remapService = await startCheck();
 
   await reportInBackground(remapService, SCREEN_OFF_WITH_MUSIC);

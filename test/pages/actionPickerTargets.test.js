@@ -55,7 +55,7 @@ test('As usual removes the binding of an override', async () => {
   expect(getStoredBinding()).toBeUndefined();
 });
 
-test('Screen off offers only the actions that work in a pocket', async () => {
+test('Screen off offers only the actions that need no screen', async () => {
   await openPicker(SCREEN_OFF_TARGET);
 
   const titles = screen.getAllByRole('radio').map((radio) => within(radio).getAllByText(/^\w/)[0].props.children);

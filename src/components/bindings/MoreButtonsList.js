@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../../utils/theme';
-import { RowGroupTitle } from '../rows/RowGroup';
+import { SPACING } from '../../utils/theme';
+import { RowGroupCell, RowGroupTitle } from '../rows/RowGroup';
 
 // Screens of rows that stay mounted, the visible one included.
 const WINDOW_SIZE = 5;
@@ -24,9 +24,9 @@ export function MoreButtonsList({ header, rows, footer }) {
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       renderItem={({ item, index }) => (
-        <View style={[styles.cell, index === 0 && styles.firstCell, index === rows.length - 1 && styles.lastCell]}>
+        <RowGroupCell isFirst={index === 0} isLast={index === rows.length - 1}>
           {item.renderRow()}
-        </View>
+        </RowGroupCell>
       )}
     />
   );
@@ -36,7 +36,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.page, paddingTop: 8, paddingBottom: 24 },
   header: { gap: SPACING.group },
   footer: { marginTop: SPACING.group },
-  cell: { marginBottom: SPACING.row, overflow: 'hidden' },
-  firstCell: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
-  lastCell: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
 });

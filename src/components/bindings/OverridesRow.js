@@ -5,7 +5,7 @@ import { RowIcon } from '../rows/RowIcon';
 import { RowText } from '../rows/RowText';
 import { ProblemText } from './ProblemText';
 
-/** A link to overrides, with the `fix` of their first problem. With a `tone`, the icon stands on a tile. */
+/** A link to overrides, with the `fix` of their first problem. With a `tone`, the icon is rendered in a tile. */
 export function OverridesRow({ icon, tone, title, description, fix, isDisabled, onPress, children }) {
   return (
     <FixableRow fix={fix}>

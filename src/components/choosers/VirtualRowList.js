@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADII, SPACING } from '../../utils/theme';
+import { SPACING } from '../../utils/theme';
+import { RowGroupCell } from '../rows/RowGroup';
 
 // A filtered list must start at its first match instead of following the row that was visible before.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -19,9 +20,9 @@ export function VirtualRowList({ ref, items, header, getKey, renderRow }) {
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       renderItem={({ item, index }) => (
-        <View style={[styles.cell, index === 0 && styles.firstCell, index === items.length - 1 && styles.lastCell]}>
+        <RowGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
           {renderRow(item)}
-        </View>
+        </RowGroupCell>
       )}
     />
   );
@@ -30,7 +31,4 @@ export function VirtualRowList({ ref, items, header, getKey, renderRow }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
   header: { paddingBottom: SPACING.group },
-  cell: { marginBottom: SPACING.row, overflow: 'hidden' },
-  firstCell: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
-  lastCell: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
 });

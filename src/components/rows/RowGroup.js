@@ -22,7 +22,15 @@ export function RowGroup({ title, role, children }) {
   );
 }
 
+/** One row of a group that a virtualized list renders, where no view encloses the group. */
+export function RowGroupCell({ isFirst, isLast, children }) {
+  return <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   title: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 },
   rows: { gap: SPACING.row, borderRadius: RADII.group, overflow: 'hidden' },
+  cell: { marginBottom: SPACING.row, overflow: 'hidden' },
+  firstCell: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
+  lastCell: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
 });
