@@ -27,14 +27,14 @@ async function readJson(methodName) {
 defineServiceContract(() => createNativePhone(simulator));
 
 test.each([
-  ['homekey', [['home']]],
-  ['recentapps', [['recents']]],
-  ['globalactions', []],
-])('a system broadcast with the reason %s that follows the pause of a check reports %j', async (reason, calls) => {
+  ['homekey', 'home', [['home']]],
+  ['recentapps', 'recents', [['recents']]],
+  ['globalactions', 'home', []],
+])('the broadcast reason %s after the pause of a check of %s reports %j', async (reason, buttonId, calls) => {
   const { services, pauseActivity } = await createNativePhone(simulator);
   const listener = jest.fn();
   services.remapService.subscribeToSystemNavigation(listener);
-  services.remapService.setKeyDetectionButton('home');
+  services.remapService.setKeyDetectionButton(buttonId);
 
   await pauseActivity();
   await simulator.callMethod('phone.closeSystemDialogs', reason);
