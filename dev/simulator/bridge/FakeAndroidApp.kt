@@ -3,7 +3,6 @@ package app.rebutton.simulator.bridge
 import app.rebutton.engine.Action
 import app.rebutton.engine.ActionExecutor
 import app.rebutton.engine.ActionResult
-import app.rebutton.engine.Button
 import app.rebutton.engine.KeyEventType
 import app.rebutton.engine.Permission
 import app.rebutton.engine.RemapEngine
@@ -17,6 +16,7 @@ import app.rebutton.engine.platform.AccessibilityState
 import app.rebutton.engine.platform.ConfigRepository
 import app.rebutton.engine.platform.EngineDriver
 import app.rebutton.engine.platform.KeyCapture
+import app.rebutton.engine.platform.SeenButtons
 import app.rebutton.engine.platform.ServiceControl
 import app.rebutton.engine.platform.Signal
 import app.rebutton.simulator.FakeDevice
@@ -25,8 +25,6 @@ import app.rebutton.simulator.FakeDevice
 class FakeAndroidApp :
     ServiceControl,
     StatusSource {
-    private val seenButtons = mutableSetOf<Button>()
-
     val device = FakeDevice()
     val scheduler = VirtualScheduler()
     val events = Signal<BridgeEvent>()
@@ -37,6 +35,7 @@ class FakeAndroidApp :
     val keyFilteringRequests = mutableListOf<Boolean>()
     val volumeServiceRequests = mutableListOf<Boolean>()
 
+    private val seenButtons = SeenButtons(device::findExternalDevice)
     private val engine = RemapEngine(FakeDevice.OWN_PACKAGE, device, Executor(), Listener(events), InertSession)
     val driver = EngineDriver(engine, scheduler, control = this)
     val configBridge = ConfigBridge(repository)
@@ -49,7 +48,7 @@ class FakeAndroidApp :
 
     /** Returns true if the key-down was consumed. The clock ends past the gesture's deadlines. */
     fun tapKey(keyCode: Int, scanCode: Int = 0, deviceId: Int = 0): Boolean {
-        Button.fromKeyCode(keyCode)?.let(seenButtons::add)
+        seenButtons.recordKey(keyCode, deviceId)
         val isConsumed = driver.onKeyEvent(keyCode, scanCode, deviceId, KeyEventType.DOWN, scheduler.getTimeMs())
         scheduler.advanceBy(TAP_DURATION_MS)
         driver.onKeyEvent(keyCode, scanCode, deviceId, KeyEventType.UP, scheduler.getTimeMs())
@@ -77,7 +76,7 @@ class FakeAndroidApp :
 
     override fun hasAllAppsAction() = true
 
-    override fun listSeenButtons() = seenButtons.toList()
+    override fun listSeenButtons() = seenButtons.listButtons()
 
     private inner class Executor : ActionExecutor {
         override fun execute(action: Action) = device.applyAction(action).also { executedActions += action }
