@@ -1,16 +1,18 @@
+import { setSettings } from '../utils/configuration/configUpdates';
 import { applyChanges } from '../utils/plans/configChanges';
 import { indexAppNames } from '../utils/plans/restorePlan';
 import { listLostJobs } from '../utils/plans/safetyCheck';
 import { i18n } from '../utils/text/i18n';
 import { formatLostJobs } from '../utils/text/planTexts';
 
-/** Returns "turnOff" or "turnOn" for a loss that the master switch causes, "exclude" for an exclusion, or "edit". */
+/** Returns "turnOff", "turnOn" or "exclude" if that change alone causes the loss, and otherwise "edit". */
 function getLossCause(config, nextConfig) {
-  if (config.settings.mappingEnabled && !nextConfig.settings.mappingEnabled) return 'turnOff';
-  if (config.buttons !== nextConfig.buttons || config.chords !== nextConfig.chords) return 'edit';
-  if (config.settings.mappingEnabled !== nextConfig.settings.mappingEnabled) return 'turnOn';
+  const isCausedBy = (name) =>
+    listLostJobs(config, setSettings(nextConfig, { [name]: config.settings[name] })).length === 0;
+  if (isCausedBy('mappingEnabled')) return nextConfig.settings.mappingEnabled ? 'turnOn' : 'turnOff';
   const excludedPackages = new Set(config.settings.excludedPackages);
-  return nextConfig.settings.excludedPackages.every((name) => excludedPackages.has(name)) ? 'edit' : 'exclude';
+  const hasNewExclusion = nextConfig.settings.excludedPackages.some((name) => !excludedPackages.has(name));
+  return hasNewExclusion && isCausedBy('excludedPackages') ? 'exclude' : 'edit';
 }
 
 /** The one path by which an edit, a reset, a preset or a restore reaches the storage. */

@@ -37,6 +37,12 @@ test('the warning for an exclusion names the app', async () => {
   expect(dialog).toMatchObject({ title: 'Exclude these apps?', message: expect.stringContaining('In Maps.') });
 });
 
+test('the warning does not blame the master switch for a binding that the same update removes', async () => {
+  const { dialog } = await startUpdate((config) => setSettings(resetVolumeDown(config), { mappingEnabled: false }));
+
+  expect(dialog.title).toBe('Remove your last Back button?');
+});
+
 test('declining the warning saves nothing', async () => {
   const { closeDialog, result, configStore } = await startUpdate(resetVolumeDown);
 
