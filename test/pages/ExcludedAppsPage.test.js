@@ -34,6 +34,16 @@ test('with a broken button, the page says which repairs apply in an excluded app
   expect(screen.getByText(/a broken button that you turned off stays off/)).toBeOnTheScreen();
 });
 
+test('excluding an app in which no Back would remain asks first', async () => {
+  await renderApp({ config: createConfig({ back: { isBroken: true }, volume_down: { long: 'back' } }) });
+  await openRoute('ExcludedApps');
+  await press(getCheckbox('Maps'));
+
+  await pressButtons('Done · 1 app');
+
+  expect(getButton('Exclude anyway')).toBeOnTheScreen();
+});
+
 test('an excluded app that is no longer installed can be removed', async () => {
   const { configStore } = await openExcludedApps(['com.example.gone']);
 
