@@ -17,7 +17,8 @@ function restrictImports(files, directories, paths = NATIVE_IMPORTS) {
 }
 
 const REQUIRE_ACCESSIBILITY_ROLE = {
-  selector: "JSXOpeningElement[name.name=/^(Pressable|Touchable|TouchableRipple)$/]:not(:has(JSXAttribute[name.name='role']))",
+  selector:
+    "JSXOpeningElement[name.name=/^(Pressable|Touchable|TouchableRipple)$/]:not(:has(JSXAttribute[name.name='role']))",
   message: 'A pressable element needs a role for TalkBack.',
 };
 

@@ -4,7 +4,7 @@ import { delaySecondClicks } from './delaySecondClicks.mjs';
 
 // The first load waits for Maven and for Vite's dependency bundling.
 const LOAD_TIMEOUT_MS = 300_000;
-const ACTION_TIMEOUT_MS = 15_000;
+const ACTION_TIMEOUT_MS = 30_000;
 // Status 504 is not a failure: Vite sends it when it has bundled the dependencies again, then reloads the page.
 const FAILURE_STATUSES = [403, 404, 500];
 const PANEL_WIDTH = 860;

@@ -55,7 +55,7 @@ export function connectEngine({ store, events }, channel) {
     if (engineFailure) throw new Error(`The engine is not available: ${engineFailure}`);
     const token = ++requestCount;
     return new Promise((resolve) => {
-      const unsubscribe = events.subscribe(`done ${token}`, () => {
+      const unsubscribe = events.subscribe(`response ${token}`, () => {
         unsubscribe();
         resolve();
       });

@@ -10,16 +10,26 @@ const EFFECT_HANDLERS = {
   fail: ({ store }, actionType, reason) => showActionFailure(store, actionType, reason),
   vibrate: ({ store }) => store.setState((state) => ({ vibrationCount: state.vibrationCount + 1 })),
   detect: ({ events }, buttonId) => events.emit('keyDetection', buttonId),
+  report: ({ store, events }, buttonId, gesture, durationMs, keyDownTimeMs) =>
+    events.emit('press', {
+      buttonId,
+      gesture,
+      durationMs: Number(durationMs),
+      foregroundPackage: store.getState().foregroundPackage,
+      timestamp: Number(keyDownTimeMs),
+    }),
   session: ({ store }, value) => store.setState({ isSessionOn: value === 'on' }),
 };
 
+const emitResponse = ({ events }, token) => events.emit(`response ${token}`);
+
 /** These lines carry one JSON value. */
 const PAYLOAD_HANDLERS = {
-  report: ({ events }, pressEvent) => events.emit('press', pressEvent),
   learn: ({ events }, learningEvent) => events.emit('keyLearning', learningEvent),
   screen_off_check: ({ store }, screenOffCheck) => store.setState({ screenOffCheck }),
   activity: ({ store }, recentActivity) => store.setState({ recentActivity }),
-  done: ({ events }, token) => events.emit(`done ${token}`),
+  idle: emitResponse,
+  stepped: emitResponse,
 };
 
 /** Applies one `TIME KIND FIELD...` line of the simulator to the device. An `error` is only logged. */

@@ -18,7 +18,7 @@ const ACTIVATION_KEYS = [' ', 'Enter'];
 
 function HardwareButton({ label, icon, isDisabled, onKeyEvent }) {
   const [isDown, setIsDown] = useState(false);
-  const [isLatched, setIsLatched] = useState(false);
+  const [isPointerPress, setIsPointerPress] = useState(false);
 
   function changeKeyState(shouldBeDown) {
     if (isDisabled || shouldBeDown === isDown) return;
@@ -30,7 +30,12 @@ function HardwareButton({ label, icon, isDisabled, onKeyEvent }) {
     if (event.button !== 0) return;
     // Only a captured pointer releases the button.
     if (!event.shiftKey) event.currentTarget.setPointerCapture(event.pointerId);
-    setIsLatched(event.shiftKey);
+    setIsPointerPress(true);
+    changeKeyState(true);
+  }
+
+  function startKeyboardPress() {
+    setIsPointerPress(false);
     changeKeyState(true);
   }
 
@@ -40,9 +45,10 @@ function HardwareButton({ label, icon, isDisabled, onKeyEvent }) {
       disabled={isDisabled}
       onPointerDown={startPointerPress}
       onLostPointerCapture={() => changeKeyState(false)}
-      onKeyDown={(event) => ACTIVATION_KEYS.includes(event.key) && changeKeyState(true)}
+      onKeyDown={(event) => ACTIVATION_KEYS.includes(event.key) && startKeyboardPress()}
       onKeyUp={(event) => ACTIVATION_KEYS.includes(event.key) && changeKeyState(false)}
-      onBlur={() => !isLatched && changeKeyState(false)}
+      // The key-up of a keyboard press goes to whichever element has the focus by then.
+      onBlur={() => !isPointerPress && changeKeyState(false)}
     >
       <Icon name={icon} />
       {label}

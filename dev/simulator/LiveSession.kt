@@ -29,7 +29,7 @@ class LiveSession(writeLine: (String) -> Unit) {
         keyDispatcher.advanceTo(timeMs)
         simulation.advanceTo(timeMs)
         if (!simulation.engine.isIdle || keyDispatcher.nextDeadlineMs != null) return
-        pendingSyncTokens.forEach { simulation.writeOutput("done $it") }
+        pendingSyncTokens.forEach { simulation.writeOutput("idle $it") }
         pendingSyncTokens.clear()
     }
 
@@ -63,7 +63,7 @@ class LiveSession(writeLine: (String) -> Unit) {
         return {
             clock.step(durationMs, hostTimeMs)
             this@LiveSession.advanceTo(hostTimeMs)
-            writeOutput("done $token")
+            writeOutput("stepped $token")
         }
     }
 }

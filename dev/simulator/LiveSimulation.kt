@@ -13,7 +13,8 @@ class LiveSimulation(writeLine: (String) -> Unit) : Simulation(writeLine) {
 
     override fun onKeyDetected(button: Button) = writeOutput("detect ${button.id}")
 
-    override fun onGestureReported(event: PressEvent) = writeOutput("report ${event.toPayload().toJson()}")
+    override fun onGestureReported(event: PressEvent) =
+        writeOutput("report ${event.button.id} ${event.gesture.id} ${event.durationMs} ${event.keyDownTimeMs}")
 
     override fun onKeyLearned(event: KeyLearningEvent) = writeOutput("learn ${event.toPayload().toJson()}")
 

@@ -39,6 +39,7 @@ test('from a fresh install, holding Volume Down in the panel turns the torch on'
   await finishOnboarding(session);
   await clickButtons(session, 'Volume Down');
   await bindGesture(session, 'Long press', 'Flashlight');
+  await acceptNotificationOffer(session);
 
   await session.panel.getByRole('button', { name: 'Volume Down' }).hover();
   await session.page.mouse.down();
@@ -179,7 +180,11 @@ test('acceptance check 10: Reset to default restores all three rows and the badg
   await clickButtons(session, 'Volume Up');
   await bindGesture(session, 'Single tap', 'No action');
   await bindGesture(session, 'Double tap', 'Home');
-  await bindGesture(session, 'Long press', 'Flashlight');
+  await clickButtons(session, 'Long press');
+  await clickChoice(session, 'Flashlight');
+  // No gesture raises the volume any more.
+  await answerDialog(session, 'Remove anyway');
+  await waitUntilPickerClosed(session);
 
   await clickButtons(session, 'Reset to default');
   await answerDialog(session, 'Reset');

@@ -95,6 +95,17 @@ test('both volume keys together run an action and leave the volume unchanged', a
   });
 });
 
+test('a panel button that Shift-click holds down forms a chord with the next one', async (t) => {
+  const chords = [{ buttonIds: ['volume_up', 'recents'], binding: FLASHLIGHT }];
+  const session = await openSession(t, createOnboardedOptions({ chords }));
+
+  await session.panel.getByRole('button', { name: 'Recents' }).click({ modifiers: ['Shift'] });
+  await session.panel.getByRole('button', { name: 'Volume Up' }).click();
+
+  await session.waitUntilIdle();
+  assert.equal(await session.getResult('Torch'), 'on');
+});
+
 test('a triple click of the headset button plays the previous track', async (t) => {
   const session = await openSession(t, createOnboardedOptions(WITH_HEADSET));
   await session.setDeviceState({ trackNumber: 5 });

@@ -10,9 +10,21 @@ export const WITH_ANIMATIONS = { reducedMotion: 'no-preference' };
  * Returns the session options of a user who has finished Onboarding, who has answered the offer of notifications, and
  * whose accessibility service runs.
  */
-export function createOnboardedOptions({ settings, buttons, keyDetection, deviceState, ...sessionOptions } = {}) {
+export function createOnboardedOptions({
+  settings,
+  buttons,
+  chords,
+  keyDetection,
+  deviceState,
+  ...sessionOptions
+} = {}) {
   return {
-    configText: createConfigText({ settings: { notificationsOffered: true, ...settings }, buttons, keyDetection }),
+    configText: createConfigText({
+      settings: { notificationsOffered: true, ...settings },
+      buttons,
+      chords,
+      keyDetection,
+    }),
     deviceState: { accessibility: 'running', ...deviceState },
     reducedMotion: 'reduce',
     ...sessionOptions,

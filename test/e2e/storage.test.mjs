@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import {
+  answerDialog,
   bindButton,
   clickSwitch,
   downloadBackupFile,
@@ -38,6 +39,8 @@ async function openAdvancedTab(t, sessionOptions) {
 async function restoreBackup(session, content) {
   await pickBackupFile(session, content);
   await session.app.getByRole('button', { name: 'Restore', exact: true }).click();
+  // In the fixture, an override takes the gesture that replaces the broken Volume Down.
+  await answerDialog(session, 'Remove anyway');
   await waitForText(session, 'Backup restored');
 }
 

@@ -44,8 +44,9 @@ describe('a fixture', () => {
       settings: { ...settings, schemaVersion: 2, brokenButtonIds: undefined },
       keyDetection,
     });
-    for (const button of Object.values(buttons))
-      {Object.assign(expected.buttons[button.buttonId], button, { appBindings: undefined });}
+    for (const button of Object.values(buttons)) {
+      Object.assign(expected.buttons[button.buttonId], button, { appBindings: undefined });
+    }
     expected.buttons.volume_up.overrides = [createAppOverride(MUSIC, { single: 'next_track', long: 'default' })];
     expected.buttons.back.isBroken = true;
 
