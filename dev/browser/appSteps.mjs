@@ -103,7 +103,7 @@ export async function openTestPad(session) {
 
 export const switchToApp = (session, foregroundPackage) => session.setDeviceState({ foregroundPackage });
 
-/** Waits for the app or system surface, such as "Maps" or "Quick Settings", that hides Rebutton. */
+/** Waits for the app or system surface, such as "Maps" or "Quick Settings", in front of Rebutton. */
 export const waitForForegroundSurface = ({ phone }, name) =>
   phone.getByRole('heading', { name, exact: true }).waitFor();
 

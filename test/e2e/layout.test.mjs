@@ -75,6 +75,15 @@ for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
   });
 }
 
+test('the Action Picker opens with the current action in view', async (t) => {
+  const buttons = { volume_up: { long: createBinding('assistant') } };
+  const session = await openSession(t, createOnboardedOptions({ buttons, ...NO_ENGINE, ...WITH_ANIMATIONS }));
+
+  await clickButtons(session, 'Volume Up', 'Long press');
+
+  await waitUntilOnScreen(findControl(session, 'radio', 'Assistant'));
+});
+
 test('a notification shows the permission that it asks for on a small phone', async (t) => {
   const buttons = { volume_down: { single: createBinding('rotation_toggle') } };
   const deviceState = { notifications: true };
