@@ -1,4 +1,4 @@
-import translations from '../../src/utils/text/locales/en';
+import translations from '../../src/utils/text/locales/en.json';
 import { APP_PACKAGE } from '../device/deviceStore';
 import { cancelNotification } from '../device/notifications';
 import { Section } from './controls';

@@ -9,6 +9,7 @@ import { BINDING_SCENES } from './scenes/bindingScenes.mjs';
 import { CHOOSER_SCENES } from './scenes/chooserScenes.mjs';
 import { GUIDE_SCENES } from './scenes/guideScenes.mjs';
 import { KEY_DETECTION_SCENES } from './scenes/keyDetectionScenes.mjs';
+import { listLanguageScenes } from './scenes/languageScenes.mjs';
 import { listLayoutScenes } from './scenes/layoutScenes.mjs';
 import { MORE_BUTTONS_SCENES } from './scenes/moreButtonsScenes.mjs';
 import { OVERRIDE_SCENES } from './scenes/overrideScenes.mjs';
@@ -62,7 +63,8 @@ const namePattern = process.argv[2];
 if (!namePattern) await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 
-const scenes = Object.entries({ ...STATE_SCENES, ...listLayoutScenes(STATE_SCENES) });
+const layoutScenes = listLayoutScenes(STATE_SCENES);
+const scenes = Object.entries({ ...STATE_SCENES, ...layoutScenes, ...listLanguageScenes(layoutScenes) });
 const remainingScenes = scenes.filter(([name]) => new RegExp(namePattern ?? '').test(name));
 const harness = await startHarness({ shouldReusePages: true });
 

@@ -1,6 +1,7 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { createNotificationService } from '../../src/api/notificationService';
-import en from '../../src/utils/text/locales/en';
+import de from '../../src/utils/text/locales/de.json';
+import en from '../../src/utils/text/locales/en.json';
 import { FakeLocaleService } from '../support/fakes/FakeLocaleService';
 import { waitForPendingPromises } from './nativeFakes';
 
@@ -30,6 +31,12 @@ describe('the Headless JS task', () => {
     expect(notifee.displayNotification).toHaveBeenCalledWith(
       expect.objectContaining({ id: permissionId, title, body }),
     );
+  });
+
+  test('posts in the language that the user prefers now', async () => {
+    await createService(NOTHING_GRANTED, ['de-DE']).updateNotification({ permissionId: 'deviceAdmin' });
+
+    expect(notifee.displayNotification).toHaveBeenCalledWith(expect.objectContaining(de.notifications.deviceAdmin));
   });
 
   test.each([

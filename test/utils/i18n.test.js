@@ -7,17 +7,12 @@ import { PORTABLE_SETTING_NAMES } from '../../src/utils/configuration/configSche
 import { PERMISSION_ICONS } from '../../src/utils/permissions';
 import { PRESETS } from '../../src/utils/plans/presets';
 import { i18n } from '../../src/utils/text/i18n';
-import en from '../../src/utils/text/locales/en';
+import en from '../../src/utils/text/locales/en.json';
+import { listMessages } from '../support/listMessages';
 import { SYNTAX_LABELS } from '../support/sampleApps';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 const PLACEHOLDER = /{{(\w+)}}/g;
-
-function listMessages(resources, prefix = '') {
-  return Object.entries(resources).flatMap(([name, value]) =>
-    typeof value === 'string' ? [[`${prefix}${name}`, value]] : listMessages(value, `${prefix}${name}.`),
-  );
-}
 
 /** Returns each string or template literal in src/ that starts with a section of the resources or is passed to `t`. */
 function listKeyLiterals() {
