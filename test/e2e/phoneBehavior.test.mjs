@@ -156,3 +156,9 @@ test('the notification for lost accessibility opens Permissions and stays until 
   await session.answerSystemScreen('Allow');
   await notification.waitFor({ state: 'detached' });
 });
+
+test("the app follows the browser's locale", async (t) => {
+  const session = await openSession(t, createOnboardedOptions({ locale: 'de-DE', shouldStartEngine: false }));
+
+  await waitForText(session, 'Neubelegung ist an');
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  clickButtons,
   findControl,
   findPickerCloseButton,
   getStoredConfig,
@@ -17,6 +18,8 @@ import { createOnboardedOptions } from './sessionOptions.mjs';
 const openSession = setUpHarness();
 
 const SECOND_TAP_DELAY_SECONDS = 0.15;
+// After this time, the app takes a tap at any position for a new one.
+const SECOND_TAP_TIMEOUT_MS = 400;
 const OPTIONS = createOnboardedOptions({ shouldStartEngine: false, shouldDelaySecondClicks: false });
 const BACKUP_TEXT = createBackupText({ buttons: { volume_up: { long: createBinding('flashlight') } } });
 
@@ -69,11 +72,12 @@ test('a second tap on Undo does not restore the backup again', async (t) => {
   assert.equal(await getLongPressAction(session), 'default');
 });
 
-/** Uses the keyboard, whose presses never count as a first tap. */
 async function openPicker(t) {
   const session = await openSession(t, OPTIONS);
-  await findControl(session, 'button', 'Volume Up').press('Enter');
-  await findControl(session, 'button', 'Long press').press('Enter');
+  for (const label of ['Volume Up', 'Long press']) {
+    await clickButtons(session, label);
+    await session.page.waitForTimeout(SECOND_TAP_TIMEOUT_MS);
+  }
   await findPickerCloseButton(session).click({ trial: true });
   return session;
 }
