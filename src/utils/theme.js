@@ -31,6 +31,7 @@ function createFonts({ regular, semiBold, extraBold }) {
     pageTitle: createFont(extraBold, 32, 40, -0.5),
     heroTitle: createFont(extraBold, 28, 34, -0.4),
     heading: createFont(extraBold, 22, 28, -0.2),
+    narrowHeading: createFont(extraBold, 19, 25, -0.2),
     rowTitle: createFont(semiBold, 16, 22),
     body: createFont(regular, 15, 22),
     label: createFont(semiBold, 14, 20),

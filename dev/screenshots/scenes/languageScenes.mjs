@@ -2,6 +2,8 @@ import { switchToApp } from '../../browser/appSteps.mjs';
 
 // The longest words, the Cyrillic script and a script without spaces.
 const LANGUAGE_TAGS = ['de', 'ru', 'ja'];
+// An open dialog keeps the language in which it opened.
+const DIALOG_SCENE_PATTERN = /-(confirmation|prompt)$/;
 
 /** The app reads the browser's languages again when it returns from the background. */
 async function changeLanguage(session, languageTag) {
@@ -14,7 +16,9 @@ async function changeLanguage(session, languageTag) {
 
 /** Returns the narrow scenes of `layoutScenes` in other languages. A scene's steps run in English first. */
 export function listLanguageScenes(layoutScenes) {
-  const narrowScenes = Object.entries(layoutScenes).filter(([name]) => name.startsWith('narrow-'));
+  const narrowScenes = Object.entries(layoutScenes).filter(
+    ([name]) => name.startsWith('narrow-') && !DIALOG_SCENE_PATTERN.test(name),
+  );
   return Object.fromEntries(
     LANGUAGE_TAGS.flatMap((languageTag) =>
       narrowScenes.map(([name, scene]) => {

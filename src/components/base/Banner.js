@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { useIsCompact } from '../../utils/hooks/windowSize';
+import { useIsCompact, useIsNarrow } from '../../utils/hooks/windowSize';
 import { RADII, TONES } from '../../utils/theme';
 import { Chevron } from './Chevron';
 import { Icon } from './Icon';
@@ -12,14 +12,15 @@ import { Touchable } from './Touchable';
 export function Banner({ tone = 'tonal', icon, title, message, action, onPress }) {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const isStacked = useIsNarrow();
   const { background, foreground } = TONES[tone];
   const style = [styles.banner, { backgroundColor: colors[background] }];
 
   const content = (
     <View style={styles.content}>
       {!isCompact && <Icon name={icon} color={foreground} />}
-      <View style={[styles.body, isCompact && styles.stackedBody]}>
-        <View style={!isCompact && styles.text}>
+      <View style={[styles.body, isStacked && styles.stackedBody]}>
+        <View style={!isStacked && styles.text}>
           <Text variant="rowTitle" color={foreground}>
             {title}
           </Text>

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { useIsCompact, useIsShortWindow } from '../../utils/hooks/windowSize';
+import { useIsCompact, useIsNarrow, useIsShortWindow } from '../../utils/hooks/windowSize';
 import { RADII } from '../../utils/theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -11,6 +11,8 @@ import { PhoneIllustration } from './PhoneIllustration';
 
 const REFERENCE_WIDTH = 390;
 const SHORT_PHONE_HEIGHT = 100;
+// In a narrow window, the long words of German and Russian titles need the width.
+const NARROW_PHONE_HEIGHT = 96;
 const PULSE_SCALE = 0.94;
 const PULSE_DURATION_MS = 800;
 
@@ -34,8 +36,10 @@ function Pulse({ children }) {
 export function Hero({ buttonIds, phoneHeight = 164, isScreenOff, isPulsing, children }) {
   const isCompact = useIsCompact();
   const isShortWindow = useIsShortWindow();
+  const isNarrow = useIsNarrow();
   const { width } = useWindowDimensions();
-  const height = isShortWindow ? SHORT_PHONE_HEIGHT : phoneHeight * Math.min(width / REFERENCE_WIDTH, 1);
+  const portraitHeight = isNarrow ? NARROW_PHONE_HEIGHT : phoneHeight * Math.min(width / REFERENCE_WIDTH, 1);
+  const height = isShortWindow ? SHORT_PHONE_HEIGHT : portraitHeight;
   const phone = <PhoneIllustration buttonIds={buttonIds} height={height} isScreenOff={isScreenOff} />;
 
   return (
@@ -47,10 +51,17 @@ export function Hero({ buttonIds, phoneHeight = 164, isScreenOff, isPulsing, chi
 }
 
 export function HeroMessage({ icon, title, message }) {
+  const isNarrow = useIsNarrow();
   return (
     <View accessible aria-live="polite" style={styles.message}>
       {icon && <Icon name={icon} size={32} color="highlight" />}
-      <Text variant="heading" color="onHero" numberOfLines={4} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant={isNarrow ? 'narrowHeading' : 'heading'}
+        android_hyphenationFrequency="normal"
+        color="onHero"
+        numberOfLines={4}
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </Text>
       <Text variant="supporting" color="onHeroVariant">

@@ -37,6 +37,7 @@ export function PermissionRow({ permissionId, status, isRequested, onRequest }) 
         description={t(`permissions.${permissionId}.purpose`)}
         descriptionColor={highlightColor}
         accessory={accessory}
+        isAccessoryWide
       />
     </Row>
   );

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { useIsNarrow } from '../../utils/hooks/windowSize';
 import { RADII } from '../../utils/theme';
 import { Button } from '../base/Button';
-
-// In a narrower window, a button beside the row leaves its text about one word a line.
-const MIN_INLINE_WIDTH = 360;
 
 /**
  * Adds the button of `fix`, a result of useProblemFix, to the row in `children`.
@@ -15,9 +13,8 @@ const MIN_INLINE_WIDTH = 360;
 export function FixableRow({ fix, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const isStacked = useIsNarrow();
   if (!fix) return children;
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
 
   return (
     <View style={[styles.container, !isStacked && styles.inline, { backgroundColor: colors.surface }]}>

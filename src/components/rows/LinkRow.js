@@ -12,6 +12,7 @@ export function LinkRow({ icon, title, description, accessory, isDisabled, onPre
         titleColor={isDisabled ? 'onSurfaceVariant' : 'onSurface'}
         description={description}
         accessory={accessory}
+        isAccessoryWide
       />
       {!isDisabled && <Chevron />}
     </Row>

@@ -1,14 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompact } from '../../utils/hooks/windowSize';
+import { useIsCompact, useIsNarrow } from '../../utils/hooks/windowSize';
 import { Text } from '../base/Text';
 
-/** The title and supporting text of a row. `accessory` stands beside them, or below them at large font scales. */
-export function RowText({ title, titleColor, titleLineCount, description, descriptionColor, accessory, children }) {
+/**
+ * The title and supporting text of a row. `accessory` stands beside them, or below them at large font scales.
+ * One that `isAccessoryWide`, such as a badge, also stands below them in a narrow window.
+ */
+export function RowText({
+  title,
+  titleColor,
+  titleLineCount,
+  description,
+  descriptionColor,
+  accessory,
+  isAccessoryWide,
+  children,
+}) {
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
+  const isStacked = isAccessoryWide ? isNarrow : isCompact;
   return (
-    <View style={[styles.container, isCompact && styles.stackedContainer]}>
-      <View style={isCompact ? styles.stackedText : styles.text}>
+    <View style={[styles.container, isStacked && styles.stackedContainer]}>
+      <View style={isStacked ? styles.stackedText : styles.text}>
         <Text variant="rowTitle" color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>

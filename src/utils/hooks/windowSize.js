@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 300;
+const MIN_WIDE_ROW_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 480;
 const MAX_FEW_LINES_HEIGHT = 660;
 const MIN_ASPECT_RATIO = 1.5;
@@ -9,6 +10,12 @@ const MIN_ASPECT_RATIO = 1.5;
 export function useIsCompact() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
+}
+
+/** Returns true when a button or badge beside a text would leave it about one word a line, as at 320 dp. */
+export function useIsNarrow() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_WIDE_ROW_WIDTH;
 }
 
 /** Returns true when the window is low for its font size: on a small phone, with large text, or in landscape. */
