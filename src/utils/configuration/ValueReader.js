@@ -2,10 +2,15 @@ import { isPlainObject } from './json';
 
 /** A position in unvalidated JSON. A failed read adds its path to `invalidPaths`, which all positions share. */
 export class ValueReader {
-  constructor(value, path = [], invalidPaths = []) {
+  constructor(value, parent = null, key = null) {
     this.value = value;
-    this.path = path;
-    this.invalidPaths = invalidPaths;
+    this.parent = parent;
+    this.key = key;
+    this.invalidPaths = parent?.invalidPaths ?? [];
+  }
+
+  get path() {
+    return this.parent ? [...this.parent.path, this.key] : [];
   }
 
   get isAbsent() {
@@ -13,7 +18,7 @@ export class ValueReader {
   }
 
   getChild(key) {
-    return new ValueReader(this.value?.[key], [...this.path, key], this.invalidPaths);
+    return new ValueReader(this.value?.[key], this, key);
   }
 
   /** Records this position as invalid, and returns `fallback`. */
