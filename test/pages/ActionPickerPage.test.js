@@ -8,7 +8,7 @@ import {
   getButton,
   getHeading,
   getRadio,
-  press,
+  pressElement,
   pressButtons,
   pressTwice,
   queryHeading,
@@ -40,7 +40,7 @@ test('the current action is checked', async () => {
 test('choosing an action saves it', async () => {
   const services = await openPicker();
 
-  await press(getRadio('Flashlight'));
+  await pressElement(getRadio('Flashlight'));
 
   expect(getStoredBinding(services).actionType).toBe('flashlight');
 });
@@ -48,7 +48,7 @@ test('choosing an action saves it', async () => {
 test('a toast confirms the choice', async () => {
   await openPicker();
 
-  await press(getRadio('Flashlight'));
+  await pressElement(getRadio('Flashlight'));
 
   expect(screen.getByText('Long press saved: Flashlight')).toBeOnTheScreen();
 });
@@ -57,7 +57,7 @@ test('a failed save keeps the sheet open on the stored choice', async () => {
   const { configStore } = await openPicker();
   configStore.failingMethods.add('save');
 
-  await press(getRadio('Flashlight'));
+  await pressElement(getRadio('Flashlight'));
 
   expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
   expect(getRadio('Default')).toBeChecked();
@@ -91,7 +91,7 @@ test('actions that the phone cannot perform are disabled with their reasons', as
 describe('a locked action', () => {
   test('opens the settings from its prompt', async () => {
     const { permissionService } = await openPicker({ status: { deviceAdmin: false } });
-    await press(getRadio('Needs device admin'));
+    await pressElement(getRadio('Needs device admin'));
 
     await pressButtons('Open settings');
 
@@ -100,7 +100,7 @@ describe('a locked action', () => {
 
   test('is saved although the prompt is declined', async () => {
     await openPicker({ status: { deviceAdmin: false } });
-    await press(getRadio('Turn screen off'));
+    await pressElement(getRadio('Turn screen off'));
 
     await pressButtons('Not now');
 
@@ -111,8 +111,8 @@ describe('a locked action', () => {
 test('Change volume asks for a direction', async () => {
   const services = await openPicker();
 
-  await press(getRadio('Change volume'));
-  await press(getRadio('Up'));
+  await pressElement(getRadio('Change volume'));
+  await pressElement(getRadio('Up'));
 
   expect(getStoredBinding(services)).toMatchObject({ actionType: 'volume', param: 'up' });
 });
@@ -122,7 +122,7 @@ test.each([
   ['Remove anyway', 'flashlight'],
 ])('replacing the last Back asks first, and after %s the binding is %s', async (answer, actionType) => {
   const services = await openPicker({ config: LAST_BACK_CONFIG });
-  await press(getRadio('Flashlight'));
+  await pressElement(getRadio('Flashlight'));
   expect(getHeading('Remove your last Back button?')).toBeOnTheScreen();
 
   await pressButtons(answer);
@@ -142,7 +142,7 @@ describe('system Back', () => {
 
   test('returns from the directions to the actions', async () => {
     await openPicker();
-    await press(getRadio('Change volume'));
+    await pressElement(getRadio('Change volume'));
 
     await pressSystemBack();
 
@@ -171,7 +171,7 @@ describe('a double press', () => {
 
 test('the permission prompt shows directly after the last-Back confirmation', async () => {
   await openPicker({ config: LAST_BACK_CONFIG, status: { deviceAdmin: false } });
-  await press(getRadio('Turn screen off'));
+  await pressElement(getRadio('Turn screen off'));
 
   await pressButtons('Remove anyway');
 
@@ -191,7 +191,7 @@ test('the sheet of the directions grows with the font scale', async () => {
   setWindow({ fontScale: 2 });
   await openPicker();
 
-  await press(getRadio('Change volume'));
+  await pressElement(getRadio('Change volume'));
 
   expect(screen.UNSAFE_getByType(BottomSheet).props.snapPoints).toEqual([640]);
 });
@@ -200,7 +200,7 @@ describe('the picker closes', () => {
   test('after a tap on the dimmed area', async () => {
     await openPicker();
 
-    await press(screen.getByLabelText('Close'));
+    await pressElement(screen.getByLabelText('Close'));
 
     expect(queryHeading('Long press')).toBeNull();
   });
@@ -221,7 +221,7 @@ describe('the picker closes', () => {
   test('beneath the permissions page if accessibility is lost during the save', async () => {
     const { configStore, permissionService } = await openPicker();
     configStore.saveGate.close();
-    await press(getRadio('Flashlight'));
+    await pressElement(getRadio('Flashlight'));
     await runAndSettle(() => permissionService.emitStatus({ accessibility: 'off' }));
     await runAndSettle(configStore.saveGate.open);
     expect(getHeading('Permissions')).toBeOnTheScreen();

@@ -5,7 +5,15 @@ import { createConfig } from '../support/createConfig';
 import { createFakeServices } from '../support/createFakeServices';
 import { readFixture } from '../support/fixtures';
 import { renderApp, renderAppWith, runAndSettle } from '../support/renderApp';
-import { getButton, getHeading, getSwitch, openTab, press, pressButtons, queryButton } from '../support/userActions';
+import {
+  getButton,
+  getHeading,
+  getSwitch,
+  openTab,
+  pressElement,
+  pressButtons,
+  queryButton,
+} from '../support/userActions';
 
 async function openAdvanced(options) {
   const services = await renderApp(options);
@@ -69,7 +77,7 @@ test.each([
 ])('the switch %s stores %j', async (name, settings) => {
   const { configStore } = await openAdvanced();
 
-  await press(getSwitch(name));
+  await pressElement(getSwitch(name));
 
   expect(configStore.getStoredConfig()).toEqual(createConfig({ settings }));
 });
@@ -78,7 +86,7 @@ test('a switch returns to the stored state when the save fails', async () => {
   const { configStore } = await openAdvanced();
   configStore.failingMethods.add('save');
 
-  await press(getSwitch('Pause in camera'));
+  await pressElement(getSwitch('Pause in camera'));
 
   expect(getSwitch('Pause in camera')).toBeChecked();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createAppOverride, createConfig } from '../support/createConfig';
 import { pressSystemBack, renderApp } from '../support/renderApp';
 import { MUSIC } from '../support/sampleApps';
-import { getButton, getHeading, getRadio, press, pressButtons, pressTwice } from '../support/userActions';
+import { getButton, getHeading, getRadio, pressElement, pressButtons, pressTwice } from '../support/userActions';
 
 const CONFIG = createConfig({ volume_up: { overrides: [createAppOverride(MUSIC)] } });
 
@@ -52,7 +52,7 @@ test('an uninstalled app can be removed from its row', async () => {
   await openAppBindings({ config: CONFIG, apps: [] });
   await pressButtons('Remove (App not installed)');
 
-  await press(screen.getByLabelText('Remove'));
+  await pressElement(screen.getByLabelText('Remove'));
 
   expect(getHeading('The same in every app')).toBeOnTheScreen();
 });

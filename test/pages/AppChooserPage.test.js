@@ -5,12 +5,20 @@ import { createConfig } from '../support/createConfig';
 import { createFakeServices } from '../support/createFakeServices';
 import { renderAppWith, runAndSettle } from '../support/renderApp';
 import { MAPS, SYNTAX_LABELS } from '../support/sampleApps';
-import { getButton, getHeading, getRadio, press, pressButtons, pressTwice, typeQuery } from '../support/userActions';
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  pressElement,
+  pressButtons,
+  pressTwice,
+  typeQuery,
+} from '../support/userActions';
 
 async function openChooser(services = createFakeServices()) {
   await renderAppWith(services);
   await pressButtons('Volume Up', 'Long press');
-  await press(getRadio('Launch app'));
+  await pressElement(getRadio('Launch app'));
   return services;
 }
 
@@ -87,7 +95,7 @@ test('a label with template and markup syntax appears verbatim in the list, the 
   const label = SYNTAX_LABELS.join(' ');
   await openChooser(createFakeServices({ apps: [{ ...MAPS, label }] }));
 
-  await press(getRadio(label));
+  await pressElement(getRadio(label));
 
   expect(getButton(label)).toHaveTextContent(/Long press/);
   expect(screen.getByText(`Hold to open ${label}`)).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import {
   getHeading,
   getRadio,
   getSwitch,
-  press,
+  pressElement,
   pressButtons,
   queryButton,
   queryHeading,
@@ -63,7 +63,7 @@ test('a binding to an uninstalled app is marked', async () => {
 test('the worn button filter stores a debounce of 40 ms', async () => {
   const { configStore } = await openVolumeUp();
 
-  await press(getSwitch('Worn button filter'));
+  await pressElement(getSwitch('Worn button filter'));
 
   expect(configStore.getStoredConfig().buttons.volume_up.debounceMs).toBe(40);
 });
@@ -121,7 +121,7 @@ test('a triple tap that is chosen shows the wait of the double tap', async () =>
   await openVolumeUp();
   await pressButtons('Triple tap');
 
-  await press(getRadio('Previous track'));
+  await pressElement(getRadio('Previous track'));
 
   expect(screen.getByText('A double tap waits 300 ms to see if a third tap follows.')).toBeOnTheScreen();
 });
@@ -188,7 +188,7 @@ describe('a red row', () => {
     const { configStore } = await openVolumeUp({ config, apps: [] });
 
     await pressButtons('Change (App not installed)');
-    await press(getRadio('Flashlight'));
+    await pressElement(getRadio('Flashlight'));
 
     expect(configStore.getStoredConfig().buttons.volume_up.long.actionType).toBe('flashlight');
   });

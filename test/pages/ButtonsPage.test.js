@@ -9,7 +9,7 @@ import {
   getHeading,
   getRadio,
   getSwitch,
-  press,
+  pressElement,
   pressButtons,
   pressTwice,
   queryButton,
@@ -112,7 +112,7 @@ describe('the master switch', () => {
   test('stores its state', async () => {
     const { configStore } = await renderApp();
 
-    await press(getSwitch('Remapping'));
+    await pressElement(getSwitch('Remapping'));
 
     expect(screen.getByText('Remapping is off')).toBeOnTheScreen();
     expect(configStore.getStoredConfig().settings.mappingEnabled).toBe(false);
@@ -122,7 +122,7 @@ describe('the master switch', () => {
     const { configStore } = await renderApp();
     configStore.failingMethods.add('save');
 
-    await press(getSwitch('Remapping'));
+    await pressElement(getSwitch('Remapping'));
 
     expect(screen.getByText(/Couldn’t save that change/)).toBeOnTheScreen();
     expect(getSwitch('Remapping')).toBeChecked();
@@ -133,7 +133,7 @@ describe('the master switch', () => {
       config: createConfig({ volume_down: { isBroken: true }, volume_up: { long: createVolumeBinding('down') } }),
     });
 
-    await press(getSwitch('Remapping'));
+    await pressElement(getSwitch('Remapping'));
 
     expect(getButton('Cancel')).toBeOnTheScreen();
   });
@@ -178,7 +178,7 @@ test('changing one binding re-renders one card', async () => {
   await pressButtons('Volume Down', 'Long press');
   const previousProps = listSummaryProps();
 
-  await press(getRadio('Flashlight'));
+  await pressElement(getRadio('Flashlight'));
 
   const renderedFlags = listSummaryProps().map((props, index) => props !== previousProps[index]);
   expect(renderedFlags).toEqual([false, true, false, false, false, false, false, false]);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createChord, createConfig } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';
-import { getButton, getHeading, getRadio, press, pressButtons } from '../support/userActions';
+import { getButton, getHeading, getRadio, pressElement, pressButtons } from '../support/userActions';
 
 const VOLUME_CHORD = createChord(['volume_up', 'volume_down'], 'flashlight');
 const CONFIG = createConfig({ chords: [VOLUME_CHORD] });
@@ -12,7 +12,7 @@ const getCheckbox = (name) => screen.getByRole('checkbox', { name });
 async function pickButtons(names, options) {
   const services = await renderApp(options);
   await pressButtons('Two buttons together');
-  for (const name of names) await press(getCheckbox(name));
+  for (const name of names) await pressElement(getCheckbox(name));
   return services;
 }
 
@@ -21,7 +21,7 @@ describe('a new chord', () => {
     const { configStore } = await pickButtons(['Volume Up', 'Side key'], { config: createConfig({ key_side: {} }) });
 
     await pressButtons('Choose action');
-    await press(getRadio('Flashlight'));
+    await pressElement(getRadio('Flashlight'));
 
     expect(configStore.getStoredConfig().chords).toEqual([createChord(['volume_up', 'key_side'], 'flashlight')]);
   });

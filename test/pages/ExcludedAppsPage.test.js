@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createConfig } from '../support/createConfig';
 import { openRoute, pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
 import { MAPS, MUSIC } from '../support/sampleApps';
-import { getButton, getHeading, openTab, press, pressButtons, typeQuery } from '../support/userActions';
+import { getButton, getHeading, openTab, pressElement, pressButtons, typeQuery } from '../support/userActions';
 
 const getCheckbox = (name) => screen.getByRole('checkbox', { name });
 
@@ -16,9 +16,9 @@ async function openExcludedApps(excludedPackages = []) {
 
 test('Done stores the apps that were selected across searches', async () => {
   const { configStore } = await openExcludedApps();
-  await press(getCheckbox('Maps'));
+  await pressElement(getCheckbox('Maps'));
   await typeQuery('mus');
-  await press(getCheckbox('Music'));
+  await pressElement(getCheckbox('Music'));
 
   await pressButtons('Done · 2 apps');
 
@@ -37,7 +37,7 @@ test('with a broken button, the page says which repairs apply in an excluded app
 test('excluding an app in which no Back would remain asks first', async () => {
   await renderApp({ config: createConfig({ back: { isBroken: true }, volume_down: { long: 'back' } }) });
   await openRoute('ExcludedApps');
-  await press(getCheckbox('Maps'));
+  await pressElement(getCheckbox('Maps'));
 
   await pressButtons('Done · 1 app');
 
@@ -47,7 +47,7 @@ test('excluding an app in which no Back would remain asks first', async () => {
 test('an excluded app that is no longer installed can be removed', async () => {
   const { configStore } = await openExcludedApps(['com.example.gone']);
 
-  await press(getCheckbox('No longer installed, or turned off'));
+  await pressElement(getCheckbox('No longer installed, or turned off'));
   await pressButtons('Done');
 
   expect(configStore.getStoredConfig().settings.excludedPackages).toEqual([]);
@@ -56,7 +56,7 @@ test('an excluded app that is no longer installed can be removed', async () => {
 test('a failed save keeps the page and the selection', async () => {
   const { configStore } = await openExcludedApps();
   configStore.failingMethods.add('save');
-  await press(getCheckbox('Maps'));
+  await pressElement(getCheckbox('Maps'));
 
   await pressButtons(/^Done/);
 
@@ -67,7 +67,7 @@ test('a failed save keeps the page and the selection', async () => {
 describe('system Back with an unsaved selection', () => {
   async function leaveUnsaved() {
     await openExcludedApps();
-    await press(getCheckbox('Maps'));
+    await pressElement(getCheckbox('Maps'));
     await pressSystemBack();
   }
 
@@ -96,7 +96,7 @@ describe('while a save is pending that later fails', () => {
     const { configStore } = await openExcludedApps();
     configStore.failingMethods.add('save');
     configStore.saveGate.close();
-    await press(getCheckbox('Maps'));
+    await pressElement(getCheckbox('Maps'));
     await pressButtons(/^Done/);
 
     await leavePage();

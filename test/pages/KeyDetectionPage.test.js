@@ -3,7 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { KEY_DETECTION_TIMEOUT_MS } from '../../src/stores/useKeyDetectionCheck';
 import { advanceTime, pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
-import { getButton, getHeading, getSwitch, press, pressButtons, pressTwice } from '../support/userActions';
+import { getButton, getHeading, getSwitch, pressElement, pressButtons, pressTwice } from '../support/userActions';
 
 async function startCheck(name, options) {
   const services = await renderApp(options);
@@ -162,7 +162,7 @@ test('turning on the worn button filter of an unknown button starts the check', 
   await renderApp();
   await pressButtons('Recents');
 
-  await press(getSwitch('Worn button filter'));
+  await pressElement(getSwitch('Worn button filter'));
 
   expect(screen.getByText('Press it now')).toBeOnTheScreen();
 });

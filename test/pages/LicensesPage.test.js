@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
-import { getHeading, openTab, press, pressButtons } from '../support/userActions';
+import { getHeading, openTab, pressElement, pressButtons } from '../support/userActions';
 
 test('the bundled font is listed with its license', async () => {
   await renderApp();
@@ -18,7 +18,7 @@ test('a license opens to its full text', async () => {
   await openTab('About');
   await pressButtons('Open-source licenses');
 
-  await press(screen.getAllByRole('button', { name: 'Read the license' })[0]);
+  await pressElement(screen.getAllByRole('button', { name: 'Read the license' })[0]);
 
   expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createAppOverride, createConfig, createStateOverride } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';
 import { MUSIC, SYNTAX_LABELS } from '../support/sampleApps';
-import { getButton, getHeading, getRadio, press, pressButtons, queryButton } from '../support/userActions';
+import { getButton, getHeading, getRadio, pressElement, pressButtons, queryButton } from '../support/userActions';
 
 async function openAppBinding(override = createAppOverride(MUSIC), settings) {
   const config = createConfig({ settings, volume_up: { long: 'flashlight', overrides: [override] } });
@@ -31,7 +31,7 @@ test('an action is stored for this app only', async () => {
   const services = await openAppBinding();
   await pressButtons('Long press');
 
-  await press(getRadio('Play or pause'));
+  await pressElement(getRadio('Play or pause'));
 
   expect(getStoredButton(services)).toMatchObject({
     long: { actionType: 'flashlight' },
@@ -43,7 +43,7 @@ test('clearing the last gesture removes the app', async () => {
   const services = await openAppBinding();
   await pressButtons('Single tap');
 
-  await press(getRadio('Same as other apps'));
+  await pressElement(getRadio('Same as other apps'));
 
   expect(getStoredButton(services).overrides).toEqual([]);
 });
@@ -92,7 +92,7 @@ test.each([
   const services = await openStateBinding(conditionName);
   await pressButtons('Triple tap');
 
-  await press(getRadio('Flashlight'));
+  await pressElement(getRadio('Flashlight'));
 
   expect(getStoredButton(services).overrides).toEqual([createStateOverride(type, { triple: 'flashlight' })]);
 });
@@ -109,7 +109,7 @@ test('a state binding can be removed', async () => {
 describe('the screen-off check', () => {
   async function bindNextTrack() {
     await pressButtons('Long press');
-    await press(getRadio('Next track'));
+    await pressElement(getRadio('Next track'));
   }
 
   test('is offered after the first screen-off binding', async () => {

@@ -3,12 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTextBinding } from '../../src/utils/configuration/bindings';
 import { createConfig } from '../support/createConfig';
 import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
-import { getHeading, getRadio, press, pressButtons } from '../support/userActions';
+import { getHeading, getRadio, pressElement, pressButtons } from '../support/userActions';
 
 async function openEntry(actionName, config) {
   const services = await renderApp({ config });
   await pressButtons('Volume Up', 'Long press');
-  await press(getRadio(actionName));
+  await pressElement(getRadio(actionName));
   return services;
 }
 

@@ -4,7 +4,7 @@ import { PhoneIllustration } from '../../src/components/layout/PhoneIllustration
 import { listChanges } from '../../src/utils/plans/configChanges';
 import { createConfig } from '../support/createConfig';
 import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
-import { getButton, getHeading, getSwitch, press, pressButtons, queryButton } from '../support/userActions';
+import { getButton, getHeading, getSwitch, pressElement, pressButtons, queryButton } from '../support/userActions';
 
 const BROKEN = { isBroken: true };
 const REPAIRED_BACK = { back: BROKEN, volume_down: { long: 'back' } };
@@ -46,7 +46,7 @@ test('the switch is disabled during a slow save, which would drop it', async () 
 test('Undo brings back a binding that the user chose to replace', async () => {
   const fields = { headset: { double: 'assistant' } };
   const { configStore } = await openPreset('Headset controls', fields);
-  await press(getSwitch('Replace what I set up'));
+  await pressElement(getSwitch('Replace what I set up'));
   await pressButtons('Apply');
   expect(getStoredButtons({ configStore }).headset.double.actionType).toBe('next_track');
 
@@ -101,7 +101,7 @@ describe('a preset that applies in part', () => {
 describe('Music controls', () => {
   test('asks before it overrides a repair', async () => {
     await openPreset('Music controls', REPAIRED_BACK);
-    await press(getSwitch('Replace what I set up'));
+    await pressElement(getSwitch('Replace what I set up'));
 
     await pressButtons('Apply');
 

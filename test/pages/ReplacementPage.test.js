@@ -7,7 +7,7 @@ import {
   getHeading,
   getRadio,
   getSwitch,
-  press,
+  pressElement,
   pressButtons,
   pressTwice,
   queryButton,
@@ -59,7 +59,7 @@ test('Done returns to Buttons, which shows the change', async () => {
 test('another free gesture can be chosen', async () => {
   await openReplacementOfBack();
 
-  await press(getRadio('Double-tap Volume Up'));
+  await pressElement(getRadio('Double-tap Volume Up'));
 
   expect(screen.getByText('Double-tap Volume Up to go back')).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('a button that presses itself is turned off', async () => {
   const services = await openReplacementOfBack();
   const none = { actionType: 'none' };
 
-  await press(getSwitch('It presses itself'));
+  await pressElement(getSwitch('It presses itself'));
   await pressButtons('Apply');
 
   expect(getStoredButtons(services).back).toMatchObject({ single: none, double: none, long: none });
@@ -125,7 +125,7 @@ test('with no free gesture, the page links to the working buttons', async () => 
 
 test('disabling the key that carries Back moves Back without a warning', async () => {
   const services = await openReplacement('Volume Down', { back: BROKEN, volume_down: { long: 'back' } });
-  await press(getSwitch('It presses itself'));
+  await pressElement(getSwitch('It presses itself'));
 
   await pressButtons('Apply');
 

@@ -7,7 +7,15 @@ import { createAppOverride, createConfig } from '../support/createConfig';
 import { readFixture } from '../support/fixtures';
 import { changeStatusInBackground, renderApp } from '../support/renderApp';
 import { MAPS, ROUTE_SHORTCUT } from '../support/sampleApps';
-import { getButton, getHeading, getSwitch, openTab, press, pressButtons, queryHeading } from '../support/userActions';
+import {
+  getButton,
+  getHeading,
+  getSwitch,
+  openTab,
+  pressElement,
+  pressButtons,
+  queryHeading,
+} from '../support/userActions';
 
 async function openFile(fileText, options) {
   const services = await renderApp(options);
@@ -73,7 +81,7 @@ describe('broken marks', () => {
 
   test('can be left out', async () => {
     const { configStore } = await openBackup({ headset: { isBroken: true, long: 'search' } });
-    await press(getSwitch('Restore broken marks'));
+    await pressElement(getSwitch('Restore broken marks'));
 
     await pressButtons('Restore');
 
@@ -95,8 +103,8 @@ describe('broken marks', () => {
   test('can be turned on again when they are the only change', async () => {
     await openBackup({ headset: { isBroken: true } });
 
-    await press(getSwitch('Restore broken marks'));
-    await press(getSwitch('Restore broken marks'));
+    await pressElement(getSwitch('Restore broken marks'));
+    await pressElement(getSwitch('Restore broken marks'));
 
     expect(getButton('Restore')).toBeEnabled();
   });

@@ -4,12 +4,12 @@ import { createFakeServices } from '../support/createFakeServices';
 import { createGate } from '../support/fakes/createGate';
 import { pressSystemBack, renderAppWith, runAndSettle } from '../support/renderApp';
 import { ROUTE_PROVIDER, ROUTE_SHORTCUT } from '../support/sampleApps';
-import { getButton, getHeading, getRadio, press, pressButtons, pressTwice } from '../support/userActions';
+import { getButton, getHeading, getRadio, pressElement, pressButtons, pressTwice } from '../support/userActions';
 
 async function openChooser(services = createFakeServices()) {
   await renderAppWith(services);
   await pressButtons('Volume Up', 'Long press');
-  await press(getRadio('Launch shortcut'));
+  await pressElement(getRadio('Launch shortcut'));
   return services;
 }
 
@@ -82,7 +82,7 @@ describe('while the app has not answered', () => {
     const { configStore, deliverShortcut } = await requestShortcut();
     await pressSystemBack();
     await pressButtons('Long press');
-    await press(getRadio('Flashlight'));
+    await pressElement(getRadio('Flashlight'));
 
     await runAndSettle(deliverShortcut);
 

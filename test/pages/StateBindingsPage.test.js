@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createConfig, createStateOverride } from '../support/createConfig';
 import { renderApp } from '../support/renderApp';
-import { getButton, press, pressButtons, queryButton } from '../support/userActions';
+import { getButton, pressElement, pressButtons, queryButton } from '../support/userActions';
 
 async function openStateBindings(buttonName, options) {
   const services = await renderApp(options);
@@ -38,7 +38,7 @@ test('below API 26 a restored screen-off binding can be removed', async () => {
   const { configStore } = await openStateBindings('Volume Up', options);
 
   await pressButtons('Remove (Screen off: Needs Android 8 or later)');
-  await press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  await pressElement(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
 
   expect(configStore.getStoredConfig().buttons.volume_up.overrides).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { getBinding } from '../../src/utils/configuration/configUpdates';
 import { createChord, createConfig, createStateOverride } from '../support/createConfig';
 import { openRoute, renderApp } from '../support/renderApp';
-import { getButton, getRadio, press, pressButtons, queryButton, typeQuery } from '../support/userActions';
+import { getButton, getRadio, pressElement, pressButtons, queryButton, typeQuery } from '../support/userActions';
 
 const GENERAL_TARGET = { buttonId: 'volume_up', gesture: 'long' };
 const CALL_TARGET = { ...GENERAL_TARGET, condition: { type: 'call' } };
@@ -31,7 +31,7 @@ describe.each([
   test('the choice is stored', async () => {
     const getStoredBinding = await openPicker(target);
 
-    await press(getRadio('Flashlight'));
+    await pressElement(getRadio('Flashlight'));
 
     expect(getStoredBinding().actionType).toBe('flashlight');
   });
@@ -41,7 +41,7 @@ test('Default removes a chord', async () => {
   const chords = [createChord(CHORD_TARGET.buttonIds, 'flashlight')];
   const getStoredBinding = await openPicker(CHORD_TARGET, { chords });
 
-  await press(getRadio('Each button does its own job'));
+  await pressElement(getRadio('Each button does its own job'));
 
   expect(getStoredBinding()).toBeUndefined();
 });
@@ -50,7 +50,7 @@ test('As usual removes the binding of an override', async () => {
   const overrides = [createStateOverride('call', { long: 'mic_mute' })];
   const getStoredBinding = await openPicker(CALL_TARGET, { volume_up: { overrides } });
 
-  await press(getRadio('As usual'));
+  await pressElement(getRadio('As usual'));
 
   expect(getStoredBinding()).toBeUndefined();
 });

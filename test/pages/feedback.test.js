@@ -5,7 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { BottomBar } from '../../src/components/layout/BottomBar';
 import { Dialog } from '../../src/components/base/Dialog';
 import { renderApp } from '../support/renderApp';
-import { getButton, getSwitch, openTab, press, pressButtons } from '../support/userActions';
+import { getButton, getSwitch, openTab, pressElement, pressButtons } from '../support/userActions';
 
 const TAB_BAR_HEIGHT = 90;
 const getToastOffset = () => StyleSheet.flatten(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle).bottom;
@@ -15,7 +15,7 @@ async function causeSaveError() {
   const tabBar = screen.UNSAFE_getByType(BottomBar).findByType('View');
   fireEvent(tabBar, 'layout', { nativeEvent: { layout: { height: TAB_BAR_HEIGHT } } });
   services.configStore.failingMethods.add('save');
-  await press(getSwitch('Remapping'));
+  await pressElement(getSwitch('Remapping'));
   return services;
 }
 
@@ -40,7 +40,7 @@ describe('an error toast disappears after a successful retry', () => {
     const { configStore } = await causeSaveError();
     configStore.failingMethods.clear();
 
-    await press(getSwitch('Remapping'));
+    await pressElement(getSwitch('Remapping'));
 
     expect(screen.queryByText(/Couldn’t save/)).toBeNull();
   });

@@ -1,6 +1,6 @@
 import { createConfig } from '../support/createConfig';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { getHeading, getRadio, press, pressButtons, queryHeading } from '../support/userActions';
+import { getHeading, getRadio, pressElement, pressButtons, queryHeading } from '../support/userActions';
 
 const OFFER_TITLE = 'Allow notifications?';
 const BINDINGS = { volume_down: { long: 'flashlight' } };
@@ -52,7 +52,7 @@ test('after a preset, the offer waits until the page with Undo is closed', async
 test('after a binding, the offer waits for the prompt of its permission', async () => {
   await launchApp({}, { deviceAdmin: false });
   await pressButtons('Volume Down', 'Long press');
-  await press(getRadio('Turn screen off'));
+  await pressElement(getRadio('Turn screen off'));
   await advanceTime(1000);
   expect(getHeading('Allow device admin?')).toBeOnTheScreen();
 

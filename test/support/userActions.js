@@ -9,7 +9,7 @@ export const getRadio = (name) => screen.getByRole('radio', { name });
 export const getHeading = (name) => screen.getByRole('heading', { name });
 export const queryHeading = (name) => screen.queryByRole('heading', { name });
 
-export function press(element) {
+export function pressElement(element) {
   return runAndSettle(() => fireEvent.press(element));
 }
 
@@ -22,16 +22,16 @@ export function tapAt(element, pageY, durationMs) {
 /** Presses twice as TalkBack does, with a render in between but no response from a service. */
 export function pressTwice(element) {
   fireEvent.press(element);
-  return press(element);
+  return pressElement(element);
 }
 
 /** Presses the buttons with the given names, one after the other. */
 export async function pressButtons(...names) {
-  for (const name of names) await press(getButton(name));
+  for (const name of names) await pressElement(getButton(name));
 }
 
 export function openTab(name) {
-  return press(screen.getByRole('tab', { name }));
+  return pressElement(screen.getByRole('tab', { name }));
 }
 
 export function typeQuery(query) {
