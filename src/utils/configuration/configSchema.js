@@ -36,11 +36,18 @@ export function getDebounceSchema(buttonId) {
   return VOLUME_BUTTON_IDS.includes(buttonId) ? volumeDebounceSchema : debounceSchema;
 }
 
+const PACKAGE_NAME_PATTERN = /^[A-Za-z]\w*(\.\w+)*$/;
+
+/** For long lists: a schema's overhead for each value is several times the cost of this test. */
+export function isPackageName(value) {
+  return typeof value === 'string' && PACKAGE_NAME_PATTERN.test(value);
+}
+
 export const booleanSchema = z.boolean();
 export const textSchema = z.string();
 export const labelSchema = z.string().transform(sanitizeLabel);
 export const timestampSchema = z.number().int().nonnegative().safe();
-export const packageNameSchema = z.string().regex(/^[A-Za-z]\w*(\.\w+)*$/);
+const packageNameSchema = z.string().regex(PACKAGE_NAME_PATTERN);
 export const keyDetectionSchema = z.enum(['unknown', 'detected', 'undetectable']);
 
 // ASCII only and without user information, so that the host that the user reads is the host that opens.

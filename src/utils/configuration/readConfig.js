@@ -103,7 +103,7 @@ function readSettings(reader) {
       : settingReader.parse(schema, DEFAULT_SETTINGS[name]);
   }
   const packageNames = reader.getChild('excludedPackages').parseList(
-    (itemReader) => itemReader.parse(schemas.packageNameSchema),
+    (itemReader) => (schemas.isPackageName(itemReader.value) ? itemReader.value : itemReader.reject()),
     // A repeated package name is valid.
     (packageName, index) => index,
   );
