@@ -5,16 +5,23 @@
 export function createPagePool(browser, { shouldReusePages }) {
   const idleEntries = [];
 
-  return async function acquirePage(contextOptions) {
+  // The viewport and the media features can change in an open page, so they need no new context.
+  return async function acquirePage({
+    viewport,
+    colorScheme = 'light',
+    reducedMotion = 'no-preference',
+    ...contextOptions
+  }) {
     const key = JSON.stringify(contextOptions);
     const idleIndex = idleEntries.findIndex((entry) => entry.key === key);
     const page = idleIndex >= 0 ? idleEntries.splice(idleIndex, 1)[0].page : await browser.newPage(contextOptions);
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme, reducedMotion });
 
     async function releasePage() {
       if (!shouldReusePages) return page.close();
       // Leaving the preview closes its WebSocket, which stops its simulator.
       await page.goto('about:blank');
-      await page.emulateMedia({ colorScheme: contextOptions.colorScheme ?? 'light' });
       idleEntries.push({ key, page });
     }
 

@@ -15,7 +15,7 @@ export function delaySecondClicks() {
     const position = `left: ${clientX - radius}px; top: ${clientY - radius}px`;
     blocker.style.cssText = `position: fixed; z-index: 10000; ${position}; padding: ${radius}px`;
     document.body.append(blocker);
-    blocker.animate([], timeoutMs).finished.then(() => blocker.remove());
+    setTimeout(() => blocker.remove(), timeoutMs);
   }
 
   window.addEventListener('click', blockClickedArea, { capture: true });

@@ -5,7 +5,7 @@ import { startHarness } from './startHarness.mjs';
 export function setUpHarness() {
   let harness;
   before(async () => {
-    harness = await startHarness({ shouldReusePages: true, isProduction: true });
+    harness = await startHarness({ shouldReusePages: true, isProduction: true, url: process.env.PREVIEW_URL });
   });
   after(() => harness?.close());
 

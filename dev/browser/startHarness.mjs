@@ -1,21 +1,22 @@
-import { startPreviewServer } from '../server/previewServer.mjs';
 import { createPagePool } from './createPagePool.mjs';
 import { launchChromium } from './launchChromium.mjs';
 import { openSession } from './openSession.mjs';
 
-// The server takes the next free port, so several harnesses can run beside `npm run dev`.
-const FIRST_PORT = 5273;
+async function startServer(isProduction) {
+  const { startPreviewServer, startProductionServer } = await import('../server/previewServer.mjs');
+  return isProduction ? startProductionServer() : startPreviewServer();
+}
 
-/** Starts the preview and Chromium. See docs/preview.md. */
-export async function startHarness({ shouldReusePages = false, isProduction = false } = {}) {
+/** Starts Chromium, and the preview unless `url` names one that runs. See docs/preview.md. */
+export async function startHarness({ shouldReusePages = false, isProduction = false, url } = {}) {
   const browser = await launchChromium();
-  const server = await startPreviewServer({ port: FIRST_PORT, isProduction });
+  const server = url ? null : await startServer(isProduction);
   const acquirePage = createPagePool(browser, { shouldReusePages });
   return {
-    openSession: (options) => openSession(acquirePage, server.url, options),
+    openSession: (options) => openSession(acquirePage, url ?? server.url, options),
     async close() {
       await browser.close();
-      await server.close();
+      await server?.close();
     },
   };
 }

@@ -6,10 +6,7 @@ import { routeKeyEvent } from './routeKeyEvent';
 
 const waitForTimeout = (timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs));
 
-/**
- * The simulated phone: its state, its events for the app, and its keys. `channel` leads to the simulator, and has the
- * `send` and `on` of Vite's `import.meta.hot`.
- */
+/** The simulated phone: its state, its events for the app, and its keys. `channel` leads to the simulator. */
 export function createDevice(channel) {
   const store = createDeviceStore();
   const events = createEventEmitter();

@@ -1,9 +1,12 @@
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
-import { transformWithOxc } from 'vite';
+import { mergeConfig, transformWithOxc } from 'vite';
 
 const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const EXTENSIONS = ['.web.mjs', '.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const PAGES = ['index.html', 'phone.html'];
+const MODULE_TYPES = { '.js': 'jsx' };
 const WORKLET_PATTERN = /worklet|react-native-reanimated|react-native-gesture-handler/;
 
 async function compileWorklets(source, filename) {
@@ -40,15 +43,25 @@ export const viteConfig = {
   define: { __DEV__: 'true', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: {
-    entries: ['index.html', 'phone.html'],
+    entries: PAGES,
     include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' }, resolve: { extensions: EXTENSIONS } },
+    rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
   },
 };
 
-/** Selects the production builds of React and the libraries, for end-to-end tests and benchmarks. */
-export const productionOverrides = {
-  cacheDir: fileURLToPath(new URL('../../build/vite-production', import.meta.url)),
-  define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },
-  optimizeDeps: { rolldownOptions: { transform: { define: { 'process.env.NODE_ENV': '"production"' } } } },
-};
+/** Bundles the production builds of React and the libraries, for end-to-end tests and benchmarks. */
+export const productionConfig = mergeConfig(viteConfig, {
+  define: { __DEV__: 'false' },
+  build: {
+    emptyOutDir: false,
+    // Stack traces and profiles stay readable.
+    minify: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      input: PAGES.map((page) => path.join(DEV_DIRECTORY, page)),
+      moduleTypes: MODULE_TYPES,
+      // react-native-screens has "use client" directives.
+      checks: { moduleLevelDirective: false },
+    },
+  },
+});

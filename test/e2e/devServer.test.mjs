@@ -8,6 +8,7 @@ import { createInterface } from 'node:readline';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { WebSocket } from 'ws';
 import { launchChromium } from '../../dev/browser/launchChromium.mjs';
 import { startPreviewServer } from '../../dev/server/previewServer.mjs';
 
@@ -52,12 +53,16 @@ function listProcesses(server) {
 
 const isSimulatorRunning = (server) => listProcesses(server).some((line) => line.includes('LiveSimulatorKt'));
 
+const openSimulatorSocket = (url, origin) => new WebSocket(new URL('simulator', url), { origin });
+
 async function startSimulator(t) {
   const { server, url } = await startDevServer(t, NPM_COMMAND);
-  const page = await openPage(t, url);
-  await page.getByText('Engine ready').waitFor();
+  const socket = openSimulatorSocket(url, new URL(url).origin);
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ eventName: 'simulator:start' }));
+  await once(socket, 'message');
   assert.equal(isSimulatorRunning(server), true);
-  return { server, page };
+  return { server, socket };
 }
 
 /** Starts the server with an empty build directory and a Maven that never finishes. */
@@ -87,6 +92,15 @@ test('the server listens on loopback only', async (t) => {
   assert.equal(server.address, '127.0.0.1');
 });
 
+test('the page of another origin gets no simulator', async (t) => {
+  const server = await startPreviewServer({ port: 5373 });
+  t.after(() => server.close());
+
+  const socket = openSimulatorSocket(server.url, 'http://example.com:5373');
+
+  await assert.rejects(once(socket, 'open'), /401/);
+});
+
 test('SIGTERM to npm run dev leaves no process', async (t) => {
   const { server } = await startSimulator(t);
 
@@ -106,10 +120,10 @@ for (const signal of ['SIGTERM', 'SIGINT']) {
   });
 }
 
-test('the simulator stops when its page closes', async (t) => {
-  const { server, page } = await startSimulator(t);
+test('the simulator stops when its socket closes', async (t) => {
+  const { server, socket } = await startSimulator(t);
 
-  await page.close();
+  socket.close();
 
   await waitUntil(() => !isSimulatorRunning(server));
 });
