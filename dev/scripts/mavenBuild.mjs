@@ -55,7 +55,7 @@ async function hashSources(sourceDirectories) {
 }
 
 // The rename publishes a complete build atomically, so concurrent callers need no lock.
-async function compileInto(outputDirectory, mavenArgs) {
+async function compileSources(outputDirectory, mavenArgs) {
   const abortController = new AbortController();
   const removeExitHandler = addExitHandler(discardBuild);
   mkdirSync(CACHE_DIRECTORY, { recursive: true });
@@ -84,6 +84,6 @@ async function compileInto(outputDirectory, mavenArgs) {
 export async function buildWithMaven({ name, sourceDirectories, mavenArgs }) {
   await runTool('Java', 'java', ['-version']);
   const outputDirectory = path.join(CACHE_DIRECTORY, `${name}-${await hashSources(sourceDirectories)}`);
-  if (!existsSync(outputDirectory)) await compileInto(outputDirectory, mavenArgs);
+  if (!existsSync(outputDirectory)) await compileSources(outputDirectory, mavenArgs);
   return [path.join(outputDirectory, 'classes'), path.join(outputDirectory, 'lib', '*')].join(path.delimiter);
 }

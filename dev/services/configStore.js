@@ -1,7 +1,7 @@
 /** The field of the device state that holds each storage key. */
 const STATE_FIELDS = { text: 'configText', mappingEnabled: 'mappingEnabled', rejectedText: 'rejectedConfigText' };
 
-export function createConfigStore({ store, events }) {
+export function createPreviewConfigStore({ store, events }) {
   return {
     async load() {
       const { configText, mappingEnabled, rejectedConfigText } = store.getState();

@@ -1,6 +1,6 @@
 import { version } from '../../package.json';
 import { backupService } from './backupService';
-import { createConfigStore } from './configStore';
+import { createPreviewConfigStore } from './configStore';
 import { injectFaults } from './injectFaults';
 import { localeService } from './localeService';
 import { createNotificationService } from './notificationService';
@@ -11,7 +11,7 @@ import { telemetry } from './telemetry';
 
 export function createServices(device) {
   const services = {
-    configStore: createConfigStore(device),
+    configStore: createPreviewConfigStore(device),
     remapService: createRemapService(device),
     permissionService: createPermissionService(device),
     packageService: createPackageService(device),

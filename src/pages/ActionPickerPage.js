@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
+import { Fragment, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -16,7 +16,7 @@ import { ChoiceRow } from '../components/rows/ChoiceRow';
 import { RowGroup } from '../components/rows/RowGroup';
 import { useCommands, useConfig, useStatus } from '../stores/storeHooks';
 import { createBinding, createVolumeBinding } from '../utils/configuration/bindings';
-import { getBinding } from '../utils/configuration/configUpdates';
+import { getBinding } from '../utils/configuration/targets';
 import { getInheritedBinding } from '../utils/configuration/inheritedBinding';
 import { useBackHandler } from '../utils/hooks/useBackHandler';
 import { useCloseRoute } from '../utils/hooks/useCloseRoute';
@@ -37,7 +37,6 @@ export function ActionPickerPage({ navigation, route }) {
   const { saveBinding } = useCommands();
   const isFocused = useIsFocused();
   const closeRoute = useCloseRoute();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [query, setQuery] = useState('');
   const [isChoosingDirection, setIsChoosingDirection] = useState(false);
   const currentBinding = getBinding(config, target);
@@ -47,17 +46,23 @@ export function ActionPickerPage({ navigation, route }) {
   const showActions = () => setIsChoosingDirection(false);
   useBackHandler(isFocused && isChoosingDirection, showActions);
 
-  async function saveAndClose(binding, savedTarget = target) {
-    Keyboard.dismiss();
-    if (await saveBinding(savedTarget, binding)) closeRoute();
-  }
+  const saveAndClose = useCallback(
+    async (binding, savedTarget = target) => {
+      Keyboard.dismiss();
+      if (await saveBinding(savedTarget, binding)) closeRoute();
+    },
+    [target, saveBinding, closeRoute],
+  );
 
-  function selectAction(actionType) {
-    Keyboard.dismiss();
-    if (actionType === 'volume') setIsChoosingDirection(true);
-    else if (actionType in PARAMETER_ROUTES) navigation.replace(PARAMETER_ROUTES[actionType], { target, actionType });
-    else saveAndClose(createBinding(actionType));
-  }
+  const selectAction = useCallback(
+    (actionType) => {
+      Keyboard.dismiss();
+      if (actionType === 'volume') setIsChoosingDirection(true);
+      else if (actionType in PARAMETER_ROUTES) navigation.replace(PARAMETER_ROUTES[actionType], { target, actionType });
+      else saveAndClose(createBinding(actionType));
+    },
+    [target, navigation, saveAndClose],
+  );
 
   function renderCallOffer() {
     if (!isPausedInCalls || target.buttonIds) return null;
@@ -78,7 +83,7 @@ export function ActionPickerPage({ navigation, route }) {
           selectedBinding={currentBinding?.actionType === actionType ? currentBinding : null}
           status={status}
           isPausedInCalls={isPausedInCalls}
-          onPress={() => selectAction(actionType)}
+          onSelect={selectAction}
         />
         {actionType === 'mic_mute' && renderCallOffer()}
       </Fragment>
@@ -112,7 +117,7 @@ export function ActionPickerPage({ navigation, route }) {
 
   const searchField = <SearchField label={t('actionPicker.search')} query={query} onChangeQuery={setQuery} />;
   return (
-    <Sheet isShort={isChoosingDirection} onOpen={() => setIsSheetOpen(true)} onDismiss={closeRoute}>
+    <Sheet isShort={isChoosingDirection} onDismiss={closeRoute}>
       <PickerHeader
         target={target}
         buttons={config.buttons}
@@ -122,7 +127,7 @@ export function ActionPickerPage({ navigation, route }) {
         onClose={closeRoute}
       />
       {/* The key starts the directions, the search results and the whole list each at their own scroll position. */}
-      <PickerContent key={`${isChoosingDirection}:${query === ''}`} canScroll={isSheetOpen && query === ''}>
+      <PickerContent key={`${isChoosingDirection}:${query === ''}`} shouldCenterAnchor={query === ''}>
         {isChoosingDirection ? (
           <VolumeDirectionList
             currentBinding={currentBinding}

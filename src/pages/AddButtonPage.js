@@ -45,7 +45,7 @@ export function AddButtonPage({ navigation }) {
   const state = getPageState(phase, isRunning, isLimitReached);
   const knownButton = config.buttons[event?.buttonId];
   const title = t('addButton.title');
-  const retry = { label: t('common.retry'), onPress: restartLearning };
+  const retryButton = { label: t('common.retry'), onPress: restartLearning };
   const values = { button: knownButton && getButtonName(t, knownButton), limit: MAX_LEARNED_KEY_COUNT };
 
   const hero = (
@@ -74,7 +74,7 @@ export function AddButtonPage({ navigation }) {
         initialName={proposeKeyName(t, event, usedNames)}
         usedNames={usedNames}
         saveLabel={t('addButton.add')}
-        secondary={{ ...retry, label: t('addButton.pressAnother') }}
+        secondary={{ ...retryButton, label: t('addButton.pressAnother') }}
         onSave={addAndOpenButton}
         onBack={navigation.goBack}
       >
@@ -83,7 +83,7 @@ export function AddButtonPage({ navigation }) {
     );
   }
 
-  const close = { label: t('common.close'), onPress: navigation.goBack };
+  const closeButton = { label: t('common.close'), onPress: navigation.goBack };
   const footers = {
     waiting: { primary: { label: t('common.cancel'), tone: 'tonal', onPress: navigation.goBack } },
     known: {
@@ -91,12 +91,12 @@ export function AddButtonPage({ navigation }) {
         label: t('addButton.openKnown'),
         onPress: () => navigation.replace('ButtonDetail', { buttonId: event.buttonId }),
       },
-      secondary: retry,
+      secondary: retryButton,
     },
-    refused: { primary: retry, secondary: close },
-    noKey: { primary: retry, secondary: close },
+    refused: { primary: retryButton, secondary: closeButton },
+    noKey: { primary: retryButton, secondary: closeButton },
     serviceOff: { primary: { label: t('blocked.serviceOff.fix'), onPress: () => navigation.navigate('Permissions') } },
-    limit: { primary: { ...close, tone: 'tonal' } },
+    limit: { primary: { ...closeButton, tone: 'tonal' } },
   };
 
   return (

@@ -6,7 +6,7 @@ import { useCommands, useConfig } from '../stores/storeHooks';
 import { useInstalledApps } from '../stores/usePackageLists';
 import { createAppLaunchBinding } from '../utils/configuration/bindings';
 import { createAppCondition } from '../utils/configuration/conditions';
-import { getBinding } from '../utils/configuration/configUpdates';
+import { getBinding } from '../utils/configuration/targets';
 import { useCloseRoute } from '../utils/hooks/useCloseRoute';
 
 /** Chooses one app: the one that `target` launches or, given a `buttonId` instead, one to get per-app bindings. */

@@ -41,7 +41,7 @@ export function ButtonDetailPage({ navigation, route }) {
   const appOverrides = listAppOverrides(button);
   const keyDetection = getKeyDetection(config, buttonId);
   const isUndetectable = keyDetection === 'undetectable';
-  // No press arrives without the service, or from a dead key.
+  // No press arrives without the service, or from a button that is marked broken.
   const needsKeyDetection = keyDetection === 'unknown' && isServiceRunning(status) && !button.isBroken;
 
   function openEditor(name, params) {

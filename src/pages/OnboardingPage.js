@@ -11,7 +11,7 @@ import { PermissionRow } from '../components/permissions/PermissionRow';
 import { ServiceBanner } from '../components/permissions/ServiceBanner';
 import { RowGroup } from '../components/rows/RowGroup';
 import { useConfigStore, useDeviceStore, useStatus } from '../stores/storeHooks';
-import { useHasFewLines } from '../utils/hooks/windowSize';
+import { useIsHeightConstrained } from '../utils/hooks/windowSize';
 import { isServiceRunning, listAccessibilityHelpTopics, OPTIONAL_PERMISSION_IDS } from '../utils/permissions';
 
 /** Serves the first launch as route "Onboarding", and every return visit as route "Permissions". */
@@ -23,7 +23,7 @@ export function OnboardingPage({ navigation, route }) {
   const updateSettings = useConfigStore((state) => state.updateSettings);
   const isReturnVisit = route.name === 'Permissions';
   const isRunning = isServiceRunning(status);
-  const hasFewLines = useHasFewLines();
+  const isHeightConstrained = useIsHeightConstrained();
   // The permission that a notification or a link asked for comes first, so that it is visible on any screen.
   const isRequested = (permissionId) => permissionId === route.params?.permissionId;
   const requestedIds = OPTIONAL_PERMISSION_IDS.filter(isRequested);
@@ -53,7 +53,7 @@ export function OnboardingPage({ navigation, route }) {
         onPress: () => requestPermission('accessibility'),
       };
   // Where the end of the card is out of view, its button replaces Continue, which is disabled until then.
-  const footerRequestButton = hasFewLines ? requestButton : null;
+  const footerRequestButton = isHeightConstrained ? requestButton : null;
 
   return (
     <Page>
@@ -62,7 +62,7 @@ export function OnboardingPage({ navigation, route }) {
         {isReturnVisit ? <ServiceBanner status={status} /> : <OnboardingHero />}
         {requestedIds.length > 0 && <RowGroup>{requestedIds.map(renderPermission)}</RowGroup>}
         <RowGroup title={t('onboarding.required')}>
-          <AccessibilityCard status={status} requestButton={hasFewLines ? null : requestButton} />
+          <AccessibilityCard status={status} requestButton={isHeightConstrained ? null : requestButton} />
           {listAccessibilityHelpTopics(status).map((topicId) => (
             <HelpRow key={topicId} topicId={topicId} onOpenSettings={openSettings} />
           ))}

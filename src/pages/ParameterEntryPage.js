@@ -9,7 +9,7 @@ import { PageContent } from '../components/layout/PageContent';
 import { useCommands, useConfig } from '../stores/storeHooks';
 import { useUnsavedChanges } from '../stores/useUnsavedChanges';
 import { createTextBinding } from '../utils/configuration/bindings';
-import { getBinding } from '../utils/configuration/configUpdates';
+import { getBinding } from '../utils/configuration/targets';
 import { parseParameter } from '../utils/configuration/parameterEntry';
 
 const INPUT_MODES = { open_link: 'url', send_broadcast: 'text' };

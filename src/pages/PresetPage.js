@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../components/base/Banner';
@@ -30,7 +30,9 @@ export function PresetPage({ navigation, route }) {
   const status = useFreshStatus();
   const getProblemFix = useProblemFix();
   const [shouldOverwrite, setShouldOverwrite] = useState(false);
-  const review = useChangeReview((config) => planPreset(config, status, presetId, shouldOverwrite));
+  const review = useChangeReview(
+    useCallback((config) => planPreset(config, status, presetId, shouldOverwrite), [status, presetId, shouldOverwrite]),
+  );
   const { plan, isApplied, isSaved } = review;
   const { changes, assignments, omissions, conflicts, blockingEntry, uncheckedButtonIds } = plan;
   const conflictingGestures = [...new Set(conflicts.map(({ target }) => formatTarget(t, buttons, target)))];

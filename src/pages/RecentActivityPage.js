@@ -5,6 +5,7 @@ import { EmptyState } from '../components/base/EmptyState';
 import { Note } from '../components/base/Note';
 import { LoadingRows } from '../components/choosers/LoadingRows';
 import { StackPage } from '../components/layout/StackPage';
+import { ServiceStoppedState } from '../components/permissions/ServiceStoppedState';
 import { RowGroup } from '../components/rows/RowGroup';
 import { useConfig, useServices, useStatus } from '../stores/storeHooks';
 import { useRecentActivity } from '../stores/useRecentActivity';
@@ -21,13 +22,9 @@ export function RecentActivityPage({ navigation }) {
   function renderContent() {
     if (!isRunning) {
       return (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="error"
-          title={t('serviceBanner.title')}
+        <ServiceStoppedState
           message={t('recentActivity.notRunning')}
-          actionLabel={t('recentActivity.openPermissions')}
-          onAction={() => navigation.navigate('Permissions')}
+          onOpenPermissions={() => navigation.navigate('Permissions')}
         />
       );
     }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../components/base/Banner';
@@ -36,8 +36,11 @@ export function ReplacementPage({ navigation, route }) {
   const getProblemFix = useProblemFix();
   const [preferredTarget, setPreferredTarget] = useState(null);
   const [shouldDisable, setShouldDisable] = useState(() => !isPower && isButtonDisabled(brokenButton));
-  const review = useChangeReview((latestConfig) =>
-    planReplacement(latestConfig, { brokenButtonId, preferredTarget, shouldDisable }),
+  const review = useChangeReview(
+    useCallback(
+      (latestConfig) => planReplacement(latestConfig, { brokenButtonId, preferredTarget, shouldDisable }),
+      [brokenButtonId, preferredTarget, shouldDisable],
+    ),
   );
   const { plan, isApplying, isApplied, isSaved } = review;
   const resolvedAssignments = plan.assignments.filter(({ target }) => target);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../components/base/EmptyState';
@@ -17,9 +17,10 @@ import { SwitchRow } from '../components/rows/SwitchRow';
 import { useCommands, useConfig, usePackageStore, useServices, useStatus } from '../stores/storeHooks';
 import { useChangeReview } from '../stores/useChangeReview';
 import { useProblemFix } from '../stores/useProblemFix';
-import { listTargetBindings } from '../utils/configuration/configUpdates';
+import { listTargetBindings } from '../utils/configuration/targets';
 import { listChangedBindings } from '../utils/plans/configChanges';
-import { indexAppNames, planRestore } from '../utils/plans/restorePlan';
+import { indexAppNames } from '../utils/plans/appNames';
+import { planRestore } from '../utils/plans/restorePlan';
 import { formatList, getButtonName } from '../utils/text/bindingTexts';
 
 const UNVERIFIABLE_ACTION_TYPES = ['launch_shortcut', 'open_link', 'send_broadcast'];
@@ -41,7 +42,12 @@ export function RestorePage({ navigation, route }) {
   const appNames = useMemo(() => indexAppNames(apps), [apps]);
   const getProblemFix = useProblemFix();
   const [shouldRestoreMarks, setShouldRestoreMarks] = useState(true);
-  const review = useChangeReview((currentConfig) => planRestore(currentConfig, backup, shouldRestoreMarks));
+  const review = useChangeReview(
+    useCallback(
+      (currentConfig) => planRestore(currentConfig, backup, shouldRestoreMarks),
+      [backup, shouldRestoreMarks],
+    ),
+  );
   const { isApplied } = review;
   const { changes, markedButtons } = review.plan;
   const problems = isApplied ? listProblems(config, getProblemFix) : [];
@@ -51,7 +57,7 @@ export function RestorePage({ navigation, route }) {
   }
 
   function renderHeader() {
-    const needsTrust = listChangedBindings(changes).some(({ binding }) =>
+    const hasUnverifiableBinding = listChangedBindings(changes).some(({ binding }) =>
       UNVERIFIABLE_ACTION_TYPES.includes(binding.actionType),
     );
     const markedNames = markedButtons.map((button) => getButtonName(t, button));
@@ -59,7 +65,7 @@ export function RestorePage({ navigation, route }) {
       <>
         <RestoreBanner changeCount={changes.length} problemCount={problems.length} isApplied={isApplied} />
         {isApplied && <ServiceBanner status={status} onPress={() => navigation.navigate('Permissions')} />}
-        {!isApplied && needsTrust && <Note icon="shield-alert-outline">{t('backup.trustWarning')}</Note>}
+        {!isApplied && hasUnverifiableBinding && <Note icon="shield-alert-outline">{t('backup.trustWarning')}</Note>}
         {!isApplied && markedButtons.length > 0 && (
           <RowGroup>
             <SwitchRow

@@ -36,18 +36,18 @@ export function ScreenOffCheckPage({ navigation }) {
   const buttonIds = phase === 'works' ? check.buttonIds : VOLUME_BUTTON_IDS;
   const buttonNames = buttonIds.map((buttonId) => t(`buttons.${buttonId}.name`));
 
-  const start = { label: t('screenOffCheck.start'), onPress: startCheck };
-  const retry = { label: t('screenOffCheck.retry'), onPress: startCheck };
+  const startButton = { label: t('screenOffCheck.start'), onPress: startCheck };
+  const retryButton = { label: t('screenOffCheck.retry'), onPress: startCheck };
   const footers = {
-    loading: { primary: { ...start, isDisabled: true } },
+    loading: { primary: { ...startButton, isDisabled: true } },
     serviceOff: { primary: { label: t('blocked.serviceOff.fix'), onPress: () => navigation.navigate('Permissions') } },
-    noMusic: { primary: { ...start, isDisabled: true } },
-    ready: { primary: start },
+    noMusic: { primary: { ...startButton, isDisabled: true } },
+    ready: { primary: startButton },
     waiting: { primary: { label: t('common.cancel'), tone: 'tonal', onPress: navigation.goBack } },
-    works: { primary: { label: t('common.done'), onPress: navigation.goBack }, secondary: retry },
+    works: { primary: { label: t('common.done'), onPress: navigation.goBack }, secondary: retryButton },
   };
   const footer = footers[phase] ?? {
-    primary: retry,
+    primary: retryButton,
     secondary: { label: t('common.close'), onPress: navigation.goBack },
   };
 

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../components/base/EmptyState';
 import { Note } from '../components/base/Note';
 import { PageFooter } from '../components/layout/PageFooter';
 import { StackPage } from '../components/layout/StackPage';
+import { ServiceStoppedState } from '../components/permissions/ServiceStoppedState';
 import { RowGroup } from '../components/rows/RowGroup';
 import { PressMeter } from '../components/testPad/PressMeter';
 import { PressRow } from '../components/testPad/PressRow';
@@ -46,13 +46,9 @@ export function TestPadPage({ navigation }) {
   if (!isRunning) {
     return (
       <StackPage title={t('testPad.title')} onBack={navigation.goBack}>
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="error"
-          title={t('serviceBanner.title')}
+        <ServiceStoppedState
           message={t('testPad.notRunning')}
-          actionLabel={t('testPad.openPermissions')}
-          onAction={() => navigation.navigate('Permissions')}
+          onOpenPermissions={() => navigation.navigate('Permissions')}
         />
       </StackPage>
     );

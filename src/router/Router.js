@@ -1,27 +1,27 @@
 import { DarkTheme, DefaultTheme, useNavigationContainerRef } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { BottomBarContext } from '../components/layout/BottomBar';
 import { FeedbackLayer } from './FeedbackLayer';
 import { StackNavigator } from './StackNavigator';
 import { usePermissionsRedirect } from './usePermissionsRedirect';
 
 function useNavigationTheme() {
   const { dark, colors } = useTheme();
-  const baseTheme = dark ? DarkTheme : DefaultTheme;
-  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  return useMemo(() => {
+    const baseTheme = dark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [dark, colors]);
 }
 
 export function Router({ NavigationContainer, DialogContainer }) {
   const navigationRef = useNavigationContainerRef();
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
-  const [bottomBar, setBottomBar] = useState(null);
   const initialState = usePermissionsRedirect(navigationRef, isReady);
 
   return (
-    <BottomBarContext value={setBottomBar}>
+    <FeedbackLayer DialogContainer={DialogContainer}>
       <NavigationContainer
         ref={navigationRef}
         theme={theme}
@@ -30,7 +30,6 @@ export function Router({ NavigationContainer, DialogContainer }) {
       >
         <StackNavigator />
       </NavigationContainer>
-      <FeedbackLayer bottomBarHeight={bottomBar?.height ?? 0} DialogContainer={DialogContainer} />
-    </BottomBarContext>
+    </FeedbackLayer>
   );
 }

@@ -6,8 +6,8 @@ import {
   serializeBackup,
 } from '../utils/configuration/backupFile';
 import { ignoreConcurrentCalls } from '../utils/ignoreConcurrentCalls';
-import { applyChanges } from '../utils/plans/configChanges';
-import { indexAppNames, listNamedPackages, replaceAppNames } from '../utils/plans/restorePlan';
+import { applyChanges } from '../utils/plans/applyChanges';
+import { indexAppNames, listNamedPackages, replaceAppNames } from '../utils/plans/appNames';
 import { describeInvalidValue } from '../utils/text/describeInvalidValue';
 import { i18n } from '../utils/text/i18n';
 

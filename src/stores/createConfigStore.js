@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { createStore } from 'zustand';
 
 import { createDefaultConfig } from '../utils/configuration/configDefaults';
@@ -55,10 +56,10 @@ export function createConfigStore(storage, { onReset, onSaveFailed, onSaveSuccee
     return true;
   }
 
-  /** Brings `stored` up to date. Returns false if the storage failed, which says nothing about the stored text. */
+  /** Brings `stored` up to date. Returns { damage }, or null if the storage failed, which says nothing about the text. */
   async function readStorage() {
     const { ok, ...values } = await storage.load();
-    if (!ok) return false;
+    if (!ok) return null;
     const { text, mappingEnabled } = values;
     const isNewText = text !== null && text !== stored.text;
     const { config, damage } = isNewText ? readStoredText(text) : { config: stored.config, damage: null };
@@ -70,8 +71,7 @@ export function createConfigStore(storage, { onReset, onSaveFailed, onSaveSuccee
     };
     // If this write fails, the app and the engine still read the same valid parts, and the next write repairs the text.
     if (stored.isTextDamaged) await writeStorage(stored.config);
-    if (damage) onReset(damage);
-    return true;
+    return { damage };
   }
 
   return createStore((set, get) => {
@@ -95,16 +95,21 @@ export function createConfigStore(storage, { onReset, onSaveFailed, onSaveSuccee
 
       loadConfig: () =>
         enqueueTask(async () => {
-          if (await readStorage()) publishConfig();
-          else set({ hasLoadFailed: get().config === null });
+          const result = await readStorage();
+          if (!result) return set({ hasLoadFailed: get().config === null });
+          publishConfig();
+          // After publishConfig, which tells telemetry whether it may record the reset.
+          if (result.damage) onReset(result.damage);
         }),
 
       /** Stores `update(config)` after all earlier updates. Resolves to whether it was saved. */
       updateConfig(update) {
-        pendingUpdates.push(update);
-        set({ config: update(get().config) });
+        // The saved configuration is then the object that the UI already shows, so the save renders nothing.
+        const memoizedUpdate = memoizeOne(update);
+        pendingUpdates.push(memoizedUpdate);
+        set({ config: memoizedUpdate(get().config) });
         return enqueueTask(async () => {
-          const isSaved = await writeStorage(update(stored.config));
+          const isSaved = await writeStorage(memoizedUpdate(stored.config));
           pendingUpdates.shift();
           return finishSave(isSaved);
         });

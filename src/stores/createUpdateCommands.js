@@ -1,6 +1,6 @@
 import { setSettings } from '../utils/configuration/configUpdates';
-import { applyChanges } from '../utils/plans/configChanges';
-import { indexAppNames } from '../utils/plans/restorePlan';
+import { applyChanges } from '../utils/plans/applyChanges';
+import { indexAppNames } from '../utils/plans/appNames';
 import { listLostJobs } from '../utils/plans/safetyCheck';
 import { i18n } from '../utils/text/i18n';
 import { formatLostJobs } from '../utils/text/planTexts';
@@ -15,7 +15,7 @@ function getLossCause(config, nextConfig) {
   return hasNewExclusion && isCausedBy('excludedPackages') ? 'exclude' : 'edit';
 }
 
-/** The one path by which an edit, a reset, a preset or a restore reaches the storage. */
+/** Commands that save an update after the safety check. */
 export function createUpdateCommands(stores) {
   const { t } = i18n;
   const { updateConfig } = stores.config.getState();

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { getLaunchedPackage } from '../utils/configuration/bindings';
 import { listRemappedButtonIds } from '../utils/configuration/buttons';
-import { listTargetBindings } from '../utils/configuration/configUpdates';
+import { listTargetBindings } from '../utils/configuration/targets';
 import { applyPreferredLanguage } from '../utils/text/i18n';
 import { updateConfigFromStatus } from './updateConfigFromStatus';
 

@@ -1,25 +1,28 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setSettings } from '../utils/configuration/configUpdates';
-import { applyChanges, invertChanges } from '../utils/plans/configChanges';
+import { applyChanges } from '../utils/plans/applyChanges';
+import { invertChanges } from '../utils/plans/configChanges';
 import { useCommands, useConfigStore, useFeedbackStore } from './storeHooks';
 
 /**
- * Applies and undoes the plan that `createPlan(config)` returns, which has a `changes` list.
+ * Applies and undoes the plan that `createPlan(config)` returns, which has a `changes` list. Memoize `createPlan`.
  * From the moment it is applied, the plan stays fixed, so that the page keeps showing what changed. The page must
  * therefore disable the plan's options while `isApplying`.
  * `isSaved` is also true for a plan that has nothing to change.
  */
 export function useChangeReview(createPlan) {
   const { t } = useTranslation();
-  const { saveChanges, saveUpdate } = useCommands();
+  const { saveChanges, setMappingEnabled } = useCommands();
   const config = useConfigStore((state) => state.config);
   const updateConfig = useConfigStore((state) => state.updateConfig);
   const showToast = useFeedbackStore((state) => state.showToast);
   const [fixedPlan, setFixedPlan] = useState(null);
   const [phase, setPhase] = useState('reviewing');
-  const plan = phase === 'reviewing' ? createPlan(config) : fixedPlan;
+  const plan = useMemo(
+    () => (phase === 'reviewing' ? createPlan(config) : fixedPlan),
+    [phase, createPlan, config, fixedPlan],
+  );
   const isApplied = phase === 'applied';
 
   async function applyPlan() {
@@ -37,8 +40,6 @@ export function useChangeReview(createPlan) {
     showToast(t('changes.undone'));
   }
 
-  const enableMapping = () => saveUpdate((latestConfig) => setSettings(latestConfig, { mappingEnabled: true }));
-
   return {
     plan,
     isApplying: phase === 'applying',
@@ -46,6 +47,6 @@ export function useChangeReview(createPlan) {
     isSaved: isApplied || plan.changes.length === 0,
     applyPlan,
     undoPlan,
-    enableMapping,
+    enableMapping: () => setMappingEnabled(true),
   };
 }

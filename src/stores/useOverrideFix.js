@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { canConditionApply } from '../utils/configuration/conditions';
-import { listOverrideBindings } from '../utils/configuration/configUpdates';
+import { listOverrideBindings } from '../utils/configuration/targets';
 import { getBindingLabel, getConditionName } from '../utils/text/bindingTexts';
 import { useCommands, useStatus } from './storeHooks';
 import { useProblemFix } from './useProblemFix';

@@ -231,3 +231,14 @@ describe('the picker closes', () => {
     expect(getHeading('Volume Down')).toBeOnTheScreen();
   });
 });
+
+test('a save re-renders only the rows whose selection changes', async () => {
+  const services = await openPicker();
+  services.configStore.failingMethods.add('save');
+  // Every render of a row creates new elements.
+  const previousProps = screen.getByText('Screenshot').props;
+
+  await pressElement(getRadio('Flashlight'));
+
+  expect(screen.getByText('Screenshot').props).toBe(previousProps);
+});

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { AssignmentRow } from '../../src/components/changes/AssignmentList';
 import { PhoneIllustration } from '../../src/components/layout/PhoneIllustration';
+import { RowIcon } from '../../src/components/rows/RowIcon';
+import { CHORD_ICON } from '../../src/utils/configuration/chords';
 import { listChanges } from '../../src/utils/plans/configChanges';
-import { createConfig } from '../support/createConfig';
+import { createChord, createConfig } from '../support/createConfig';
 import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
 import { getButton, getHeading, getSwitch, pressElement, pressButtons, queryButton } from '../support/userActions';
 
@@ -171,4 +174,10 @@ test('Headset controls asks for a missing headset instead of saying "All set"', 
   await applyPreset('Headset controls', {}, { isHeadsetConnected: false });
 
   expect(screen.getByText('Saved. Connect a wired or USB headset to try it.')).toBeOnTheScreen();
+});
+
+test('a preset that is set up on a chord shows the icon of chords', async () => {
+  await openPreset('Quick flashlight', { chords: [createChord(['volume_up', 'volume_down'], 'flashlight')] });
+
+  expect(screen.UNSAFE_getByType(AssignmentRow).findByType(RowIcon).props.icon).toBe(CHORD_ICON);
 });

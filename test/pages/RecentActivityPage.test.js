@@ -81,7 +81,7 @@ test('a failed read can be retried', async () => {
 test('without the service, the page leads to the permissions', async () => {
   await openActivity([], { status: { accessibility: 'stalled' } });
 
-  await pressButtons('Check permissions');
+  await pressButtons('Open permissions');
 
   expect(getHeading('Permissions')).toBeOnTheScreen();
 });

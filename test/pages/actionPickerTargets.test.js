@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { getBinding } from '../../src/utils/configuration/configUpdates';
+import { getBinding } from '../../src/utils/configuration/targets';
 import { createChord, createConfig, createStateOverride } from '../support/createConfig';
 import { openRoute, renderApp } from '../support/renderApp';
 import { getButton, getRadio, pressElement, pressButtons, queryButton, typeQuery } from '../support/userActions';

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { BottomBar } from '../../src/components/layout/BottomBar';
@@ -33,6 +33,14 @@ describe('a toast', () => {
 
     expect(getToastOffset()).toBe(0);
   });
+});
+
+test('an error toast dismisses the keyboard, which would cover it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await causeSaveError();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 describe('an error toast disappears after a successful retry', () => {

@@ -210,3 +210,13 @@ describe('saving', () => {
     expect(storage.getStoredConfig().settings).toMatchObject({ mappingEnabled: false, longPressMs: 800 });
   });
 });
+
+test('a save keeps the identity of the configuration that is already shown', async () => {
+  const { getState } = await loadStore();
+  const saving = getState().updateSettings({ longPressMs: 800 });
+  const { config } = getState();
+
+  await saving;
+
+  expect(getState().config).toBe(config);
+});

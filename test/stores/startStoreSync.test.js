@@ -1,7 +1,8 @@
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createConfig } from '../support/createConfig';
+import { createFakeServices } from '../support/createFakeServices';
 import { MAPS } from '../support/sampleApps';
-import { emitAppState, startStores, waitForPendingPromises } from '../support/startStores';
+import { emitAppState, startStores, startStoresWith, waitForPendingPromises } from '../support/startStores';
 
 test('the change event of the tile reloads the configuration', async () => {
   const { config, services } = await startStores();
@@ -26,6 +27,17 @@ test.each([true, false])('telemetry follows a stored opt-in of %p, and its chang
   await config.getState().updateSettings({ telemetryOptIn: !telemetryOptIn });
 
   expect(services.telemetry.isEnabled).toBe(!telemetryOptIn);
+});
+
+test('a reset at start-up is recorded after telemetry has been enabled', async () => {
+  const config = createConfig({ settings: { telemetryOptIn: true, longPressMs: -1 } });
+  const services = createFakeServices({ config });
+  const enabledStates = [];
+  services.telemetry.recordEvent = (name) => enabledStates.push([name, services.telemetry.isEnabled]);
+
+  await startStoresWith(services);
+
+  expect(enabledStates).toEqual([['config_reset', true]]);
 });
 
 test('a button that the service has seen is stored as detected', async () => {

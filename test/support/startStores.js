@@ -12,10 +12,15 @@ export function waitForPendingPromises() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-/** Starts the real stores on fake services, with no UI. `options` are those of createFakeServices. */
-export async function startStores(options) {
-  const stores = createStores(createFakeServices(options));
+/** Starts the real stores on `fakeServices`, with no UI. */
+export async function startStoresWith(fakeServices) {
+  const stores = createStores(fakeServices);
   stopSync = startStoreSync(stores);
   await waitForPendingPromises();
   return stores;
+}
+
+/** `options` are those of createFakeServices. */
+export function startStores(options) {
+  return startStoresWith(createFakeServices(options));
 }

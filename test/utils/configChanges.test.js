@@ -1,6 +1,7 @@
 import { createAppLaunchBinding, createBinding } from '../../src/utils/configuration/bindings';
 import { addLearnedKey, removeLearnedKey, setSettings } from '../../src/utils/configuration/configUpdates';
-import { applyChanges, invertChanges, listChanges } from '../../src/utils/plans/configChanges';
+import { applyChanges } from '../../src/utils/plans/applyChanges';
+import { invertChanges, listChanges } from '../../src/utils/plans/configChanges';
 import { createAppOverride, createChord, createConfig, createStateOverride } from '../support/createConfig';
 import { MAPS, MUSIC } from '../support/sampleApps';
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { readConfig } from '../../src/utils/configuration/readConfig';
-import { applyChanges, invertChanges, listChanges } from '../../src/utils/plans/configChanges';
+import { applyChanges } from '../../src/utils/plans/applyChanges';
+import { invertChanges, listChanges } from '../../src/utils/plans/configChanges';
 import { describeChange } from '../../src/utils/text/describeChange';
 import { i18n } from '../../src/utils/text/i18n';
 import { configArbitrary } from '../support/configArbitrary';

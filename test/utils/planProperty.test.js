@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { BUTTON_IDS, isButtonSuppressed } from '../../src/utils/configuration/buttons';
 import { serializeConfig } from '../../src/utils/configuration/configText';
-import { getBinding } from '../../src/utils/configuration/configUpdates';
-import { applyChanges, listChangedBindings } from '../../src/utils/plans/configChanges';
+import { getBinding } from '../../src/utils/configuration/targets';
+import { applyChanges } from '../../src/utils/plans/applyChanges';
+import { listChangedBindings } from '../../src/utils/plans/configChanges';
 import { listTargetButtonIds } from '../../src/utils/plans/jobs';
 import { planPreset, PRESETS } from '../../src/utils/plans/presets';
 import { planReplacement, POWER_BUTTON_ID } from '../../src/utils/plans/replacementPlan';

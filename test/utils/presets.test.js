@@ -1,4 +1,5 @@
-import { applyChanges, listChangedBindings } from '../../src/utils/plans/configChanges';
+import { applyChanges } from '../../src/utils/plans/applyChanges';
+import { listChangedBindings } from '../../src/utils/plans/configChanges';
 import { findBlockingEntry, planPreset } from '../../src/utils/plans/presets';
 import { createConfig, createStateOverride } from '../support/createConfig';
 import { describeAssignment } from '../support/describeAssignment';
@@ -104,6 +105,16 @@ describe('Swap Back and Recents', () => {
       'recents single: back',
       'recents long: back',
     ]);
+  });
+
+  const WITH_TAKEN_GESTURE = { ...DETECTED, recents: { single: 'screenshot' } };
+
+  test('proposes no half of the swap while a gesture is taken', () => {
+    expect(createPlan('swap', WITH_TAKEN_GESTURE).changes).toEqual([]);
+  });
+
+  test('proposes the whole swap once it may overwrite', () => {
+    expect(planPreset(createConfig(WITH_TAKEN_GESTURE), STATUS, 'swap', true).changes).toHaveLength(4);
   });
 
   test('changes nothing until both are checked', () => {

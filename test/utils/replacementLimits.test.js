@@ -1,4 +1,4 @@
-import { getBinding } from '../../src/utils/configuration/configUpdates';
+import { getBinding } from '../../src/utils/configuration/targets';
 import { createVolumeBinding } from '../../src/utils/configuration/bindings';
 import { listLimitIds, listOverridingConditions } from '../../src/utils/plans/replacementLimits';
 import { createConfig, createStateOverride } from '../support/createConfig';

@@ -1,6 +1,7 @@
 import { createVolumeBinding } from '../../src/utils/configuration/bindings';
 import { isButtonSuppressed } from '../../src/utils/configuration/buttons';
-import { applyChanges, listChangedBindings } from '../../src/utils/plans/configChanges';
+import { applyChanges } from '../../src/utils/plans/applyChanges';
+import { listChangedBindings } from '../../src/utils/plans/configChanges';
 import { planReplacement } from '../../src/utils/plans/replacementPlan';
 import { listLostJobs } from '../../src/utils/plans/safetyCheck';
 import { createAppOverride, createChord, createConfig, createStateOverride } from '../support/createConfig';

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { parseBackup, serializeBackup } from '../../src/utils/configuration/backupFile';
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
-import { applyChanges } from '../../src/utils/plans/configChanges';
-import { indexAppNames, listNamedPackages, planRestore, replaceAppNames } from '../../src/utils/plans/restorePlan';
+import { applyChanges } from '../../src/utils/plans/applyChanges';
+import { indexAppNames, listNamedPackages, replaceAppNames } from '../../src/utils/plans/appNames';
+import { planRestore } from '../../src/utils/plans/restorePlan';
 import { describeChange } from '../../src/utils/text/describeChange';
 import { i18n } from '../../src/utils/text/i18n';
 import { configArbitrary } from '../support/configArbitrary';

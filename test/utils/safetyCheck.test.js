@@ -132,6 +132,12 @@ describe('overrides', () => {
     expect(listLosses(fields, addOverrides(fields, 'volume_down', override))).toEqual([]);
   });
 
+  test('in the call pause, the repair of another button keeps its gesture', () => {
+    const fields = { back: BROKEN, home: { long: 'home' } };
+
+    expect(listLosses(fields, { ...fields, home: { single: 'back', long: 'home' } })).toEqual(['home call']);
+  });
+
   test('a job can be lost only when two conditions hold together', () => {
     const overrides = [searchInMaps, createStateOverride('media_playing', { single: 'play_pause' })];
 

@@ -22,7 +22,7 @@ const PROBLEMS = {
   device: { uninstalledPackages: ['com.example.maps'] },
 };
 
-export const clickThrough =
+export const createClickSteps =
   (...labels) =>
   (session) =>
     clickButtons(session, ...labels);
@@ -37,21 +37,24 @@ export const BINDING_SCENES = {
   'buttons-problems': createScene({ ...PROBLEMS, height: 1100 }),
   'buttons-unchecked': createScene(UNCHECKED_HOME),
 
-  'detail-default': createScene({}, clickThrough('Headset')),
-  'detail-custom': createScene({}, clickThrough('Volume Down')),
-  'detail-invalid': createScene(PROBLEMS, clickThrough('Volume Up')),
-  'detail-override-problem': createScene({ ...PROBLEMS, height: 1250 }, clickThrough('Volume Down')),
-  'detail-master-off': createScene(MASTER_OFF, clickThrough('Volume Down')),
-  'detail-service-off': createScene(SKIPPED_ACCESSIBILITY, clickThrough('Volume Down')),
-  'detail-undetectable': createScene(PROBLEMS, clickThrough('Recents')),
-  'detail-unchecked': createScene(UNCHECKED_HOME, clickThrough('Home')),
-  'detail-broken': createScene(createButtonOptions({ volume_down: { isBroken: true } }), clickThrough('Volume Down')),
+  'detail-default': createScene({}, createClickSteps('Headset')),
+  'detail-custom': createScene({}, createClickSteps('Volume Down')),
+  'detail-invalid': createScene(PROBLEMS, createClickSteps('Volume Up')),
+  'detail-override-problem': createScene({ ...PROBLEMS, height: 1250 }, createClickSteps('Volume Down')),
+  'detail-master-off': createScene(MASTER_OFF, createClickSteps('Volume Down')),
+  'detail-service-off': createScene(SKIPPED_ACCESSIBILITY, createClickSteps('Volume Down')),
+  'detail-undetectable': createScene(PROBLEMS, createClickSteps('Recents')),
+  'detail-unchecked': createScene(UNCHECKED_HOME, createClickSteps('Home')),
+  'detail-broken': createScene(
+    createButtonOptions({ volume_down: { isBroken: true } }),
+    createClickSteps('Volume Down'),
+  ),
   'detail-suppressed': createScene(
     createButtonOptions({ volume_down: { single: NO_ACTION, double: NO_ACTION, long: NO_ACTION, isBroken: true } }),
-    clickThrough('Volume Down'),
+    createClickSteps('Volume Down'),
   ),
-  'detail-slow-press': createScene(createButtonOptions({ back: { single: FLASHLIGHT } }), clickThrough('Back')),
-  'detail-reset-confirmation': createScene({}, clickThrough('Volume Down', 'Reset to default')),
+  'detail-slow-press': createScene(createButtonOptions({ back: { single: FLASHLIGHT } }), createClickSteps('Back')),
+  'detail-reset-confirmation': createScene({}, createClickSteps('Volume Down', 'Reset to default')),
   'detail-last-back-confirmation': createScene({}, async (session) => {
     await clickButtons(session, 'Back', 'Single tap');
     await clickChoice(session, 'No action');

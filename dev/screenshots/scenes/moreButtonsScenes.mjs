@@ -1,6 +1,6 @@
 import { clickButtons, findControl, waitForText } from '../../browser/appSteps.mjs';
 import { createBinding, createConfigText } from '../../browser/configText.mjs';
-import { clickThrough } from './bindingScenes.mjs';
+import { createClickSteps } from './bindingScenes.mjs';
 import { createScene, SKIPPED_ACCESSIBILITY } from './createScene.mjs';
 
 const SIDE_KEY = { keyCode: 1015 };
@@ -55,16 +55,16 @@ export const MORE_BUTTONS_SCENES = {
   'more-buttons-none': createScene({ height: 1400 }),
   'more-buttons-several': createScene({ ...MORE_BUTTONS, height: 1800 }),
 
-  'learned-key-detail': createScene({ ...MORE_BUTTONS, height: 1300 }, clickThrough('Side key')),
-  'learned-key-rename': createScene(MORE_BUTTONS, clickThrough('Side key', 'Rename')),
-  'learned-key-remove': createScene(MORE_BUTTONS, clickThrough('Side key', 'Remove this button')),
+  'learned-key-detail': createScene({ ...MORE_BUTTONS, height: 1300 }, createClickSteps('Side key')),
+  'learned-key-rename': createScene(MORE_BUTTONS, createClickSteps('Side key', 'Rename')),
+  'learned-key-remove': createScene(MORE_BUTTONS, createClickSteps('Side key', 'Remove this button')),
   'learned-key-removed': createScene(MORE_BUTTONS, async (session) => {
     await clickButtons(session, 'Side key');
     await session.setDeviceState({ configText: createConfigText({}) });
     await session.emitEvent('configChange');
   }),
 
-  'add-button-waiting': createScene({}, clickThrough('Add a button')),
+  'add-button-waiting': createScene({}, createClickSteps('Add a button')),
   'add-button-found': createScene({}, learnKey({ key: SHUTTER_KEY, deviceName: 'Selfie Shutter' })),
   'add-button-invalid-name': createScene({}, async (session) => {
     await learnKey({ key: SIDE_KEY })(session);
@@ -78,7 +78,7 @@ export const MORE_BUTTONS_SCENES = {
     await session.setDeviceState({ isScreenOn: false });
     await session.setDeviceState({ isScreenOn: true });
   }),
-  'add-button-service-off': createScene(SKIPPED_ACCESSIBILITY, clickThrough('Add a button')),
+  'add-button-service-off': createScene(SKIPPED_ACCESSIBILITY, createClickSteps('Add a button')),
   'add-button-limit': createScene({ config: { buttons: KEYS_AT_LIMIT } }, async (session) => {
     await scrollToButton(session, 'Add a button');
     await clickButtons(session, 'Add a button');
@@ -88,6 +88,6 @@ export const MORE_BUTTONS_SCENES = {
   'chord-one-picked': createScene(MORE_BUTTONS, pickButtons('Side key')),
   'chord-two-picked': createScene({}, pickButtons('Volume Up', 'Volume Down')),
   'chord-existing': createScene(MORE_BUTTONS, pickButtons('Volume Up', 'Volume Down')),
-  'chord-detail': createScene(MORE_BUTTONS, clickThrough('Volume Up + Volume Down')),
-  'chord-problem': createScene(MORE_BUTTONS, clickThrough('Headset + Side key')),
+  'chord-detail': createScene(MORE_BUTTONS, createClickSteps('Volume Up + Volume Down')),
+  'chord-problem': createScene(MORE_BUTTONS, createClickSteps('Headset + Side key')),
 };

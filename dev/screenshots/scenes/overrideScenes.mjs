@@ -1,6 +1,6 @@
 import { bindGesture, clickButtons, waitForText } from '../../browser/appSteps.mjs';
 import { createBinding } from '../../browser/configText.mjs';
-import { clickThrough } from './bindingScenes.mjs';
+import { createClickSteps } from './bindingScenes.mjs';
 import { createScene, SKIPPED_ACCESSIBILITY } from './createScene.mjs';
 
 const NEXT_TRACK = createBinding('next_track');
@@ -45,37 +45,37 @@ function createCheckScene(checkFields) {
 }
 
 export const OVERRIDE_SCENES = {
-  'per-app-empty': createScene({}, clickThrough(...APP_LIST)),
-  'per-app-list': createScene(PER_APP, clickThrough(...APP_LIST)),
-  'per-app-detail': createScene(PER_APP, clickThrough(...APP_LIST, 'Music')),
-  'per-app-excluded': createScene(PER_APP, clickThrough(...APP_LIST, 'Maps')),
-  'per-app-not-installed': createScene(PER_APP, clickThrough(...APP_LIST, 'Podcasts')),
-  'per-app-picker': createScene(PER_APP, clickThrough(...APP_LIST, 'Music', 'Double tap')),
+  'per-app-empty': createScene({}, createClickSteps(...APP_LIST)),
+  'per-app-list': createScene(PER_APP, createClickSteps(...APP_LIST)),
+  'per-app-detail': createScene(PER_APP, createClickSteps(...APP_LIST, 'Music')),
+  'per-app-excluded': createScene(PER_APP, createClickSteps(...APP_LIST, 'Maps')),
+  'per-app-not-installed': createScene(PER_APP, createClickSteps(...APP_LIST, 'Podcasts')),
+  'per-app-picker': createScene(PER_APP, createClickSteps(...APP_LIST, 'Music', 'Double tap')),
 
-  'times-not-set': createScene({}, clickThrough(...STATE_LIST)),
-  'times-set': createScene(createStateOptions('mic_mute'), clickThrough(...STATE_LIST)),
-  'times-problem': createScene(createStateOptions('screen_off'), clickThrough(...STATE_LIST)),
-  'times-old-android': createScene({ device: { apiLevel: 25 } }, clickThrough(...STATE_LIST)),
+  'times-not-set': createScene({}, createClickSteps(...STATE_LIST)),
+  'times-set': createScene(createStateOptions('mic_mute'), createClickSteps(...STATE_LIST)),
+  'times-problem': createScene(createStateOptions('screen_off'), createClickSteps(...STATE_LIST)),
+  'times-old-android': createScene({ device: { apiLevel: 25 } }, createClickSteps(...STATE_LIST)),
   'times-old-android-restored': createScene(
     { ...createStateOptions('mic_mute'), device: { apiLevel: 25 } },
-    clickThrough(...STATE_LIST),
+    createClickSteps(...STATE_LIST),
   ),
-  'times-call': createScene(createStateOptions('mic_mute'), clickThrough(...STATE_LIST, 'During calls')),
+  'times-call': createScene(createStateOptions('mic_mute'), createClickSteps(...STATE_LIST, 'During calls')),
   'times-screen-off-offer': createScene({ height: 1100 }, async (session) => {
     await clickButtons(session, ...STATE_LIST, 'Screen off');
     await bindGesture(session, 'Long press', 'Next track');
   }),
 
-  'screen-off-check-service-off': createScene(SKIPPED_ACCESSIBILITY, clickThrough(...SCREEN_OFF_CHECK)),
-  'screen-off-check-no-music': createScene({ device: { isPlaying: false } }, clickThrough(...SCREEN_OFF_CHECK)),
-  'screen-off-check-ready': createScene({}, clickThrough(...SCREEN_OFF_CHECK)),
-  'screen-off-check-waiting': createScene({}, clickThrough(...SCREEN_OFF_CHECK, 'Start check')),
+  'screen-off-check-service-off': createScene(SKIPPED_ACCESSIBILITY, createClickSteps(...SCREEN_OFF_CHECK)),
+  'screen-off-check-no-music': createScene({ device: { isPlaying: false } }, createClickSteps(...SCREEN_OFF_CHECK)),
+  'screen-off-check-ready': createScene({}, createClickSteps(...SCREEN_OFF_CHECK)),
+  'screen-off-check-waiting': createScene({}, createClickSteps(...SCREEN_OFF_CHECK, 'Start check')),
   'screen-off-check-works': createCheckScene({ buttonIds: ['volume_up'] }),
   'screen-off-check-no-press': createCheckScene({}),
   'screen-off-check-music-stopped': createCheckScene({ hasMediaPlayed: false }),
   'screen-off-check-expired': createCheckScene({ isArmed: false, hasScreenTurnedOff: false }),
   'screen-off-check-failed': createScene(
     { device: { failingCalls: ['remapService.getScreenOffCheck'] } },
-    clickThrough(...SCREEN_OFF_CHECK),
+    createClickSteps(...SCREEN_OFF_CHECK),
   ),
 };

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,8 +33,8 @@ function getOutcomeStyle({ outcome, actionType }) {
   return actionType === 'default' ? createNeutralStyle(icon) : { icon, tone: 'tonal', color: 'primary' };
 }
 
-/** One entry of the service's recent activity. `buttons` is `config.buttons`. */
-export function ActivityRow({ entry, buttons, time }) {
+/** One entry of the service's recent activity. `buttons` is `config.buttons`. Each read returns new `entry` objects. */
+export const ActivityRow = memo(function ActivityRow({ entry, buttons, time }) {
   const { t } = useTranslation();
   const { icon, tone, color } = getOutcomeStyle(entry);
   const { name, detail } = describePress(t, buttons, entry);
@@ -60,7 +62,7 @@ export function ActivityRow({ entry, buttons, time }) {
       </View>
     </Row>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 1 },

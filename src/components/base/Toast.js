@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { MAX_CONTENT_WIDTH } from '../../utils/theme';
@@ -6,6 +7,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function Toast({ message, isError, bottomOffset, onDismiss }) {
+  // The edge-to-edge window is not resized for the keyboard, which would cover the message.
+  useEffect(() => {
+    if (isError) Keyboard.dismiss();
+  }, [isError]);
+
   return (
     <Snackbar
       visible

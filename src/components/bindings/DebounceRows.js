@@ -12,7 +12,7 @@ export function DebounceRows({ button, isDisabled, onChange }) {
   const [draggedMs, setDraggedMs] = useState(null);
   const isOn = button.debounceMs > 0;
 
-  function commitStrength(debounceMs) {
+  function commitDebounce(debounceMs) {
     onChange(debounceMs);
     setDraggedMs(null);
   }
@@ -36,7 +36,7 @@ export function DebounceRows({ button, isDisabled, onChange }) {
           limits={getDebounceLimits(button.buttonId)}
           stepMs={DEBOUNCE_STEP_MS}
           onChange={setDraggedMs}
-          onCommit={commitStrength}
+          onCommit={commitDebounce}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getButtonIcon } from '../../utils/configuration/buttons';
+import { CHORD_ICON } from '../../utils/configuration/chords';
 import { formatTarget } from '../../utils/text/bindingTexts';
 import { formatAssignedAction } from '../../utils/text/planTexts';
 import { Text } from '../base/Text';
@@ -16,7 +17,7 @@ export function AssignmentRow({ buttons, assignment, remark, remarkColor }) {
   const { target } = assignment;
   return (
     <Row accessible>
-      <RowIcon icon={target.buttonIds ? 'gesture-two-tap' : getButtonIcon(target.buttonId)} />
+      <RowIcon icon={target.buttonIds ? CHORD_ICON : getButtonIcon(target.buttonId)} />
       <RowText title={formatTarget(t, buttons, target)} description={formatAssignedAction(t, assignment)}>
         {remark && (
           <Text variant="supportingStrong" color={remarkColor}>

@@ -6,7 +6,7 @@ import { RowText } from '../rows/RowText';
 import { AppIcon } from './AppIcon';
 
 /** A row with an app's icon. `children` go below its label. */
-export function AppRow({ app, description, descriptionColor, trailingIcon, isBusy, children, ...rowProps }) {
+export function AppRow({ app, description, trailingIcon, isBusy, children, ...rowProps }) {
   const highlightColor = rowProps.isHighlighted ? 'onPrimaryContainer' : undefined;
   return (
     <Row {...rowProps}>
@@ -16,7 +16,7 @@ export function AppRow({ app, description, descriptionColor, trailingIcon, isBus
         titleColor={highlightColor}
         titleLineCount={app.isMissing ? 1 : 2}
         description={description}
-        descriptionColor={highlightColor ?? descriptionColor}
+        descriptionColor={highlightColor}
       >
         {children}
       </RowText>

@@ -37,7 +37,7 @@ function Headset({ color, buttonColor }) {
   );
 }
 
-function LitScreen() {
+function ActiveScreen() {
   const { colors } = useTheme();
   return (
     <G fill={colors.heroScreenContent}>
@@ -100,7 +100,7 @@ export function PhoneIllustration({ buttonIds, height, isScreenOff }) {
             stroke={colors.heroOutline}
             strokeWidth={2.5}
           />
-          {isScreenOff ? <MusicNote color={colors.onHeroVariant} /> : <LitScreen />}
+          {isScreenOff ? <MusicNote color={colors.onHeroVariant} /> : <ActiveScreen />}
           <G strokeWidth={2.4}>
             <Path d="M30 156.5v11l-9.5-5.5z" stroke={getColor('back')} />
             <Circle cx={51} cy={162} r={5.4} stroke={getColor('home')} />

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -14,6 +14,9 @@ const INSTANT = { duration: 1 };
 const SPRING = { damping: 32, stiffness: 340, mass: 1, overshootClamping: true };
 const OPEN_TIMEOUT_MS = 300;
 
+/** Provides whether the enclosing Sheet has opened, so that its content can scroll. */
+export const SheetOpenContext = createContext(false);
+
 // The library's own background and handle are TalkBack stops with untranslated labels.
 function SheetBackground({ style }) {
   const { colors } = useTheme();
@@ -26,10 +29,10 @@ function SheetHandle() {
 }
 
 /**
- * The bottom sheet of a route that the navigator slides in and out. `onOpen` reports that its content can scroll.
+ * The bottom sheet of a route that the navigator slides in and out.
  * `onDismiss` reports a drag to the bottom or a tap outside, and must remove the route.
  */
-export function Sheet({ isShort, onOpen, onDismiss, children }) {
+export function Sheet({ isShort, onDismiss, children }) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
@@ -45,12 +48,6 @@ export function Sheet({ isShort, onOpen, onDismiss, children }) {
     }, OPEN_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
   }, [isOpen]);
-
-  function reportPosition(index) {
-    if (index < 0 || isOpen) return;
-    setIsOpen(true);
-    onOpen();
-  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -73,11 +70,13 @@ export function Sheet({ isShort, onOpen, onDismiss, children }) {
           animationConfigs={isOpen ? SPRING : INSTANT}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onChange={reportPosition}
+          onChange={(index) => index >= 0 && setIsOpen(true)}
           onClose={onDismiss}
         >
           <View style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
-            <View style={styles.column}>{children}</View>
+            <View style={styles.column}>
+              <SheetOpenContext value={isOpen}>{children}</SheetOpenContext>
+            </View>
           </View>
         </BottomSheet>
       </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ACTIONS, getMissingPermission, isActionSupported } from '../../utils/configuration/actionCatalog';
@@ -18,7 +19,14 @@ function getHint(t, actionType, target, isPausedInCalls) {
 }
 
 /** One action as a choice for `target`. `selectedBinding` is the target's binding if it has this action. */
-export function ActionRow({ actionType, target, selectedBinding, status, isPausedInCalls, onPress }) {
+export const ActionRow = memo(function ActionRow({
+  actionType,
+  target,
+  selectedBinding,
+  status,
+  isPausedInCalls,
+  onSelect,
+}) {
   const { t } = useTranslation();
   const { icon, hasParameter } = ACTIONS[actionType];
 
@@ -42,8 +50,8 @@ export function ActionRow({ actionType, target, selectedBinding, status, isPause
         title={t(`actions.${actionType}.name`)}
         isSelected={Boolean(selectedBinding)}
         {...describeAction()}
-        onPress={onPress}
+        onPress={() => onSelect(actionType)}
       />
     </ScrollAnchor>
   );
-}
+});

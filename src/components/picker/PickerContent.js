@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../utils/theme';
+import { SheetOpenContext } from '../layout/Sheet';
 
 const ScrollContext = createContext(null);
 
-/** The scrolling part of the Action Picker. Once `canScroll`, it centers the ScrollAnchor among its descendants. */
-export function PickerContent({ canScroll, children }) {
+/** The scrolling part of the Action Picker. With `shouldCenterAnchor`, it opens at the ScrollAnchor among its descendants. */
+export function PickerContent({ shouldCenterAnchor, children }) {
+  const canScroll = use(SheetOpenContext) && shouldCenterAnchor;
   const { bottom } = useSafeAreaInsets();
   const scrollRef = useRef(null);
   const contentRef = useRef(null);

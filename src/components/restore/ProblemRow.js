@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeTarget, formatBinding } from '../../utils/text/describeChange';
 import { Text } from '../base/Text';
+import { ProblemText } from '../bindings/ProblemText';
 import { FixableRow } from '../rows/FixableRow';
 import { Row } from '../rows/Row';
 import { RowText } from '../rows/RowText';
@@ -16,9 +17,7 @@ export function ProblemRow({ buttons, target, binding, fix, appNames }) {
       <Row accessible>
         <RowText title={title} description={condition} descriptionColor="onSurface">
           <Text variant="supportingStrong">{formatBinding({ t, appNames }, binding)}</Text>
-          <Text variant="supporting" color="error">
-            {fix.message}
-          </Text>
+          <ProblemText fix={fix} />
         </RowText>
       </Row>
     </FixableRow>

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../../utils/theme';
-import { RowGroup } from '../rows/RowGroup';
+import { SPACING } from '../../utils/theme';
+import { RowGroupCell, RowGroupTitle } from '../rows/RowGroup';
 
 // A change of the header must not scroll the list to follow the row that was visible before.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -19,8 +19,12 @@ function listCells({ title, items, renderRow }) {
 }
 
 function renderCell({ item: { title, item, renderRow, isFirst, isLast } }) {
-  if (title) return <RowGroup title={title} />;
-  return <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>{renderRow(item)}</View>;
+  if (title) return <RowGroupTitle>{title}</RowGroupTitle>;
+  return (
+    <RowGroupCell isFirst={isFirst} isLast={isLast} style={isLast && styles.lastCell}>
+      {renderRow(item)}
+    </RowGroupCell>
+  );
 }
 
 /** A page's content with RowGroups of any length. Each of `groups` is { title, items, renderRow }. */
@@ -41,7 +45,5 @@ export function VirtualRowGroups({ header, groups, footer }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.page, paddingTop: 8, paddingBottom: 24 },
   header: { gap: SPACING.group, paddingBottom: SPACING.group },
-  cell: { marginBottom: SPACING.row, overflow: 'hidden' },
-  firstCell: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
-  lastCell: { marginBottom: SPACING.group, borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
+  lastCell: { marginBottom: SPACING.group },
 });

@@ -23,8 +23,8 @@ export function RowGroup({ title, role, children }) {
 }
 
 /** One row of a group that a virtualized list renders, where no view encloses the group. */
-export function RowGroupCell({ isFirst, isLast, children }) {
-  return <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>{children}</View>;
+export function RowGroupCell({ isFirst, isLast, style, children }) {
+  return <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

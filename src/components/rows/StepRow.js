@@ -6,7 +6,7 @@ import { RowText } from './RowText';
 const TILE_SIZE = 36;
 
 /** A numbered instruction. A check mark replaces the number once it `isDone`. */
-export function StepRow({ number, title, description, isDone }) {
+export function StepRow({ number, title, isDone }) {
   return (
     <Row accessible>
       {isDone ? (
@@ -18,7 +18,7 @@ export function StepRow({ number, title, description, isDone }) {
           </Text>
         </Tile>
       )}
-      <RowText title={title} description={description} />
+      <RowText title={title} />
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { getButtonName } from '../../utils/text/bindingTexts';
-import { getPressName } from '../../utils/text/planTexts';
+import { getPressName } from '../../utils/text/activityTexts';
 import { Duration } from '../base/Duration';
 import { Text } from '../base/Text';
 import { HeroCard } from '../layout/Hero';

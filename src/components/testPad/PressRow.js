@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getButtonName } from '../../utils/text/bindingTexts';
-import { getPressName } from '../../utils/text/planTexts';
+import { getPressName } from '../../utils/text/activityTexts';
 import { Text } from '../base/Text';
 import { GestureTile } from '../bindings/GestureTile';
 import { Row } from '../rows/Row';

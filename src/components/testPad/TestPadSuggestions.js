@@ -26,17 +26,22 @@ function SettingOffer({ offerId, icon, values, update, onApply }) {
 export function TestPadSuggestions({ config: { settings, buttons }, presses, onApply }) {
   const { t } = useTranslation();
 
-  const filter = suggestDebounce(presses, buttons);
+  const debounceSuggestion = suggestDebounce(presses, buttons);
   const longPressMs = suggestLongPressTime(presses, settings.longPressMs);
 
   return (
     <>
-      {filter && (
+      {debounceSuggestion && (
         <SettingOffer
           offerId="filter"
           icon="waveform"
-          values={{ button: getButtonName(t, buttons[filter.buttonId]), value: filter.debounceMs }}
-          update={(config) => setButtonFields(config, filter.buttonId, { debounceMs: filter.debounceMs })}
+          values={{
+            button: getButtonName(t, buttons[debounceSuggestion.buttonId]),
+            value: debounceSuggestion.debounceMs,
+          }}
+          update={(config) =>
+            setButtonFields(config, debounceSuggestion.buttonId, { debounceMs: debounceSuggestion.debounceMs })
+          }
           onApply={onApply}
         />
       )}

@@ -22,23 +22,23 @@ export class ValueReader {
   }
 
   /** Records this position as invalid, and returns `fallback`. */
-  reject(fallback) {
+  rejectValue(fallback) {
     this.invalidPaths.push(this.path);
     return fallback;
   }
 
-  parse(schema, fallback) {
+  parseValue(schema, fallback) {
     const result = schema.safeParse(this.value);
-    return result.success ? result.data : this.reject(fallback);
+    return result.success ? result.data : this.rejectValue(fallback);
   }
 
   parseOptional(schema, fallback) {
-    return this.isAbsent ? fallback : this.parse(schema, fallback);
+    return this.isAbsent ? fallback : this.parseValue(schema, fallback);
   }
 
   /** Returns false, and records this position as invalid, unless the value is an object. */
   checkObject() {
-    return isPlainObject(this.value) || this.reject(false);
+    return isPlainObject(this.value) || this.rejectValue(false);
   }
 
   /**
@@ -47,14 +47,14 @@ export class ValueReader {
    */
   parseList(readItem, getKey) {
     if (this.isAbsent) return [];
-    if (!Array.isArray(this.value)) return this.reject([]);
+    if (!Array.isArray(this.value)) return this.rejectValue([]);
     const itemsByKey = new Map();
     for (const index of this.value.keys()) {
       const itemReader = this.getChild(index);
       const item = readItem(itemReader);
       if (item === undefined) continue;
       const key = getKey(item, index);
-      if (itemsByKey.has(key)) itemReader.reject();
+      if (itemsByKey.has(key)) itemReader.rejectValue();
       else itemsByKey.set(key, item);
     }
     return [...itemsByKey.values()];

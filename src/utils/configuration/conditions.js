@@ -2,7 +2,7 @@ import { hasCustomBinding, VOLUME_BUTTON_IDS } from './buttons';
 import { isTypingKey } from './learnedKeys';
 
 /** The conditions other than an app, in the order of the screens. `buttonIds` limits one to those buttons. */
-export const STATE_CONDITIONS = {
+const STATE_CONDITIONS = {
   screen_off: { icon: 'cellphone-off', buttonIds: VOLUME_BUTTON_IDS, minApiLevel: 26 },
   lock_screen: { icon: 'lock-outline' },
   media_playing: { icon: 'music-note' },

@@ -17,12 +17,12 @@ export const TIMING_LIMITS = {
 export const INITIAL_DEBOUNCE_MS = 40;
 export const DEBOUNCE_STEP_MS = 10;
 const DEBOUNCE_LIMITS = { minMs: 20, maxMs: 500 };
-// A stronger filter would merge the quick taps that change the volume by several steps.
+// A longer debounce interval would merge the quick taps that change the volume by several steps.
 const VOLUME_DEBOUNCE_LIMITS = { minMs: 20, maxMs: 100 };
 // Format 1 allowed this on every button.
 const MAX_STORED_VOLUME_DEBOUNCE_MS = 200;
 
-/** Returns the filter strengths that the user can choose for `buttonId`. */
+/** Returns the limits of the `debounceMs` that the user can choose for `buttonId`. */
 export function getDebounceLimits(buttonId) {
   return VOLUME_BUTTON_IDS.includes(buttonId) ? VOLUME_DEBOUNCE_LIMITS : DEBOUNCE_LIMITS;
 }

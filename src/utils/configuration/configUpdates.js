@@ -1,10 +1,5 @@
 // Pure updates. Each keeps the identity of the buttons that it does not change, so that their cards do not re-render.
-//
-// A target names the position of one binding:
-//   { buttonId, gesture }             a general binding
-//   { buttonId, gesture, condition }  a binding of an override
-//   { buttonIds }                     a chord
-import { GESTURES, listGestureBindings } from './buttons';
+import { listGestureBindings } from './buttons';
 import { findChord } from './chords';
 import { findOverride } from './conditions';
 import { createDefaultButton } from './configDefaults';
@@ -20,6 +15,11 @@ export function setKeyDetection(config, buttonId, keyDetection) {
 export function setButtonFields(config, buttonId, fields) {
   const button = { ...config.buttons[buttonId], ...fields, updatedAt: Date.now() };
   return { ...config, buttons: { ...config.buttons, [buttonId]: button } };
+}
+
+export function mapButtons(config, mapButton) {
+  const entries = Object.values(config.buttons).map((button) => [button.buttonId, mapButton(button)]);
+  return { ...config, buttons: Object.fromEntries(entries) };
 }
 
 function removeButtonChords(config, buttonId) {
@@ -73,34 +73,4 @@ export function setBinding(config, target, binding) {
   if (target.buttonIds) return setChordBinding(config, target.buttonIds, binding);
   if (target.condition) return setOverrideBinding(config, target, binding);
   return setButtonFields(config, target.buttonId, { [target.gesture]: binding });
-}
-
-/** Returns undefined for an override's gesture that follows the general binding, and for a chord that is not set. */
-export function getBinding(config, { buttonId, gesture, condition, buttonIds }) {
-  if (buttonIds) return findChord(config, buttonIds)?.binding;
-  const button = config.buttons[buttonId];
-  return condition ? findOverride(button, condition)?.[gesture] : button[gesture];
-}
-
-function listSourceBindings(source, target) {
-  return GESTURES.filter((gesture) => source[gesture]).map((gesture) => ({
-    target: { ...target, gesture },
-    binding: source[gesture],
-  }));
-}
-
-/** Returns { target, binding } for every binding of `overrides`, which belong to `buttonId`. */
-export function listOverrideBindings(buttonId, overrides) {
-  return overrides.flatMap((override) => listSourceBindings(override, { buttonId, condition: override.condition }));
-}
-
-/** Returns { target, binding } for every binding of `config`, Default ones included. */
-export function listTargetBindings(config) {
-  return [
-    ...Object.values(config.buttons).flatMap((button) => [
-      ...listSourceBindings(button, { buttonId: button.buttonId }),
-      ...listOverrideBindings(button.buttonId, button.overrides),
-    ]),
-    ...config.chords.map(({ buttonIds, binding }) => ({ target: { buttonIds }, binding })),
-  ];
 }

@@ -25,7 +25,7 @@ export function isLearnedKey(buttonId) {
 }
 
 /** Returns true for a key that is needed to type a PIN or an emergency number. */
-export function isTypingKeyCode(keyCode) {
+function isTypingKeyCode(keyCode) {
   return TYPING_KEY_CODE_RANGES.some(([first, last]) => keyCode >= first && keyCode <= last);
 }
 

@@ -2,7 +2,7 @@
 // The engine's decoder must reach the same bindings from the same text.
 import { isActionAllowed } from './actionCatalog';
 import { createBinding } from './bindings';
-import { BUTTON_IDS, GESTURES, NAVIGATION_BUTTON_IDS, PRIMARY_GESTURES } from './buttons';
+import { BUTTON_IDS, GESTURES, NAVIGATION_BUTTON_IDS } from './buttons';
 import { getChordKey } from './chords';
 import { canButtonHaveCondition, getConditionKey } from './conditions';
 import { createDefaultButton, DEFAULT_SETTINGS } from './configDefaults';
@@ -13,16 +13,19 @@ import { ValueReader } from './ValueReader';
 
 const OPTIONAL_SETTING_NAMES = ['mappingEnabled', 'vibrationEnabled', 'accessibilitySkipped', 'notificationsOffered'];
 
-const readLabel = (reader) => reader.getChild('label').parse(schemas.labelSchema, '');
+// Format 1 has no triple tap.
+const REQUIRED_GESTURES = ['single', 'double', 'long'];
+
+const readLabel = (reader) => reader.getChild('label').parseValue(schemas.labelSchema, '');
 
 function readBinding(reader, condition) {
-  const action = reader.parse(schemas.actionSchema);
+  const action = reader.parseValue(schemas.actionSchema);
   if (!action) return undefined;
-  if (!isActionAllowed(action.actionType, condition?.type)) return reader.reject();
+  if (!isActionAllowed(action.actionType, condition?.type)) return reader.rejectValue();
   const binding = { ...action, label: readLabel(reader) };
   if (action.shortcut) {
     const shortcutReader = reader.getChild('shortcut');
-    const shortcutId = shortcutReader.getChild('shortcutId').parse(schemas.textSchema, '');
+    const shortcutId = shortcutReader.getChild('shortcutId').parseValue(schemas.textSchema, '');
     binding.shortcut = { ...action.shortcut, shortcutId, label: readLabel(shortcutReader) };
   }
   return binding;
@@ -30,9 +33,9 @@ function readBinding(reader, condition) {
 
 function readOverride(reader, buttonId) {
   const conditionReader = reader.getChild('condition');
-  const condition = conditionReader.parse(schemas.conditionSchema);
+  const condition = conditionReader.parseValue(schemas.conditionSchema);
   if (!condition) return undefined;
-  if (!canButtonHaveCondition(buttonId, condition.type)) return conditionReader.reject();
+  if (!canButtonHaveCondition(buttonId, condition.type)) return conditionReader.rejectValue();
   if (condition.type === 'app') condition.label = readLabel(conditionReader);
 
   const override = { condition };
@@ -46,17 +49,17 @@ function readOverride(reader, buttonId) {
 
 function readGeneralBinding(buttonReader, gesture) {
   const reader = buttonReader.getChild(gesture);
-  const isOmitted = reader.isAbsent && !PRIMARY_GESTURES.includes(gesture);
+  const isOmitted = reader.isAbsent && !REQUIRED_GESTURES.includes(gesture);
   return (isOmitted ? undefined : readBinding(reader)) ?? createBinding('default');
 }
 
 function readButton(reader, buttonId) {
   if (!reader.checkObject()) return createDefaultButton(buttonId);
-  if (reader.value.buttonId !== buttonId) reader.getChild('buttonId').reject();
+  if (reader.value.buttonId !== buttonId) reader.getChild('buttonId').rejectValue();
   return {
     buttonId,
     ...Object.fromEntries(GESTURES.map((gesture) => [gesture, readGeneralBinding(reader, gesture)])),
-    updatedAt: reader.getChild('updatedAt').parse(schemas.timestampSchema, 0),
+    updatedAt: reader.getChild('updatedAt').parseValue(schemas.timestampSchema, 0),
     debounceMs: reader.getChild('debounceMs').parseOptional(schemas.getDebounceSchema(buttonId), 0),
     isBroken: reader.getChild('isBroken').parseOptional(schemas.booleanSchema, false),
     overrides: reader.getChild('overrides').parseList(
@@ -74,10 +77,10 @@ function readButtons(reader) {
   for (const buttonId of Object.keys(reader.value).filter((id) => !BUTTON_IDS.includes(id))) {
     const buttonReader = reader.getChild(buttonId);
     const canAdd = LEARNED_KEY_ID_PATTERN.test(buttonId) && keyIdentities.size < MAX_LEARNED_KEY_COUNT;
-    const key = canAdd ? buttonReader.getChild('key').parse(schemas.keySchema) : buttonReader.reject();
+    const key = canAdd ? buttonReader.getChild('key').parseValue(schemas.keySchema) : buttonReader.rejectValue();
     if (!key) continue;
     if (keyIdentities.has(getKeyIdentity(key))) {
-      buttonReader.reject();
+      buttonReader.rejectValue();
     } else {
       keyIdentities.add(getKeyIdentity(key));
       buttons[buttonId] = { ...readButton(buttonReader, buttonId), label: readLabel(buttonReader), key };
@@ -89,7 +92,7 @@ function readButtons(reader) {
 function readChord(reader, knownButtonIds) {
   const buttonIds = reader.value?.buttonIds;
   const isPair = Array.isArray(buttonIds) && buttonIds.length === 2 && buttonIds[0] !== buttonIds[1];
-  if (!isPair || !buttonIds.every((buttonId) => knownButtonIds.has(buttonId))) return reader.reject();
+  if (!isPair || !buttonIds.every((buttonId) => knownButtonIds.has(buttonId))) return reader.rejectValue();
   const binding = readBinding(reader.getChild('binding'));
   return binding && binding.actionType !== 'default' ? { buttonIds, binding } : undefined;
 }
@@ -100,10 +103,10 @@ function readSettings(reader) {
     const settingReader = reader.getChild(name);
     settings[name] = OPTIONAL_SETTING_NAMES.includes(name)
       ? settingReader.parseOptional(schema, DEFAULT_SETTINGS[name])
-      : settingReader.parse(schema, DEFAULT_SETTINGS[name]);
+      : settingReader.parseValue(schema, DEFAULT_SETTINGS[name]);
   }
   const packageNames = reader.getChild('excludedPackages').parseList(
-    (itemReader) => (schemas.isPackageName(itemReader.value) ? itemReader.value : itemReader.reject()),
+    (itemReader) => (schemas.isPackageName(itemReader.value) ? itemReader.value : itemReader.rejectValue()),
     // A repeated package name is valid.
     (packageName, index) => index,
   );

@@ -19,7 +19,7 @@ export function useIsNarrow() {
 }
 
 /** Returns true when the window is low for its font size: on a small phone, with large text, or in landscape. */
-export function useHasFewLines() {
+export function useIsHeightConstrained() {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale <= MAX_FEW_LINES_HEIGHT;
 }

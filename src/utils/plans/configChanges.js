@@ -1,6 +1,6 @@
 // The guide, the presets and restore all preview, apply and undo lists of changes.
 // A change is { type, before, after } with the fields of its type:
-//   binding      target: see configUpdates.js. The value is undefined for an override or a chord that is not set
+//   binding      target: see targets.js. The value is undefined for an override or a chord that is not set
 //   buttonField  buttonId, field: "debounceMs", "isBroken", or a learned key's "label" or "key"
 //   learnedKey   buttonId. The value is { label, key }, or undefined while the key does not exist
 //   exclusion    packageName. The value is whether the app is excluded
@@ -12,8 +12,6 @@ import { GESTURES } from '../configuration/buttons';
 import { createDefaultButton } from '../configuration/configDefaults';
 import { PORTABLE_SETTING_NAMES } from '../configuration/configSchema';
 import { getKeyIdentity } from '../configuration/learnedKeys';
-
-export { applyChanges } from './applyChanges';
 
 const SCALAR_SETTING_NAMES = PORTABLE_SETTING_NAMES.filter((name) => name !== 'excludedPackages');
 

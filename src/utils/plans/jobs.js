@@ -42,6 +42,11 @@ export function isRepair(config, binding) {
   return config.buttons[findJobId(binding)]?.isBroken === true;
 }
 
+/** Returns true if `binding` is a repair of one of `jobIds`. */
+export function isRepairOf(config, binding, jobIds) {
+  return isRepair(config, binding) && jobIds.includes(findJobId(binding));
+}
+
 /** Returns true for the headset button and for a key of an external device. */
 export function isDetachable(button) {
   return button.buttonId === 'headset' || button.key?.deviceDescriptor !== undefined;

@@ -2,7 +2,8 @@ import { isActionSupported } from '../configuration/actionCatalog';
 import { createBinding } from '../configuration/bindings';
 import { getKeyDetection, VOLUME_BUTTON_IDS } from '../configuration/buttons';
 import { isConditionSupported } from '../configuration/conditions';
-import { getBinding, setBinding, setSettings } from '../configuration/configUpdates';
+import { setBinding, setSettings } from '../configuration/configUpdates';
+import { getBinding } from '../configuration/targets';
 import { listChanges } from './configChanges';
 import { isGestureFree, isRepair, isSameAction, listTargetButtonIds } from './jobs';
 
@@ -97,11 +98,12 @@ export function findBlockingEntry(config, status, presetId) {
 }
 
 /**
- * Plans a preset. `assignments` are the entries that it sets and `omissions` the others, each { binding, target } with
+ * Plans a preset. `assignments` are the entries that it sets, each { binding, target }. `omissions` are those with
  * an `unavailableReason` or a `conflict`. The entries in `conflicts` are assigned only if `shouldOverwrite` is set.
- * There are no changes while it has a `blockingEntry` or `uncheckedButtonIds`.
+ * There are no changes while it has a `blockingEntry` or `uncheckedButtonIds`, or omissions although it `needsEveryEntry`.
  */
 export function planPreset(config, status, presetId, shouldOverwrite) {
+  const { needsEveryEntry } = PRESETS[presetId];
   const entries = PRESETS[presetId].entries.map((entry) => resolveEntry(config, status, entry));
   const blockingEntry = findBlockingEntry(config, status, presetId);
   const buttonIds = new Set(entries.flatMap(({ target }) => listTargetButtonIds(target)));
@@ -110,8 +112,9 @@ export function planPreset(config, status, presetId, shouldOverwrite) {
     return { changes: [], assignments: [], omissions: [], conflicts: [], blockingEntry, uncheckedButtonIds };
   }
 
-  const isAssigned = ({ unavailableReason, conflict }) => !unavailableReason && (shouldOverwrite || !conflict);
-  const assignments = entries.filter(isAssigned);
+  const isAssignable = ({ unavailableReason, conflict }) => !unavailableReason && (shouldOverwrite || !conflict);
+  const omissions = entries.filter((entry) => !isAssignable(entry));
+  const assignments = needsEveryEntry && omissions.length > 0 ? [] : entries.filter(isAssignable);
   let nextConfig = assignments.length > 0 ? setSettings(config, { mappingEnabled: true }) : config;
   for (const { target, binding, isExisting } of assignments) {
     if (!isExisting) nextConfig = setBinding(nextConfig, target, binding);
@@ -119,7 +122,7 @@ export function planPreset(config, status, presetId, shouldOverwrite) {
   return {
     changes: listChanges(config, nextConfig),
     assignments,
-    omissions: entries.filter((entry) => !isAssigned(entry)),
+    omissions,
     conflicts: entries.filter(({ conflict }) => conflict),
     uncheckedButtonIds,
   };

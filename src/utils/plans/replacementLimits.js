@@ -1,26 +1,22 @@
 // Where the engine does not run a replacement. docs/gesture-rules.md has the rules for pauses and for the screen off.
 import { NAVIGATION_BUTTON_IDS, VOLUME_BUTTON_IDS } from '../configuration/buttons';
-import { ESSENTIAL_JOB_IDS, findJobId, isRepair, isSameAction, listDistinctConditions } from './jobs';
+import { ESSENTIAL_JOB_IDS, isRepairOf, isSameAction, listDistinctConditions } from './jobs';
 
 /** Returns the IDs of the situations in which at least one of `assignments`, which all have a target, does not run. */
 export function listLimitIds(config, assignments) {
-  const isRepairOf =
-    (jobIds) =>
-    ({ binding }) =>
-      isRepair(config, binding) && jobIds.includes(findJobId(binding));
+  const areAllRepairsOf = (jobIds) => assignments.every(({ binding }) => isRepairOf(config, binding, jobIds));
   const isOnButton =
     (buttonIds) =>
     ({ target }) =>
       buttonIds.includes(target.buttonId);
-  const hasOrdinaryBinding = !assignments.every(isRepairOf(ESSENTIAL_JOB_IDS));
-  const isSessionRepair =
-    assignments.every(isRepairOf(VOLUME_BUTTON_IDS)) && assignments.every(isOnButton(VOLUME_BUTTON_IDS));
+  const hasOrdinaryBinding = !areAllRepairsOf(ESSENTIAL_JOB_IDS);
+  const isSessionRepair = areAllRepairsOf(VOLUME_BUTTON_IDS) && assignments.every(isOnButton(VOLUME_BUTTON_IDS));
 
   const limits = {
     camera: hasOrdinaryBinding && config.settings.pauseInCamera,
     call: hasOrdinaryBinding && config.settings.pauseOnCall,
     ringing: assignments.some(isOnButton(VOLUME_BUTTON_IDS)),
-    excludedApps: !assignments.every(isRepairOf(['volume_down'])),
+    excludedApps: !areAllRepairsOf(['volume_down']),
     pinnedScreen: assignments.some(isOnButton(NAVIGATION_BUTTON_IDS)),
     screenOff: !isSessionRepair,
     screenOffWithoutMusic: isSessionRepair,

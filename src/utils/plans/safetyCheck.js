@@ -86,16 +86,20 @@ function listContexts(conditions) {
   return [...contexts, ...screenOffContexts].sort((first, second) => first.length - second.length);
 }
 
-/** Returns which bindings of `jobId` the engine applies in `context`. */
-function getApplicableBindings({ settings, excludedPackages }, jobId, isJobBroken, context) {
+/**
+ * Returns the `conditions` whose overrides the engine applies in `context`. In a pause, no chord applies, and of the
+ * general bindings only the repairs of `keptJobIds`.
+ */
+function getApplicableBindings({ settings, excludedPackages }, context) {
   if (context.some(({ packageName }) => excludedPackages.has(packageName))) {
-    return { conditions: [], hasGeneral: isJobBroken && jobId === 'volume_down', hasChords: false };
+    return { conditions: [], isPaused: true, keptJobIds: ['volume_down'] };
   }
   const [first] = context;
-  if (first?.type === 'screen_off' || (first?.type === 'call' && settings.pauseOnCall)) {
-    return { conditions: [first], hasGeneral: isJobBroken, hasChords: false };
+  if (first?.type === 'screen_off') return { conditions: [first], isPaused: true, keptJobIds: VOLUME_BUTTON_IDS };
+  if (first?.type === 'call' && settings.pauseOnCall) {
+    return { conditions: [first], isPaused: true, keptJobIds: ESSENTIAL_JOB_IDS };
   }
-  return { conditions: context, hasGeneral: true, hasChords: true };
+  return { conditions: context, isPaused: false, keptJobIds: [] };
 }
 
 /** Returns a function from a context to the AVAILABILITY of `jobId` in it. */
@@ -117,8 +121,9 @@ function createAvailabilityLookup(config, jobGestures, brokenButtonIds, jobId) {
   const usableGestures = jobGestures.filter(({ button }) => isUsable(button));
 
   return (context) => {
-    const applicable = getApplicableBindings(config, jobId, isJobBroken, context);
-    const conditionKeys = applicable.conditions.map(getConditionKey);
+    const { conditions, isPaused, keptJobIds } = getApplicableBindings(config, context);
+    const conditionKeys = conditions.map(getConditionKey);
+    const keptRepairs = keptJobIds.filter((id) => brokenButtonIds.includes(id)).map((id) => JOB_BINDINGS[id]);
     const isScreenOff = context[0]?.type === 'screen_off';
 
     function canPerformJob({ button, gesture, resultsByKey }) {
@@ -126,11 +131,12 @@ function createAvailabilityLookup(config, jobGestures, brokenButtonIds, jobId) {
       if (isScreenOff && !VOLUME_BUTTON_IDS.includes(buttonId)) return false;
       const overridingKey = conditionKeys.find((conditionKey) => resultsByKey.has(conditionKey));
       if (overridingKey) return resultsByKey.get(overridingKey);
-      return isJobPerformed(jobId, { buttonId, gesture }, applicable.hasGeneral ? button[gesture] : DEFAULT_BINDING);
+      const isApplied = !isPaused || keptRepairs.some((repair) => isSameAction(repair, button[gesture]));
+      return isJobPerformed(jobId, { buttonId, gesture }, isApplied ? button[gesture] : DEFAULT_BINDING);
     }
 
     const availabilities = usableGestures.filter(canPerformJob).map(({ button }) => getAvailability([button]));
-    return Math.max(applicable.hasChords ? chordAvailability : AVAILABILITY.none, ...availabilities);
+    return Math.max(isPaused ? AVAILABILITY.none : chordAvailability, ...availabilities);
   };
 }
 

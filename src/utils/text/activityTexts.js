@@ -1,3 +1,4 @@
+import { isBounce } from '../plans/timingSuggestion';
 import { getButtonName } from './bindingTexts';
 
 /** Returns the `name` of the pressed buttons, and as `detail` the gesture or the number of merged presses, or null. */
@@ -43,4 +44,9 @@ export function createTimeFormatter(languageTag, now) {
     const date = new Date(timestamp);
     return (date.toDateString() === now.toDateString() ? timeFormat : dateFormat).format(date);
   };
+}
+
+/** Names the gesture of a Test Pad press. */
+export function getPressName(t, press) {
+  return isBounce(press) ? t('testPad.bounce') : t(`gestures.${press.gesture}.name`);
 }

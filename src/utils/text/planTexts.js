@@ -1,4 +1,3 @@
-import { isBounce } from '../plans/timingSuggestion';
 import { formatList, getBindingLabel, getConditionName } from './bindingTexts';
 
 const MAX_LISTED_CONDITION_COUNT = 3;
@@ -27,13 +26,9 @@ export function formatAssignedAction(t, { binding, target }) {
   return t('plans.conditionalAction', { action, condition: getConditionName(t, target.condition) });
 }
 
-/** Says why a preset leaves out an entry. A chord is never the target of such an entry. */
+/** Says why a preset leaves out an entry. */
 export function formatOmissionReason(t, { binding, target, unavailableReason, conflict }) {
   if (unavailableReason === 'unsupportedAction') return t(`actions.${binding.actionType}.unsupported`);
-  return t(`presets.omissions.${unavailableReason ?? conflict}`, { button: t(`buttons.${target.buttonId}.name`) });
-}
-
-/** Names the gesture of a Test Pad press. */
-export function getPressName(t, press) {
-  return isBounce(press) ? t('testPad.bounce') : t(`gestures.${press.gesture}.name`);
+  if (conflict) return t(`presets.omissions.${conflict}`);
+  return t(`presets.omissions.${unavailableReason}`, { button: t(`buttons.${target.buttonId}.name`) });
 }
