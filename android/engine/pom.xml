@@ -1,6 +1,7 @@
 <?xml version="1.0" encoding="UTF-8"?>
 <!-- Builds the engine with the simulator, for tests and the preview. The phone build uses build.gradle instead. -->
 <!-- .mvn/jvm.config turns off the optimizing JIT in Maven itself, which a short Kotlin compilation does not repay. -->
+<!-- That also shrinks the code cache below what the compiler needs, so the file sets its size. -->
 <project xmlns="http://maven.apache.org/POM/4.0.0" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"
   xsi:schemaLocation="http://maven.apache.org/POM/4.0.0 https://maven.apache.org/xsd/maven-4.0.0.xsd">
   <modelVersion>4.0.0</modelVersion>
@@ -132,6 +133,9 @@
       <plugin>
         <artifactId>maven-surefire-plugin</artifactId>
         <version>3.5.4</version>
+        <configuration>
+          <argLine>-XX:+UseSerialGC</argLine>
+        </configuration>
       </plugin>
       <plugin>
         <artifactId>maven-dependency-plugin</artifactId>
@@ -185,6 +189,8 @@
                   <workingDirectory>${repository.directory}</workingDirectory>
                   <includePluginDependencies>true</includePluginDependencies>
                   <arguments>
+                    <argument>-XX:TieredStopAtLevel=1</argument>
+                    <argument>-XX:+UseSerialGC</argument>
                     <argument>-classpath</argument>
                     <classpath />
                     <argument>io.gitlab.arturbosch.detekt.cli.Main</argument>

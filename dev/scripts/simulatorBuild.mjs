@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { buildWithMaven } from './mavenBuild.mjs';
 
 export const SIMULATOR_SOURCE_DIRECTORIES = ['android/engine/src/main', 'dev/simulator'];
@@ -6,3 +7,5 @@ export const SIMULATOR_SOURCE_DIRECTORIES = ['android/engine/src/main', 'dev/sim
 export function buildSimulator() {
   return buildWithMaven({ name: 'simulator', sourceDirectories: SIMULATOR_SOURCE_DIRECTORIES, mavenArgs: ['compile'] });
 }
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) console.log(await buildSimulator());
