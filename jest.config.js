@@ -1,5 +1,10 @@
 // These ship Flow, or worklets whose dependencies the plugin must find.
-const BABEL_PACKAGES = ['react-native/', '@react-native/', '@gorhom', 'react-native-(safe-area-context|device-info)/jest/'];
+const BABEL_PACKAGES = [
+  'react-native/',
+  '@react-native/',
+  '@gorhom',
+  'react-native-(safe-area-context|device-info)/jest/',
+];
 
 // These ship only JSX, TypeScript or ES modules. SWC compiles them in a few seconds, where Babel takes a minute.
 const SWC_PACKAGES = [

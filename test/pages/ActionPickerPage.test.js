@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView, View } from 'react-native';
 
 import { createConfig } from '../support/createConfig';
-import { advanceTime, pressSystemBack, renderApp, runAndSettle, setWindow } from '../support/renderApp';
+import { advanceTime, openRoute, pressSystemBack, renderApp, runAndSettle, setWindow } from '../support/renderApp';
 import {
   getButton,
   getHeading,
@@ -18,6 +18,12 @@ import {
 const LAST_BACK_CONFIG = createConfig({ back: { single: 'none', long: 'none' }, volume_down: { long: 'back' } });
 
 async function openPicker(options) {
+  const services = await renderApp(options);
+  await openRoute('ActionPicker', { target: { buttonId: 'volume_down', gesture: 'long' } });
+  return services;
+}
+
+async function openPickerFromButtonPage(options) {
   const services = await renderApp(options);
   await pressButtons('Volume Down', 'Long press');
   return services;
@@ -99,7 +105,7 @@ describe('a locked action', () => {
   });
 
   test('is saved although the prompt is declined', async () => {
-    await openPicker({ status: { deviceAdmin: false } });
+    await openPickerFromButtonPage({ status: { deviceAdmin: false } });
     await pressElement(getRadio('Turn screen off'));
 
     await pressButtons('Not now');
@@ -132,7 +138,7 @@ test.each([
 
 describe('system Back', () => {
   test('closes only the sheet', async () => {
-    await openPicker();
+    await openPickerFromButtonPage();
 
     await pressSystemBack();
 
@@ -152,7 +158,7 @@ describe('system Back', () => {
 
 describe('a double press', () => {
   test('on an action closes only the sheet', async () => {
-    await openPicker();
+    await openPickerFromButtonPage();
 
     await pressTwice(getRadio('Flashlight'));
 
@@ -160,7 +166,7 @@ describe('a double press', () => {
   });
 
   test('on Launch app opens one chooser', async () => {
-    await openPicker();
+    await openPickerFromButtonPage();
     await pressTwice(getRadio('Launch app'));
 
     await pressSystemBack();
@@ -219,7 +225,7 @@ describe('the picker closes', () => {
   });
 
   test('beneath the permissions page if accessibility is lost during the save', async () => {
-    const { configStore, permissionService } = await openPicker();
+    const { configStore, permissionService } = await openPickerFromButtonPage();
     configStore.saveGate.close();
     await pressElement(getRadio('Flashlight'));
     await runAndSettle(() => permissionService.emitStatus({ accessibility: 'off' }));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAppOverride, createConfig } from '../support/createConfig';
-import { pressSystemBack, renderApp } from '../support/renderApp';
+import { openRoute, pressSystemBack, renderApp } from '../support/renderApp';
 import { MUSIC } from '../support/sampleApps';
 import { getButton, getHeading, getRadio, pressElement, pressButtons, pressTwice } from '../support/userActions';
 
@@ -9,7 +9,7 @@ const CONFIG = createConfig({ volume_up: { overrides: [createAppOverride(MUSIC)]
 
 async function openAppBindings(options) {
   await renderApp(options);
-  await pressButtons('Volume Up', 'Different in some apps');
+  await openRoute('AppBindings', { buttonId: 'volume_up' });
 }
 
 test('an empty list says what it is for', async () => {

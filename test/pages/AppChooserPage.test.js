@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createConfig } from '../support/createConfig';
 import { createFakeServices } from '../support/createFakeServices';
-import { renderAppWith, runAndSettle } from '../support/renderApp';
+import { openRoute, renderAppWith, runAndSettle } from '../support/renderApp';
 import { MAPS, SYNTAX_LABELS } from '../support/sampleApps';
 import {
   getButton,
@@ -16,6 +16,12 @@ import {
 } from '../support/userActions';
 
 async function openChooser(services = createFakeServices()) {
+  await renderAppWith(services);
+  await openRoute('AppChooser', { target: { buttonId: 'volume_up', gesture: 'long' } });
+  return services;
+}
+
+async function openChooserFromButtonPage(services = createFakeServices()) {
   await renderAppWith(services);
   await pressButtons('Volume Up', 'Long press');
   await pressElement(getRadio('Launch app'));
@@ -55,7 +61,7 @@ test('an app shows its icon', async () => {
 });
 
 test('a double press on an app saves it and closes only the chooser', async () => {
-  const { configStore } = await openChooser();
+  const { configStore } = await openChooserFromButtonPage();
 
   await pressTwice(getRadio('Maps'));
 
@@ -93,7 +99,7 @@ test('a failed load can be retried', async () => {
 
 test('a label with template and markup syntax appears verbatim in the list, the row, the headline and the toast', async () => {
   const label = SYNTAX_LABELS.join(' ');
-  await openChooser(createFakeServices({ apps: [{ ...MAPS, label }] }));
+  await openChooserFromButtonPage(createFakeServices({ apps: [{ ...MAPS, label }] }));
 
   await pressElement(getRadio(label));
 

@@ -9,13 +9,19 @@ const getCheckbox = (name) => screen.getByRole('checkbox', { name });
 
 async function openExcludedApps(excludedPackages = []) {
   const services = await renderApp({ config: createConfig({ settings: { excludedPackages } }) });
+  await openRoute('ExcludedApps');
+  return services;
+}
+
+async function openExcludedAppsFromAdvanced(excludedPackages = []) {
+  const services = await renderApp({ config: createConfig({ settings: { excludedPackages } }) });
   await openTab('Advanced');
   await pressButtons('Excluded apps');
   return services;
 }
 
 test('Done stores the apps that were selected across searches', async () => {
-  const { configStore } = await openExcludedApps();
+  const { configStore } = await openExcludedAppsFromAdvanced();
   await pressElement(getCheckbox('Maps'));
   await typeQuery('mus');
   await pressElement(getCheckbox('Music'));
@@ -66,7 +72,7 @@ test('a failed save keeps the page and the selection', async () => {
 
 describe('system Back with an unsaved selection', () => {
   async function leaveUnsaved() {
-    await openExcludedApps();
+    await openExcludedAppsFromAdvanced();
     await pressElement(getCheckbox('Maps'));
     await pressSystemBack();
   }
@@ -93,7 +99,7 @@ describe('while a save is pending that later fails', () => {
     ['a second Done', () => pressButtons(/^Done/)],
     ['system Back', pressSystemBack],
   ])('%s does not lose the selection', async (_, leavePage) => {
-    const { configStore } = await openExcludedApps();
+    const { configStore } = await openExcludedAppsFromAdvanced();
     configStore.failingMethods.add('save');
     configStore.saveGate.close();
     await pressElement(getCheckbox('Maps'));

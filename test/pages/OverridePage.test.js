@@ -2,20 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createAppOverride, createConfig, createStateOverride } from '../support/createConfig';
-import { renderApp } from '../support/renderApp';
+import { openRoute, renderApp } from '../support/renderApp';
 import { MUSIC, SYNTAX_LABELS } from '../support/sampleApps';
 import { getButton, getHeading, getRadio, pressElement, pressButtons, queryButton } from '../support/userActions';
 
 async function openAppBinding(override = createAppOverride(MUSIC), settings) {
   const config = createConfig({ settings, volume_up: { long: 'flashlight', overrides: [override] } });
   const services = await renderApp({ config });
-  await pressButtons('Volume Up', 'Different in some apps', override.condition.label);
+  await openRoute('Override', { buttonId: 'volume_up', condition: override.condition });
   return services;
 }
 
 async function openStateBinding(conditionName, buttons) {
   const services = await renderApp({ config: createConfig(buttons) });
-  await pressButtons('Volume Up', 'Different at some times', conditionName);
+  await openRoute('StateBindings', { buttonId: 'volume_up' });
+  await pressButtons(conditionName);
   return services;
 }
 
@@ -49,7 +50,8 @@ test('clearing the last gesture removes the app', async () => {
 });
 
 test('a confirmed removal returns to the list', async () => {
-  await openAppBinding();
+  await renderApp({ config: createConfig({ volume_up: { overrides: [createAppOverride(MUSIC)] } }) });
+  await pressButtons('Volume Up', 'Different in some apps', MUSIC.label);
 
   await pressButtons('Remove this app', 'Remove');
 

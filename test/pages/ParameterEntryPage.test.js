@@ -2,13 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTextBinding } from '../../src/utils/configuration/bindings';
 import { createConfig } from '../support/createConfig';
-import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
+import { openRoute, pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
 import { getHeading, getRadio, pressElement, pressButtons } from '../support/userActions';
 
-async function openEntry(actionName, config) {
+async function openEntry(actionType, config) {
   const services = await renderApp({ config });
-  await pressButtons('Volume Up', 'Long press');
-  await pressElement(getRadio(actionName));
+  await openRoute('ParameterEntry', { target: { buttonId: 'volume_up', gesture: 'long' }, actionType });
   return services;
 }
 
@@ -16,7 +15,9 @@ const typeText = (label, text) => runAndSettle(() => fireEvent.changeText(screen
 const getStoredBinding = ({ configStore }) => configStore.getStoredConfig().buttons.volume_up.long;
 
 test('a link is stored in its normalized form', async () => {
-  const services = await openEntry('Open a link');
+  const services = await renderApp();
+  await pressButtons('Volume Up', 'Long press');
+  await pressElement(getRadio('Open a link'));
   await typeText('Link', 'Example.com/straße');
 
   await pressButtons('Save');
@@ -26,7 +27,7 @@ test('a link is stored in its normalized form', async () => {
 });
 
 test('the keyboard’s Done key stores a broadcast', async () => {
-  const services = await openEntry('Send a broadcast');
+  const services = await openEntry('send_broadcast');
   await typeText('Action name', 'com.example.LIGHTS_ON');
 
   await runAndSettle(() => fireEvent(screen.getByLabelText('Action name'), 'submitEditing'));
@@ -35,7 +36,7 @@ test('the keyboard’s Done key stores a broadcast', async () => {
 });
 
 test('an invalid text is explained and not stored', async () => {
-  const { configStore } = await openEntry('Open a link');
+  const { configStore } = await openEntry('open_link');
   await typeText('Link', 'ftp://example.com');
 
   await pressButtons('Save');
@@ -45,7 +46,7 @@ test('an invalid text is explained and not stored', async () => {
 });
 
 test('the error disappears once the text is valid', async () => {
-  await openEntry('Open a link');
+  await openEntry('open_link');
   await pressButtons('Save');
   expect(screen.getByText('Type or paste a link.')).toBeOnTheScreen();
 
@@ -57,13 +58,13 @@ test('the error disappears once the text is valid', async () => {
 test('the field starts with the current link', async () => {
   const long = createTextBinding('open_link', 'https://example.com/menu');
 
-  await openEntry('Open a link', createConfig({ volume_up: { long } }));
+  await openEntry('open_link', createConfig({ volume_up: { long } }));
 
   expect(screen.getByLabelText('Link')).toHaveDisplayValue(long.param);
 });
 
 test('a failed save keeps the text', async () => {
-  const { configStore } = await openEntry('Open a link');
+  const { configStore } = await openEntry('open_link');
   configStore.failingMethods.add('save');
   await typeText('Link', 'example.com');
 
@@ -73,7 +74,7 @@ test('a failed save keeps the text', async () => {
 });
 
 test('leaving with unsaved text asks first', async () => {
-  await openEntry('Open a link');
+  await openEntry('open_link');
   await typeText('Link', 'example.com');
 
   await pressSystemBack();

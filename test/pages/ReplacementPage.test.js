@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createConfig } from '../support/createConfig';
-import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
+import { openRoute, pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
 import {
   getButton,
   getHeading,
@@ -16,13 +16,13 @@ import {
 const BROKEN = { isBroken: true };
 const FULL_BUTTON = { double: 'search', long: 'search' };
 
-async function openReplacement(name, fields, status) {
+async function openReplacement(brokenButtonId, fields, status) {
   const services = await renderApp({ config: createConfig(fields), status });
-  await pressButtons('Fix a broken button', name);
+  await openRoute('Replacement', { brokenButtonId });
   return services;
 }
 
-const openReplacementOfBack = (fields, status) => openReplacement('Back', fields, status);
+const openReplacementOfBack = (fields, status) => openReplacement('back', fields, status);
 const getStoredButtons = ({ configStore }) => configStore.getStoredConfig().buttons;
 
 test('the proposal is shown before anything is stored', async () => {
@@ -33,7 +33,8 @@ test('the proposal is shown before anything is stored', async () => {
 });
 
 test('the third tap from Buttons stores the replacement', async () => {
-  const services = await openReplacementOfBack();
+  const services = await renderApp();
+  await pressButtons('Fix a broken button', 'Back');
 
   await pressButtons('Apply');
 
@@ -49,7 +50,8 @@ test('Undo removes the replacement', async () => {
 });
 
 test('Done returns to Buttons, which shows the change', async () => {
-  await openReplacementOfBack();
+  await renderApp();
+  await pressButtons('Fix a broken button', 'Back');
 
   await pressButtons('Apply', 'Done');
 
@@ -124,7 +126,7 @@ test('with no free gesture, the page links to the working buttons', async () => 
 });
 
 test('disabling the key that carries Back moves Back without a warning', async () => {
-  const services = await openReplacement('Volume Down', { back: BROKEN, volume_down: { long: 'back' } });
+  const services = await openReplacement('volume_down', { back: BROKEN, volume_down: { long: 'back' } });
   await pressElement(getSwitch('It presses itself'));
 
   await pressButtons('Apply');
@@ -133,7 +135,7 @@ test('disabling the key that carries Back moves Back without a warning', async (
 });
 
 test('a carried job that finds no gesture is named', async () => {
-  await openReplacement('Volume Down', {
+  await openReplacement('volume_down', {
     home: BROKEN,
     volume_down: { long: 'home' },
     volume_up: { double: 'search' },
@@ -144,7 +146,7 @@ test('a carried job that finds no gesture is named', async () => {
 });
 
 describe('with both volume keys broken', () => {
-  const openSecondVolumeKey = () => openReplacement('Volume Down', { volume_up: BROKEN });
+  const openSecondVolumeKey = () => openReplacement('volume_down', { volume_up: BROKEN });
 
   test('the page links to no broken key', async () => {
     await openSecondVolumeKey();
@@ -205,19 +207,19 @@ test('without the service, the result says when it will work', async () => {
 });
 
 test('for a dead Volume Up, the page says that a hold takes one step', async () => {
-  await openReplacement('Volume Up');
+  await openReplacement('volume_up');
 
   expect(screen.getByText(/by one step and shows the volume slider/)).toBeOnTheScreen();
 });
 
 test('a volume key that carries two repairs is said once to take no photos', async () => {
-  await openReplacement('Volume Down', { back: BROKEN, volume_down: { long: 'back' } });
+  await openReplacement('volume_down', { back: BROKEN, volume_down: { long: 'back' } });
 
   expect(screen.getAllByText('In the camera, Volume Up no longer takes photos.')).toHaveLength(1);
 });
 
 test('a double tap on a volume key comes with its drawback', async () => {
-  await openReplacement('Volume Down', { volume_up: { long: 'search' } });
+  await openReplacement('volume_down', { volume_up: { long: 'search' } });
 
   expect(screen.getByText(/Two quick taps on Volume Up no longer change the volume/)).toBeOnTheScreen();
 });
@@ -238,13 +240,14 @@ test('the result says where the replacement does not work', async () => {
 
 describe('for Power', () => {
   test('the page says that Rebutton cannot wake the screen', async () => {
-    await openReplacement('Power');
+    await renderApp();
+    await pressButtons('Fix a broken button', 'Power');
 
     expect(screen.getByText(/your phone’s own tap to wake or lift to wake/)).toBeOnTheScreen();
   });
 
   test('the result says that its bindings pause', async () => {
-    await openReplacement('Power');
+    await openReplacement('power');
 
     await pressButtons('Apply');
 
@@ -252,7 +255,7 @@ describe('for Power', () => {
   });
 
   test('the result offers the missing permission', async () => {
-    const { permissionService } = await openReplacement('Power', {}, { deviceAdmin: false });
+    const { permissionService } = await openReplacement('power', {}, { deviceAdmin: false });
 
     await pressButtons('Apply', /Needs device admin/);
 
@@ -271,7 +274,8 @@ test('a failed save offers Apply again', async () => {
 });
 
 test('a double press on Navigate up goes back one page', async () => {
-  await openReplacementOfBack();
+  await renderApp();
+  await pressButtons('Fix a broken button', 'Back');
 
   await pressTwice(getButton('Navigate up'));
 

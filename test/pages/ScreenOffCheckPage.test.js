@@ -8,7 +8,7 @@ const SCREEN_OFF_WITH_MUSIC = { hasScreenTurnedOff: true, hasMediaPlayed: true }
 async function openCheck(checkFields, options) {
   const { remapService } = await renderApp(options);
   remapService.emitScreenOffCheck(checkFields);
-  await pressButtons('Volume Up', 'Different at some times', 'Screen off', 'Screen-off check');
+  await openRoute('ScreenOffCheck');
   return remapService;
 }
 

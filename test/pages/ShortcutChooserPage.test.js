@@ -2,11 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../support/createFakeServices';
 import { createGate } from '../support/fakes/createGate';
-import { pressSystemBack, renderAppWith, runAndSettle } from '../support/renderApp';
+import { openRoute, pressSystemBack, renderAppWith, runAndSettle } from '../support/renderApp';
 import { ROUTE_PROVIDER, ROUTE_SHORTCUT } from '../support/sampleApps';
 import { getButton, getHeading, getRadio, pressElement, pressButtons, pressTwice } from '../support/userActions';
 
 async function openChooser(services = createFakeServices()) {
+  await renderAppWith(services);
+  await openRoute('ShortcutChooser', { target: { buttonId: 'volume_up', gesture: 'long' } });
+  return services;
+}
+
+async function openChooserFromButtonPage(services = createFakeServices()) {
   await renderAppWith(services);
   await pressButtons('Volume Up', 'Long press');
   await pressElement(getRadio('Launch shortcut'));
@@ -31,7 +37,7 @@ test('an empty list says so', async () => {
 });
 
 test('choosing a shortcut stores its intent', async () => {
-  const { packageService, configStore } = await openChooser();
+  const { packageService, configStore } = await openChooserFromButtonPage();
   packageService.shortcutResult = { ok: true, shortcut: ROUTE_SHORTCUT };
 
   await pressButtons('Directions');
@@ -64,7 +70,7 @@ test('a double press opens the provider once', async () => {
 
 describe('while the app has not answered', () => {
   async function requestShortcut() {
-    const services = await openChooser();
+    const services = await openChooserFromButtonPage();
     const gate = createGate();
     gate.close();
     services.packageService.shortcutResult = gate.waitUntilOpen().then(() => ({ ok: true, shortcut: ROUTE_SHORTCUT }));

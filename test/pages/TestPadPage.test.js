@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createConfig } from '../support/createConfig';
-import { pauseApp, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
+import { openRoute, pauseApp, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
 import { getHeading, openTab, pressButtons, queryButton } from '../support/userActions';
 
 const LONG_PRESS = { buttonId: 'volume_down', gesture: 'long', durationMs: 612 };
@@ -9,8 +9,7 @@ const DOUBLE_TAP = { buttonId: 'volume_up', gesture: 'double', durationMs: 100 }
 
 async function openTestPad(options) {
   const services = await renderApp(options);
-  await openTab('Advanced');
-  await pressButtons('Test Pad');
+  await openRoute('TestPad');
   return services;
 }
 
@@ -103,7 +102,10 @@ test('the on-screen exit lets actions run again', async () => {
 });
 
 test('a second visit starts empty', async () => {
-  await emitPresses(await openTestPad(), LONG_PRESS);
+  const services = await renderApp();
+  await openTab('Advanced');
+  await pressButtons('Test Pad');
+  await emitPresses(services, LONG_PRESS);
 
   await pressButtons('Close Test Pad', 'Test Pad');
 
