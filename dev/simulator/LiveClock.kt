@@ -1,7 +1,7 @@
 package app.rebutton.simulator
 
 /**
- * Follows the host's clock, except between [step] and [resume]. Stepping gives a sequence of key events exact
+ * Follows the host's clock, except between [stepTime] and [resumeTime]. Stepping gives a sequence of key events exact
  * intervals, however late the lines arrive.
  */
 class LiveClock {
@@ -14,11 +14,11 @@ class LiveClock {
     fun toHostTimeMs(timeMs: Long): Long? = if (steppedTimeMs == null) timeMs - offsetMs else null
 
     /** Stops the clock, and moves it forward by [durationMs]. */
-    fun step(durationMs: Long, hostTimeMs: Long) {
+    fun stepTime(durationMs: Long, hostTimeMs: Long) {
         steppedTimeMs = getTimeMs(hostTimeMs) + durationMs
     }
 
-    fun resume(hostTimeMs: Long) {
+    fun resumeTime(hostTimeMs: Long) {
         offsetMs = getTimeMs(hostTimeMs) - hostTimeMs
         steppedTimeMs = null
     }

@@ -1,5 +1,7 @@
 package app.rebutton.simulator
 
+import app.rebutton.engine.NO_DEADLINE
+
 /** The live protocol of docs/preview.md. All times that it takes and returns are on the host's clock. */
 class LiveSession(writeLine: (String) -> Unit) {
     private val simulation = LiveSimulation(writeLine)
@@ -8,8 +10,8 @@ class LiveSession(writeLine: (String) -> Unit) {
     private val pendingSyncTokens = mutableListOf<String>()
 
     val nextDeadlineMs: Long?
-        get() = listOfNotNull(simulation.engine.nextDeadlineMs, keyDispatcher.nextDeadlineMs)
-            .minOrNull()
+        get() = minOf(simulation.engine.nextDeadlineMs, keyDispatcher.nextDeadlineMs ?: NO_DEADLINE)
+            .takeIf { it != NO_DEADLINE }
             ?.let(clock::toHostTimeMs)
 
     fun handleLine(line: String, hostTimeMs: Long) {
@@ -39,7 +41,7 @@ class LiveSession(writeLine: (String) -> Unit) {
             "send_key" -> parseSendKey(fields)
             "sync" -> parseSync(fields)
             "step_clock" -> parseStepClock(fields, hostTimeMs)
-            "resume_clock" -> createCommand { clock.resume(hostTimeMs) }
+            "resume_clock" -> createCommand { clock.resumeTime(hostTimeMs) }
             else -> parseLiveCommand(name, fields)
         }
         fields.requireEnd()
@@ -61,7 +63,7 @@ class LiveSession(writeLine: (String) -> Unit) {
         val durationMs = fields.readNonNegativeInteger("durationMs")
         val token = fields.readText("token")
         return {
-            clock.step(durationMs, hostTimeMs)
+            clock.stepTime(durationMs, hostTimeMs)
             this@LiveSession.advanceTo(hostTimeMs)
             writeOutput("stepped $token")
         }

@@ -8,6 +8,7 @@ import app.rebutton.engine.Configuration
 import app.rebutton.engine.EngineListener
 import app.rebutton.engine.KeyEventType
 import app.rebutton.engine.KeyLearningEvent
+import app.rebutton.engine.NO_DEADLINE
 import app.rebutton.engine.PressEvent
 import app.rebutton.engine.RemapEngine
 import app.rebutton.engine.ScreenOffCheckStatus
@@ -43,7 +44,8 @@ open class Simulation(private val writeLine: (String) -> Unit, val device: FakeD
 
     fun runDeadlines(limitMs: Long = Long.MAX_VALUE) {
         while (true) {
-            val deadlineMs = engine.nextDeadlineMs?.takeIf { it <= limitMs } ?: return
+            val deadlineMs = engine.nextDeadlineMs
+            if (deadlineMs == NO_DEADLINE || deadlineMs > limitMs) return
             timeMs = maxOf(timeMs, deadlineMs)
             engine.advanceTo(timeMs)
         }
