@@ -19,6 +19,7 @@ export const LICENSES = {
     { name: 'Zod', holder: 'Colin McDonnell' },
     { name: 'Zustand', holder: 'Paul Henschel' },
     { name: 'Lodash', holder: 'jQuery Foundation and other contributors' },
+    { name: 'memoize-one', holder: 'Alexander Reardon' },
     { name: 'fast-deep-equal', holder: 'Evgeny Poberezkin' },
     { name: 'Babel runtime', holder: 'Sebastian McKenzie and other contributors' },
   ],
