@@ -16,10 +16,16 @@ const SWC_PACKAGES = [
   'standard-navigation',
 ];
 
+// Node runs classes and async functions faster than their transformed forms.
+const PRESET_OPTIONS = {
+  unstable_transformProfile: 'hermes-stable',
+  customTransformOptions: { unstable_preserveAsync: true, unstable_preserveClassPrivate: true },
+};
+
 // Jest has no UI runtime, so a worklet needs no source text.
 const BABEL_OPTIONS = {
   configFile: false,
-  presets: ['module:@react-native/babel-preset'],
+  presets: [['module:@react-native/babel-preset', PRESET_OPTIONS]],
   plugins: [['react-native-worklets/plugin', { disableSourceMaps: true, omitNativeOnlyData: true }]],
 };
 

@@ -34,6 +34,7 @@ export function setWindow(fields) {
 
 // The test renderer has no layout pass, and the bottom sheet neither opens nor closes until it has been measured.
 function measureSheet() {
+  if (navigationRef?.current?.getCurrentRoute()?.name !== 'ActionPicker') return;
   const [container] = screen.UNSAFE_root.findAll((node) => node.props?.shouldCalculateHeight !== undefined);
   if (!container) return;
   const [host, ...descendants] = container.findAll((node) => node.type === 'View' && node.props.onLayout);
