@@ -20,6 +20,8 @@
     <repository.directory>${project.basedir}/../..</repository.directory>
     <!-- dev/scripts/mavenBuild.mjs overrides this, so that a test run never rewrites classes that a JVM is using. -->
     <output.directory>${project.basedir}/target</output.directory>
+    <!-- dev/scripts/runEngineTests.mjs overrides this with the classes of such a build. -->
+    <classes.directory>${output.directory}/classes</classes.directory>
   </properties>
 
   <dependencies>
@@ -60,6 +62,7 @@
 
   <build>
     <directory>${output.directory}</directory>
+    <outputDirectory>${classes.directory}</outputDirectory>
     <sourceDirectory>src/main/kotlin</sourceDirectory>
     <testSourceDirectory>src/test/kotlin</testSourceDirectory>
     <testResources>

@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify, stripVTControlCharacters } from 'node:util';
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
-const POM_FILE = path.join(REPOSITORY_DIRECTORY, 'android/engine/pom.xml');
+export const POM_FILE = path.join(REPOSITORY_DIRECTORY, 'android/engine/pom.xml');
 const CACHE_DIRECTORY =
   process.env.ENGINE_BUILD_DIRECTORY || path.join(REPOSITORY_DIRECTORY, 'android/engine/target/builds');
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
