@@ -6,6 +6,7 @@ import {
   findControl,
   findDialog,
   findPickerCloseButton,
+  waitForText,
 } from '../../dev/browser/appSteps.mjs';
 import { createBinding } from '../../dev/browser/configText.mjs';
 import { setUpHarness } from '../../dev/browser/setUpHarness.mjs';
@@ -96,4 +97,10 @@ test('a notification shows the permission that it asks for on a small phone', as
   await session.panel.getByRole('button', { name: 'Tap to allow changing system settings' }).click();
 
   await waitUntilOnScreen(findControl(session, 'button', 'Allow System settings'));
+});
+
+test("the app follows the browser's locale", async (t) => {
+  const session = await openSession(t, createOnboardedOptions({ locale: 'de-DE', ...NO_ENGINE }));
+
+  await waitForText(session, 'Neubelegung ist an');
 });

@@ -6,6 +6,7 @@ import {
   clickSwitch,
   excludeApp,
   finishOnboarding,
+  getResults,
   openTestPad,
   switchToApp,
   waitForForegroundSurface,
@@ -149,4 +150,23 @@ test('the window that the Test Pad suggests turns two slow taps into a double ta
   await waitForHeading(session, 'Advanced');
   await runKeySequence(session, slowDoubleTap);
   assert.equal(await session.getResult('Track'), '2');
+});
+
+test('the Test Pad reports a press and executes nothing', async (t) => {
+  const buttons = { volume_down: { single: createBinding('flashlight') } };
+  const session = await openSession(t, createOnboardedOptions({ buttons }));
+  await openTestPad(session);
+
+  await session.tapButton('volume_down');
+  await session.doubleTapButton('back');
+
+  await session.app
+    .getByLabel(/^Volume Down · Single tap · \d+ ms$/)
+    .first()
+    .waitFor();
+  await session.app
+    .getByLabel(/^Back · Double tap · \d+ ms$/)
+    .first()
+    .waitFor();
+  assert.deepEqual(await getResults(session, 'Torch', 'Media volume'), { Torch: 'off', 'Media volume': '7 / 15' });
 });

@@ -2,12 +2,26 @@ import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { KEY_DETECTION_TIMEOUT_MS } from '../../src/stores/useKeyDetectionCheck';
-import { advanceTime, pauseApp, pressSystemBack, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
+import {
+  advanceTime,
+  openRoute,
+  pauseApp,
+  pressSystemBack,
+  renderApp,
+  resumeApp,
+  runAndSettle,
+} from '../support/renderApp';
 import { getButton, getHeading, getSwitch, pressElement, pressButtons, pressTwice } from '../support/userActions';
 
 async function startCheck(name, options) {
   const services = await renderApp(options);
   await pressButtons(name, 'Long press');
+  return services;
+}
+
+async function openCheck(buttonId) {
+  const services = await renderApp();
+  await openRoute('KeyDetection', { buttonId });
   return services;
 }
 
@@ -74,25 +88,25 @@ test('a double press on Continue opens one Action Picker', async () => {
 });
 
 test.each([
-  ['a Back that reaches the app', 'Back', pressSystemBack],
-  ['a Home that the system handles', 'Home', emitSystemHome],
-  ['a report of Home that follows the pause', 'Home', emitSystemHomeAfterPause],
-])('%s stores undetectable', async (_, name, endCheck) => {
-  const services = await startCheck(name);
+  ['a Back that reaches the app', 'back', pressSystemBack],
+  ['a Home that the system handles', 'home', emitSystemHome],
+  ['a report of Home that follows the pause', 'home', emitSystemHomeAfterPause],
+])('%s stores undetectable', async (_, buttonId, endCheck) => {
+  const services = await openCheck(buttonId);
 
   await endCheck(services);
 
-  expect(services.configStore.getStoredConfig().keyDetection[name.toLowerCase()]).toBe('undetectable');
+  expect(services.configStore.getStoredConfig().keyDetection[buttonId]).toBe('undetectable');
 });
 
 describe.each([
-  ['the timeout', 'Recents', 'No press arrived', () => advanceTime(KEY_DETECTION_TIMEOUT_MS)],
-  ['the screen turning off', 'Home', 'The check was interrupted', () => pauseApp().then(resumeApp)],
-  ['another on-screen button', 'Recents', 'That was another button', emitSystemHome],
-  ['another key that is bound to Back', 'Back', 'That was another button', pressKeyBoundToBack],
-])('%s', (_, name, title, endCheck) => {
+  ['the timeout', 'recents', 'No press arrived', () => advanceTime(KEY_DETECTION_TIMEOUT_MS)],
+  ['the screen turning off', 'home', 'The check was interrupted', () => pauseApp().then(resumeApp)],
+  ['another on-screen button', 'recents', 'That was another button', emitSystemHome],
+  ['another key that is bound to Back', 'back', 'That was another button', pressKeyBoundToBack],
+])('%s', (_, buttonId, title, endCheck) => {
   test('stores nothing', async () => {
-    const services = await startCheck(name);
+    const services = await openCheck(buttonId);
 
     await endCheck(services);
 
@@ -100,7 +114,7 @@ describe.each([
   });
 
   test('offers another try', async () => {
-    await endCheck(await startCheck(name));
+    await endCheck(await openCheck(buttonId));
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(getButton('Check again')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   clickButtons,
+  clickChoice,
   findControl,
   findPickerCloseButton,
   getStoredConfig,
@@ -13,7 +14,7 @@ import {
 } from '../../dev/browser/appSteps.mjs';
 import { createBackupText, createBinding } from '../../dev/browser/configText.mjs';
 import { setUpHarness } from '../../dev/browser/setUpHarness.mjs';
-import { createOnboardedOptions } from './sessionOptions.mjs';
+import { createOnboardedOptions, WITH_ANIMATIONS } from './sessionOptions.mjs';
 
 const openSession = setUpHarness();
 
@@ -88,4 +89,21 @@ test('a tap on the dimmed area closes the Action Picker', async (t) => {
 
   await waitUntilPickerClosed(session);
   await waitForHeading(session, 'Volume Up');
+});
+
+test('system Back leaves the direction step, then the sheet, then the page', async (t) => {
+  const session = await openSession(t, createOnboardedOptions(WITH_ANIMATIONS));
+  await clickButtons(session, 'Volume Up', 'Long press');
+  await clickChoice(session, 'Change volume');
+  await waitForText(session, 'Makes it louder');
+
+  await session.tapButton('back');
+  await findControl(session, 'searchbox', 'Search actions').waitFor();
+
+  await session.tapButton('back');
+  await waitUntilPickerClosed(session);
+  await waitForHeading(session, 'Volume Up');
+
+  await session.tapButton('back');
+  await waitForHeading(session, 'Buttons');
 });
