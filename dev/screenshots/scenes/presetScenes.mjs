@@ -32,6 +32,19 @@ export const PRESET_SCENES = {
     'Quick flashlight',
   ),
   'preset-swap': createPresetScene({ config: { keyDetection: { back: 'detected', recents: 'detected' } } }, SWAP),
+  'preset-swap-conflict': createPresetScene(
+    {
+      config: {
+        buttons: { recents: { single: createBinding('screenshot') } },
+        keyDetection: { back: 'detected', recents: 'detected' },
+      },
+    },
+    SWAP,
+  ),
+  'preset-set-up-on-chord': createPresetScene(
+    { config: { chords: [{ buttonIds: ['volume_up', 'volume_down'], binding: createBinding('flashlight') }] } },
+    'Quick flashlight',
+  ),
   'preset-swap-unchecked': createPresetScene({}, SWAP),
   'preset-swap-undetectable': createScene({ config: {} }, async (session) => {
     await clickButtons(session, SWAP, 'Check Recents');
