@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
-import { getButton, openTab, pressButtons, queryButton } from '../support/userActions';
+import { renderTab } from '../support/renderApp';
+import { getButton, pressButtons, queryButton } from '../support/userActions';
 
-async function openAbout(options) {
-  const services = await renderApp(options);
-  await openTab('About');
-  return services;
-}
+const openAbout = (options) => renderTab('About', options);
 
 test('the privacy policy covers added keys, swipes and the usage log', async () => {
   await openAbout();

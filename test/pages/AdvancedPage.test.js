@@ -4,22 +4,18 @@ import { serializeBackup } from '../../src/utils/configuration/backupFile';
 import { createConfig } from '../support/createConfig';
 import { createFakeServices } from '../support/createFakeServices';
 import { readFixture } from '../support/fixtures';
-import { renderApp, renderAppWith, runAndSettle } from '../support/renderApp';
+import { renderAppWith, renderTab, runAndSettle } from '../support/renderApp';
 import {
   getButton,
   getHeading,
   getSwitch,
   openTab,
-  pressElement,
   pressButtons,
+  pressElement,
   queryButton,
 } from '../support/userActions';
 
-async function openAdvanced(options) {
-  const services = await renderApp(options);
-  await openTab('Advanced');
-  return services;
-}
+const openAdvanced = (options) => renderTab('Advanced', options);
 
 // The native view has no role that the test renderer knows.
 const getSlider = () => screen.getByLabelText('Long press');

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAppOverride, createConfig } from '../support/createConfig';
-import { openRoute, pressSystemBack, renderApp } from '../support/renderApp';
+import { pressSystemBack, renderRoute } from '../support/renderApp';
 import { MUSIC } from '../support/sampleApps';
-import { getButton, getHeading, getRadio, pressElement, pressButtons, pressTwice } from '../support/userActions';
+import { getButton, getHeading, getRadio, pressButtons, pressElement, pressTwice } from '../support/userActions';
 
 const CONFIG = createConfig({ volume_up: { overrides: [createAppOverride(MUSIC)] } });
 
 async function openAppBindings(options) {
-  await renderApp(options);
-  await openRoute('AppBindings', { buttonId: 'volume_up' });
+  await renderRoute('AppBindings', { buttonId: 'volume_up' }, options);
 }
 
 test('an empty list says what it is for', async () => {

@@ -2,15 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createAppOverride, createChord, createConfig, createStateOverride } from '../support/createConfig';
-import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
+import { pressSystemBack, renderApp, renderRoute, runAndSettle } from '../support/renderApp';
 import { MAPS, MUSIC } from '../support/sampleApps';
 import {
   getButton,
   getHeading,
   getRadio,
   getSwitch,
-  pressElement,
   pressButtons,
+  pressElement,
   queryButton,
   queryHeading,
 } from '../support/userActions';
@@ -29,16 +29,12 @@ const DETECTED_BACK = { back: 'detected' };
 
 const getStrengthSlider = () => screen.getByLabelText('Filter strength');
 
-async function openBack(back, keyDetection = DETECTED_BACK) {
-  const services = await renderApp({ config: createConfig({ back, keyDetection }) });
-  await pressButtons('Back');
-  return services;
+function openBack(back, keyDetection = DETECTED_BACK) {
+  return renderRoute('ButtonDetail', { buttonId: 'back' }, { config: createConfig({ back, keyDetection }) });
 }
 
-async function openVolumeUp(options) {
-  const services = await renderApp(options);
-  await pressButtons('Volume Up');
-  return services;
+function openVolumeUp(options) {
+  return renderRoute('ButtonDetail', { buttonId: 'volume_up' }, options);
 }
 
 test('a button that is not remapped has four Default rows', async () => {
@@ -80,8 +76,8 @@ test('a confirmed reset clears the gestures, the filter and the overrides', asyn
 });
 
 test('system Back closes the reset dialog, and keeps the page and its bindings', async () => {
-  const { configStore } = await openVolumeUp({ config: CUSTOM_CONFIG });
-  await pressButtons('Reset to default');
+  const { configStore } = await renderApp({ config: CUSTOM_CONFIG });
+  await pressButtons('Volume Up', 'Reset to default');
   expect(getHeading('Reset Volume Up?')).toBeOnTheScreen();
 
   await pressSystemBack();

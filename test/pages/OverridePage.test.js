@@ -2,20 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { createAppLaunchBinding } from '../../src/utils/configuration/bindings';
 import { createAppOverride, createConfig, createStateOverride } from '../support/createConfig';
-import { openRoute, renderApp } from '../support/renderApp';
+import { renderApp, renderRoute } from '../support/renderApp';
 import { MUSIC, SYNTAX_LABELS } from '../support/sampleApps';
-import { getButton, getHeading, getRadio, pressElement, pressButtons, queryButton } from '../support/userActions';
+import { getButton, getHeading, getRadio, pressButtons, pressElement, queryButton } from '../support/userActions';
 
-async function openAppBinding(override = createAppOverride(MUSIC), settings) {
+function openAppBinding(override = createAppOverride(MUSIC), settings) {
   const config = createConfig({ settings, volume_up: { long: 'flashlight', overrides: [override] } });
-  const services = await renderApp({ config });
-  await openRoute('Override', { buttonId: 'volume_up', condition: override.condition });
-  return services;
+  return renderRoute('Override', { buttonId: 'volume_up', condition: override.condition }, { config });
 }
 
 async function openStateBinding(conditionName, buttons) {
-  const services = await renderApp({ config: createConfig(buttons) });
-  await openRoute('StateBindings', { buttonId: 'volume_up' });
+  const services = await renderRoute('StateBindings', { buttonId: 'volume_up' }, { config: createConfig(buttons) });
   await pressButtons(conditionName);
   return services;
 }

@@ -6,17 +6,15 @@ import { RowIcon } from '../../src/components/rows/RowIcon';
 import { CHORD_ICON } from '../../src/utils/configuration/chords';
 import { listChanges } from '../../src/utils/plans/configChanges';
 import { createChord, createConfig } from '../support/createConfig';
-import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
-import { getButton, getHeading, getSwitch, pressElement, pressButtons, queryButton } from '../support/userActions';
+import { pressSystemBack, renderApp, renderRoute, runAndSettle } from '../support/renderApp';
+import { getButton, getHeading, getSwitch, pressButtons, pressElement, queryButton } from '../support/userActions';
 
 const BROKEN = { isBroken: true };
 const REPAIRED_BACK = { back: BROKEN, volume_down: { long: 'back' } };
 const getStoredButtons = ({ configStore }) => configStore.getStoredConfig().buttons;
 
-async function openPreset(name, fields, status) {
-  const services = await renderApp({ config: createConfig(fields), status });
-  await pressButtons(name);
-  return services;
+function openPreset(presetId, fields, status) {
+  return renderRoute('Preset', { presetId }, { config: createConfig(fields), status });
 }
 
 async function applyPreset(...args) {
@@ -26,19 +24,19 @@ async function applyPreset(...args) {
 }
 
 test('the change is previewed', async () => {
-  await openPreset('Quick flashlight');
+  await openPreset('flashlight');
 
   expect(screen.getByLabelText('Volume Down · Long press: from Default to Flashlight')).toBeOnTheScreen();
 });
 
 test('Apply stores the change', async () => {
-  const services = await applyPreset('Quick flashlight');
+  const services = await applyPreset('flashlight');
 
   expect(getStoredButtons(services).volume_down.long.actionType).toBe('flashlight');
 });
 
 test('the switch is disabled during a slow save, which would drop it', async () => {
-  const { configStore } = await openPreset('Headset controls', { headset: { double: 'assistant' } });
+  const { configStore } = await openPreset('headset', { headset: { double: 'assistant' } });
   configStore.saveGate.close();
 
   await pressButtons('Apply');
@@ -48,7 +46,7 @@ test('the switch is disabled during a slow save, which would drop it', async () 
 
 test('Undo brings back a binding that the user chose to replace', async () => {
   const fields = { headset: { double: 'assistant' } };
-  const { configStore } = await openPreset('Headset controls', fields);
+  const { configStore } = await openPreset('headset', fields);
   await pressElement(getSwitch('Replace what I set up'));
   await pressButtons('Apply');
   expect(getStoredButtons({ configStore }).headset.double.actionType).toBe('next_track');
@@ -59,7 +57,7 @@ test('Undo brings back a binding that the user chose to replace', async () => {
 });
 
 test('a preset that is already set up has nothing to apply', async () => {
-  await openPreset('Quick flashlight', { volume_down: { long: 'flashlight' } });
+  await openPreset('flashlight', { volume_down: { long: 'flashlight' } });
 
   expect(screen.getByText(/All set/)).toBeOnTheScreen();
   expect(queryButton('Apply')).toBeNull();
@@ -78,13 +76,13 @@ test.each([
 
 describe('a preset that applies in part', () => {
   test('does not say "All set"', async () => {
-    await applyPreset('Music controls', REPAIRED_BACK);
+    await applyPreset('music', REPAIRED_BACK);
 
     expect(screen.queryByText(/All set/)).toBeNull();
   });
 
   test('highlights only the key that it set', async () => {
-    await applyPreset('Music controls', REPAIRED_BACK);
+    await applyPreset('music', REPAIRED_BACK);
 
     const { buttonIds } = screen.UNSAFE_getAllByType(PhoneIllustration).at(-1).props;
     expect(new Set(buttonIds)).toEqual(new Set(['volume_up']));
@@ -95,7 +93,7 @@ describe('a preset that applies in part', () => {
     ['Volume Down is marked as broken', { volume_down: BROKEN }, {}],
     ['Needs Android 8 or later', {}, { apiLevel: 25 }],
   ])('gives the reason "%s" for what it left out', async (reason, fields, status) => {
-    await applyPreset('Music controls', fields, status);
+    await applyPreset('music', fields, status);
 
     expect(screen.getAllByText(reason)).toHaveLength(2);
   });
@@ -103,7 +101,7 @@ describe('a preset that applies in part', () => {
 
 describe('Music controls', () => {
   test('asks before it overrides a repair', async () => {
-    await openPreset('Music controls', REPAIRED_BACK);
+    await openPreset('music', REPAIRED_BACK);
     await pressElement(getSwitch('Replace what I set up'));
 
     await pressButtons('Apply');
@@ -112,7 +110,7 @@ describe('Music controls', () => {
   });
 
   test('leads to the screen-off check once it is applied', async () => {
-    await applyPreset('Music controls');
+    await applyPreset('music');
 
     await pressButtons(/Check it with the screen off/);
 
@@ -120,20 +118,20 @@ describe('Music controls', () => {
   });
 
   test('offers no screen-off check below API 26', async () => {
-    await applyPreset('Music controls', {}, { apiLevel: 25 });
+    await applyPreset('music', {}, { apiLevel: 25 });
 
     expect(queryButton(/Check it with the screen off/)).toBeNull();
   });
 });
 
 test('both volume keys together come with the note about the accessibility shortcut', async () => {
-  await openPreset('Quick flashlight', { volume_up: { long: 'search' }, volume_down: { long: 'search' } });
+  await openPreset('flashlight', { volume_up: { long: 'search' }, volume_down: { long: 'search' } });
 
   expect(screen.getByText(/accessibility shortcut can take both volume keys/)).toBeOnTheScreen();
 });
 
 describe('Swap Back and Recents', () => {
-  const openWithUncheckedRecents = () => openPreset('Swap Back and Recents', { keyDetection: { back: 'detected' } });
+  const openWithUncheckedRecents = () => openPreset('swap', { keyDetection: { back: 'detected' } });
 
   test('cannot be applied to an unchecked button', async () => {
     await openWithUncheckedRecents();
@@ -162,7 +160,8 @@ describe('Swap Back and Recents', () => {
   });
 
   test('keeps Undo while the new Back is tried', async () => {
-    await applyPreset('Swap Back and Recents', { keyDetection: { back: 'detected', recents: 'detected' } });
+    await renderApp({ config: createConfig({ keyDetection: { back: 'detected', recents: 'detected' } }) });
+    await pressButtons('Swap Back and Recents', 'Apply');
 
     await pressSystemBack();
 
@@ -171,13 +170,13 @@ describe('Swap Back and Recents', () => {
 });
 
 test('Headset controls asks for a missing headset instead of saying "All set"', async () => {
-  await applyPreset('Headset controls', {}, { isHeadsetConnected: false });
+  await applyPreset('headset', {}, { isHeadsetConnected: false });
 
   expect(screen.getByText('Saved. Connect a wired or USB headset to try it.')).toBeOnTheScreen();
 });
 
 test('a preset that is set up on a chord shows the icon of chords', async () => {
-  await openPreset('Quick flashlight', { chords: [createChord(['volume_up', 'volume_down'], 'flashlight')] });
+  await openPreset('flashlight', { chords: [createChord(['volume_up', 'volume_down'], 'flashlight')] });
 
   expect(screen.UNSAFE_getByType(AssignmentRow).findByType(RowIcon).props.icon).toBe(CHORD_ICON);
 });

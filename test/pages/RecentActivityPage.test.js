@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createConfig } from '../support/createConfig';
-import { openRoute, renderApp, runAndSettle } from '../support/renderApp';
+import { createFakeServices } from '../support/createFakeServices';
+import { openRoute, renderApp, renderAppWith, runAndSettle } from '../support/renderApp';
 import { getHeading, pressButtons } from '../support/userActions';
 
 const OUTCOME_TEXTS = {
@@ -17,11 +18,10 @@ const OUTCOME_TEXTS = {
   not_installed: 'The app to open isn’t installed',
 };
 
-async function openActivity(entries = [], options = {}) {
-  const services = await renderApp(options);
+function openActivity(entries = [], options = {}) {
+  const services = createFakeServices(options);
   entries.forEach((entry) => services.remapService.emitActivity(entry));
-  await openRoute('RecentActivity');
-  return services;
+  return renderAppWith(services, { name: 'RecentActivity' });
 }
 
 test('an empty list says what to do', async () => {

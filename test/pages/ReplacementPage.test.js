@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createConfig } from '../support/createConfig';
-import { openRoute, pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
+import { pressSystemBack, renderApp, renderRoute, runAndSettle } from '../support/renderApp';
 import {
   getButton,
   getHeading,
   getRadio,
   getSwitch,
-  pressElement,
   pressButtons,
+  pressElement,
   pressTwice,
   queryButton,
 } from '../support/userActions';
@@ -16,10 +16,8 @@ import {
 const BROKEN = { isBroken: true };
 const FULL_BUTTON = { double: 'search', long: 'search' };
 
-async function openReplacement(brokenButtonId, fields, status) {
-  const services = await renderApp({ config: createConfig(fields), status });
-  await openRoute('Replacement', { brokenButtonId });
-  return services;
+function openReplacement(brokenButtonId, fields, status) {
+  return renderRoute('Replacement', { brokenButtonId }, { config: createConfig(fields), status });
 }
 
 const openReplacementOfBack = (fields, status) => openReplacement('back', fields, status);
@@ -166,8 +164,8 @@ describe('with both volume keys broken', () => {
 });
 
 test('trying the new Back gesture keeps Undo', async () => {
-  await openReplacementOfBack();
-  await pressButtons('Apply');
+  await renderApp();
+  await pressButtons('Fix a broken button', 'Back', 'Apply');
 
   await pressSystemBack();
 

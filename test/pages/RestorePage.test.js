@@ -5,22 +5,13 @@ import { createAppLaunchBinding, createShortcutBinding } from '../../src/utils/c
 import { listChanges } from '../../src/utils/plans/configChanges';
 import { createAppOverride, createConfig } from '../support/createConfig';
 import { readFixture } from '../support/fixtures';
-import { changeStatusInBackground, renderApp } from '../support/renderApp';
+import { changeStatusInBackground, renderTab } from '../support/renderApp';
 import { MAPS, ROUTE_SHORTCUT } from '../support/sampleApps';
-import {
-  getButton,
-  getHeading,
-  getSwitch,
-  openTab,
-  pressElement,
-  pressButtons,
-  queryHeading,
-} from '../support/userActions';
+import { getButton, getHeading, getSwitch, pressButtons, pressElement, queryHeading } from '../support/userActions';
 
 async function openFile(fileText, options) {
-  const services = await renderApp(options);
+  const services = await renderTab('Advanced', options);
   services.backupService.fileText = fileText;
-  await openTab('Advanced');
   await pressButtons('Restore a backup');
   return services;
 }

@@ -1,32 +1,30 @@
 import { screen } from '@testing-library/react-native';
 
 import { createConfig, createStateOverride } from '../support/createConfig';
-import { renderApp } from '../support/renderApp';
-import { getButton, pressElement, pressButtons, queryButton } from '../support/userActions';
+import { renderRoute } from '../support/renderApp';
+import { getButton, pressButtons, pressElement, queryButton } from '../support/userActions';
 
-async function openStateBindings(buttonName, options) {
-  const services = await renderApp(options);
-  await pressButtons(buttonName, 'Different at some times');
-  return services;
+function openStateBindings(buttonId, options) {
+  return renderRoute('StateBindings', { buttonId }, options);
 }
 
 test('a state shows with its bindings', async () => {
   const overrides = [createStateOverride('media_playing', { triple: 'prev_track', long: 'next_track' })];
 
-  await openStateBindings('Volume Up', { config: createConfig({ volume_up: { overrides } }) });
+  await openStateBindings('volume_up', { config: createConfig({ volume_up: { overrides } }) });
 
   expect(getButton('While music plays')).toHaveTextContent(/Triple: Previous track · Long: Next track/);
 });
 
 test('only a volume key has the Screen off row', async () => {
-  await openStateBindings('Headset');
+  await openStateBindings('headset');
 
   expect(getButton('Lock screen')).toBeOnTheScreen();
   expect(queryButton('Screen off')).toBeNull();
 });
 
 test('below API 26 the Screen off row is disabled, with the reason', async () => {
-  await openStateBindings('Volume Up', { status: { apiLevel: 25 } });
+  await openStateBindings('volume_up', { status: { apiLevel: 25 } });
 
   expect(getButton('Screen off')).toBeDisabled();
   expect(getButton('Screen off')).toHaveTextContent(/Needs Android 8 or later/);
@@ -35,7 +33,7 @@ test('below API 26 the Screen off row is disabled, with the reason', async () =>
 test('below API 26 a restored screen-off binding can be removed', async () => {
   const overrides = [createStateOverride('screen_off', { long: 'next_track' })];
   const options = { config: createConfig({ volume_up: { overrides } }), status: { apiLevel: 25 } };
-  const { configStore } = await openStateBindings('Volume Up', options);
+  const { configStore } = await openStateBindings('volume_up', options);
 
   await pressButtons('Remove (Screen off: Needs Android 8 or later)');
   await pressElement(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
@@ -46,7 +44,7 @@ test('below API 26 a restored screen-off binding can be removed', async () => {
 test('for a typing key the Lock screen row is disabled, with the reason', async () => {
   const config = createConfig({ key_side: { key: { keyCode: 66, deviceDescriptor: 'keyboard' } } });
 
-  await openStateBindings('Side key', { config });
+  await openStateBindings('key_side', { config });
 
   expect(getButton('Lock screen')).toBeDisabled();
   expect(getButton('Lock screen')).toHaveTextContent(/has to type your PIN/);
@@ -54,7 +52,7 @@ test('for a typing key the Lock screen row is disabled, with the reason', async 
 
 test('a row with a problem requests the missing permission', async () => {
   const config = createConfig({ volume_up: { overrides: [createStateOverride('call', { long: 'screen_off' })] } });
-  const { permissionService } = await openStateBindings('Volume Up', { config, status: { deviceAdmin: false } });
+  const { permissionService } = await openStateBindings('volume_up', { config, status: { deviceAdmin: false } });
 
   await pressButtons('Allow (Turn screen off: Needs device admin)');
 

@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createConfig } from '../support/createConfig';
-import { openRoute, pauseApp, renderApp, resumeApp, runAndSettle } from '../support/renderApp';
+import { openRoute, pauseApp, renderApp, renderRoute, resumeApp, runAndSettle } from '../support/renderApp';
 import { getHeading, openTab, pressButtons, queryButton } from '../support/userActions';
 
 const LONG_PRESS = { buttonId: 'volume_down', gesture: 'long', durationMs: 612 };
 const DOUBLE_TAP = { buttonId: 'volume_up', gesture: 'double', durationMs: 100 };
 
-async function openTestPad(options) {
-  const services = await renderApp(options);
-  await openRoute('TestPad');
-  return services;
+function openTestPad(options) {
+  return renderRoute('TestPad', undefined, options);
 }
 
 function emitPresses({ remapService }, press, count = 1) {
@@ -94,7 +92,8 @@ test('one press applies a longer hold time after slow taps', async () => {
 });
 
 test('the on-screen exit lets actions run again', async () => {
-  const { remapService } = await openTestPad();
+  const { remapService } = await renderApp();
+  await openRoute('TestPad');
 
   await pressButtons('Close Test Pad');
 

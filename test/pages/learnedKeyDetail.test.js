@@ -1,15 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createChord, createConfig, createStateOverride } from '../support/createConfig';
-import { pressSystemBack, renderApp, runAndSettle } from '../support/renderApp';
+import { pressSystemBack, renderApp, renderRoute, runAndSettle } from '../support/renderApp';
 import { getButton, getHeading, pressButtons } from '../support/userActions';
 
 const CHORDS = [createChord(['key_side', 'volume_up'], 'screenshot')];
 
-async function openSideKey(fields = {}, chords = []) {
-  const services = await renderApp({ config: createConfig({ key_side: fields, chords }) });
-  await pressButtons('Side key');
-  return services;
+function openSideKey(fields = {}, chords = []) {
+  return renderRoute('ButtonDetail', { buttonId: 'key_side' }, { config: createConfig({ key_side: fields, chords }) });
 }
 
 async function typeNewName(name) {
@@ -74,7 +72,8 @@ test('the removal names the chords that go with the key', async () => {
 });
 
 test('a confirmed removal deletes the key and its chords', async () => {
-  const { configStore } = await openSideKey({}, CHORDS);
+  const { configStore } = await renderApp({ config: createConfig({ key_side: {}, chords: CHORDS }) });
+  await pressButtons('Side key');
 
   await pressButtons('Remove this button', 'Remove');
 

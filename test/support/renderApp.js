@@ -19,12 +19,15 @@ const emitAppState = installFakeAppState();
 const INITIAL_WINDOW = Dimensions.get('window');
 let services;
 let navigationRef;
+let initialRoute;
 
 beforeEach(() => Dimensions.set({ window: INITIAL_WINDOW }));
 
 function ObservedNavigationContainer(props) {
   navigationRef = props.ref;
-  return <NavigationContainer {...props} />;
+  return (
+    <NavigationContainer {...props} initialState={initialRoute ? { routes: [initialRoute] } : props.initialState} />
+  );
 }
 
 /** Sets `width`, `height` or `fontScale` for the current test. Call it before renderApp. */
@@ -56,9 +59,10 @@ export async function runAndSettle(action) {
   await advanceTime(TRANSITION_STEP_MS);
 }
 
-/** Renders the real app on `fakeServices`, and returns them. */
-export async function renderAppWith(fakeServices) {
+/** Renders the real app on `fakeServices`, and returns them. With `route`, that is the only one on the stack. */
+export async function renderAppWith(fakeServices, route) {
   services = fakeServices;
+  initialRoute = route;
   render(
     <App services={services} DialogContainer={Dialog.Container} NavigationContainer={ObservedNavigationContainer} />,
   );
@@ -71,7 +75,16 @@ export function renderApp(options) {
   return renderAppWith(createFakeServices(options));
 }
 
-/** Opens a route directly, for a test whose subject is not the way there. */
+/** Starts the app on a route with none beneath it, for a test that does not close the page. */
+export function renderRoute(name, params, options) {
+  return renderAppWith(createFakeServices(options), { name, params });
+}
+
+export function renderTab(name, options) {
+  return renderRoute('Tabs', { screen: name }, options);
+}
+
+/** Opens a route above the current one, for a test whose subject is not the way there. */
 export function openRoute(name, params) {
   return runAndSettle(() => navigationRef.navigate(name, params));
 }

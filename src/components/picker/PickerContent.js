@@ -8,7 +8,7 @@ import { SheetOpenContext } from '../layout/Sheet';
 
 const ScrollContext = createContext(null);
 
-/** The scrolling part of the Action Picker. With `shouldCenterAnchor`, it opens at the ScrollAnchor among its descendants. */
+/** The scrolling part of the Action Picker. With `shouldCenterAnchor`, it opens at its ScrollAnchor. */
 export function PickerContent({ shouldCenterAnchor, children }) {
   const canScroll = use(SheetOpenContext) && shouldCenterAnchor;
   const { bottom } = useSafeAreaInsets();

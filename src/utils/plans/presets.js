@@ -100,7 +100,8 @@ export function findBlockingEntry(config, status, presetId) {
 /**
  * Plans a preset. `assignments` are the entries that it sets, each { binding, target }. `omissions` are those with
  * an `unavailableReason` or a `conflict`. The entries in `conflicts` are assigned only if `shouldOverwrite` is set.
- * There are no changes while it has a `blockingEntry` or `uncheckedButtonIds`, or omissions although it `needsEveryEntry`.
+ * There are no changes while it has a `blockingEntry` or `uncheckedButtonIds`, or has omissions although the preset
+ * `needsEveryEntry`.
  */
 export function planPreset(config, status, presetId, shouldOverwrite) {
   const { needsEveryEntry } = PRESETS[presetId];
